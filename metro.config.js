@@ -1,11 +1,11 @@
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+/** @type {import('@react-native/metro-config').MetroConfig} */
+const config = {
+    resolver: {
+        // The server's virtual environment holds thousands of files that Metro would otherwise crawl and watch.
+        blockList: [/[/\\](\.venv|__tests__)[/\\]/],
+    },
+};
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), config);

@@ -1,0 +1,24 @@
+const untranspiledPackages = [
+    '(jest-)?react-native[^/]*',
+    '@react-native[^/]*',
+    '@dr.pogodin',
+    '@notifee',
+    '@rneui',
+    '@shopify/flash-list',
+    'immer',
+    'react-error-boundary',
+    'react-redux',
+    'uuid',
+];
+
+module.exports = {
+    preset: '@react-native/jest-preset',
+    roots: ['<rootDir>/__tests__', '<rootDir>/src'],
+    testMatch: ['**/*.test.ts?(x)'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+    transform: {'\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js'},
+    transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')})/)`],
+    // With a cold cache, a test's first render includes transforming the screens that it opens.
+    testTimeout: 120_000,
+};
