@@ -1,0 +1,115 @@
+import type {ComponentType} from 'react';
+import type {DateTimeInputProps} from './DateTimeInputProps';
+import type {Notifications} from './Notifications';
+
+export interface Configuration {
+    /** Origin of the server, without a trailing slash. */
+    apiUrl: string;
+    appVersion: string;
+    supportEmail: string | null;
+    /** `cookie`: the server sets an HttpOnly cookie. `body`: the app keeps the token in `SecureStorage`. */
+    refreshTokenTransport: 'cookie' | 'body';
+}
+
+export interface SecureStorage {
+    getRefreshToken(): Promise<string | null>;
+    setRefreshToken(token: string): Promise<void>;
+    removeRefreshToken(): Promise<void>;
+}
+
+/** `copied` and `downloaded` are the results of a browser without a share sheet. */
+export type ShareResult = 'shared' | 'cancelled' | 'copied' | 'downloaded';
+
+export interface SharedImage {
+    /** A base64 `data:image/png` URI. */
+    dataUri: string;
+    /** File name without extension. */
+    baseName: string;
+}
+
+export interface SharedFile {
+    uri: string;
+    fileName: string;
+    mimeType: string;
+}
+
+export interface Sharing {
+    shareText(text: string): Promise<ShareResult>;
+    shareImage(image: SharedImage): Promise<ShareResult>;
+    shareFile(file: SharedFile): Promise<ShareResult>;
+}
+
+export interface Clipboard {
+    readText(): Promise<string>;
+    writeText(text: string): Promise<void>;
+}
+
+export type ImageSource = 'camera' | 'library';
+
+export interface PickedImage {
+    /** Source for an `Image` component. */
+    previewUri: string;
+    /** Adds the JPEG or PNG file to a multipart request body. */
+    appendToFormData(formData: FormData, fieldName: string): void;
+}
+
+export type ImagePickerResult =
+    {status: 'picked'; image: PickedImage} | {status: 'cancelled'} | {status: 'permissionDenied'};
+
+export interface ImagePicker {
+    pickImage(source: ImageSource): Promise<ImagePickerResult>;
+}
+
+export interface BiometricPrompt {
+    title: string;
+    cancelLabel: string;
+}
+
+export interface Biometrics {
+    isAvailable(): Promise<boolean>;
+    /** Resolves to false when the user cancels, is not recognized or is locked out. */
+    authenticateUser(prompt: BiometricPrompt): Promise<boolean>;
+}
+
+export interface ArchiveEntry {
+    /** File name without directories. */
+    fileName: string;
+    text: string;
+}
+
+export interface ArchiveWriter {
+    /** Writes `entries` as UTF-8 to the ZIP file `fileName`, then shares or downloads it. */
+    shareArchive(fileName: string, entries: ArchiveEntry[]): Promise<ShareResult>;
+}
+
+export interface CrashReporter {
+    setEnabled(isEnabled: boolean): Promise<void>;
+    /** Has no effect while reporting is disabled. */
+    recordError(error: Error): void;
+}
+
+export interface PushTokenSource {
+    /** The APNs device token, or null where there is none. Requires granted notification permission. */
+    getToken(): Promise<string | null>;
+}
+
+export interface BackgroundFetch {
+    /** Runs `task` at most every 15 minutes, also with the app closed. Call once, while the entry point loads. */
+    registerTask(task: () => Promise<void>): Promise<void>;
+}
+
+/** Everything that differs between phone, browser and tests. Each entry point builds one. */
+export interface PlatformAdapters {
+    configuration: Configuration;
+    secureStorage: SecureStorage;
+    sharing: Sharing;
+    clipboard: Clipboard;
+    imagePicker: ImagePicker;
+    DateTimeInput: ComponentType<DateTimeInputProps>;
+    biometrics: Biometrics;
+    archiveWriter: ArchiveWriter;
+    crashReporter: CrashReporter;
+    notifications: Notifications;
+    pushTokenSource: PushTokenSource;
+    backgroundFetch: BackgroundFetch;
+}

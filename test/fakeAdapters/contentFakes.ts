@@ -1,0 +1,72 @@
+import type {
+    ArchiveEntry,
+    ArchiveWriter,
+    Clipboard,
+    ImagePicker,
+    ImagePickerResult,
+    ImageSource,
+    SharedFile,
+    SharedImage,
+    ShareResult,
+    Sharing,
+} from '../../src/platform/PlatformAdapters';
+
+export class FakeSharing implements Sharing {
+    result: ShareResult = 'shared';
+    readonly texts: string[] = [];
+    readonly images: SharedImage[] = [];
+    readonly files: SharedFile[] = [];
+
+    async shareText(text: string): Promise<ShareResult> {
+        this.texts.push(text);
+        return this.result;
+    }
+
+    async shareImage(image: SharedImage): Promise<ShareResult> {
+        this.images.push(image);
+        return this.result;
+    }
+
+    async shareFile(file: SharedFile): Promise<ShareResult> {
+        this.files.push(file);
+        return this.result;
+    }
+}
+
+export class FakeClipboard implements Clipboard {
+    text = '';
+
+    async readText(): Promise<string> {
+        return this.text;
+    }
+
+    async writeText(text: string): Promise<void> {
+        this.text = text;
+    }
+}
+
+export class FakeImagePicker implements ImagePicker {
+    result: ImagePickerResult = {
+        status: 'picked',
+        image: {
+            previewUri: 'file:///photo.jpg',
+            appendToFormData: (formData, fieldName) => formData.append(fieldName, 'photo.jpg'),
+        },
+    };
+    readonly sources: ImageSource[] = [];
+
+    async pickImage(source: ImageSource): Promise<ImagePickerResult> {
+        this.sources.push(source);
+        return this.result;
+    }
+}
+
+export class FakeArchiveWriter implements ArchiveWriter {
+    result: ShareResult = 'shared';
+    readonly archives: {fileName: string; entries: ArchiveEntry[]}[] = [];
+
+    async shareArchive(fileName: string, entries: ArchiveEntry[]): Promise<ShareResult> {
+        this.archives.push({fileName, entries});
+        return this.result;
+    }
+}
