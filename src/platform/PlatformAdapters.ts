@@ -53,6 +53,7 @@ export interface PickedImage {
     appendToFormData(formData: FormData, fieldName: string): void;
 }
 
+/** `permissionDenied` includes a device without a camera: in both cases the library is the alternative. */
 export type ImagePickerResult =
     {status: 'picked'; image: PickedImage} | {status: 'cancelled'} | {status: 'permissionDenied'};
 
@@ -89,7 +90,7 @@ export interface CrashReporter {
 }
 
 export interface PushTokenSource {
-    /** The APNs device token, or null where there is none. Requires granted notification permission. */
+    /** The APNs device token, or null: on Android, in the browser, without notification permission, or offline. */
     getToken(): Promise<string | null>;
 }
 

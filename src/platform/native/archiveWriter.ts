@@ -1,0 +1,53 @@
+import {CachesDirectoryPath, exists, mkdir, unlink, writeFile} from '@dr.pogodin/react-native-fs';
+import {Platform} from 'react-native';
+import {zip} from 'react-native-zip-archive';
+import type {ArchiveEntry, ArchiveWriter, ShareResult, Sharing} from '../PlatformAdapters';
+
+const ARCHIVE_DIRECTORY = `${CachesDirectoryPath}/archive`;
+const ENTRY_DIRECTORY = `${ARCHIVE_DIRECTORY}/entries`;
+
+async function removeArchiveDirectory(): Promise<void> {
+    if (await exists(ARCHIVE_DIRECTORY)) {
+        await unlink(ARCHIVE_DIRECTORY);
+    }
+}
+
+async function writeArchive(archivePath: string, entries: ArchiveEntry[]): Promise<void> {
+    await removeArchiveDirectory();
+    await mkdir(ENTRY_DIRECTORY);
+    for (const {fileName, text} of entries) {
+        await writeFile(`${ENTRY_DIRECTORY}/${fileName}`, text, 'utf8');
+    }
+    await zip(ENTRY_DIRECTORY, archivePath);
+    await unlink(ENTRY_DIRECTORY);
+}
+
+/**
+ * Android reports `shared` before the receiving app has read the file, so there a shared archive is removed at the
+ * next start or the next export.
+ */
+export function createArchiveWriter(sharing: Sharing): ArchiveWriter {
+    const startupCleanup = Promise.allSettled([removeArchiveDirectory()]);
+
+    async function shareArchive(fileName: string, entries: ArchiveEntry[]): Promise<ShareResult> {
+        await startupCleanup;
+        const archivePath = `${ARCHIVE_DIRECTORY}/${fileName}`;
+        let isArchiveInUse = false;
+        try {
+            await writeArchive(archivePath, entries);
+            const result = await sharing.shareFile({
+                uri: `file://${archivePath}`,
+                fileName,
+                mimeType: 'application/zip',
+            });
+            isArchiveInUse = Platform.OS === 'android' && result === 'shared';
+            return result;
+        } finally {
+            if (!isArchiveInUse) {
+                await removeArchiveDirectory();
+            }
+        }
+    }
+
+    return {shareArchive};
+}
