@@ -1,0 +1,49 @@
+import type {ReactElement} from 'react';
+import {makeStyles} from '../../styles/makeStyles';
+import {AppText} from '../AppText';
+import {Icon, type IconName} from '../Icon';
+import {ButtonBase, type CommonButtonProps} from './ButtonBase';
+import {getButtonColors} from './getButtonColors';
+
+export interface ButtonProps extends CommonButtonProps {
+    title: string;
+    /** Accessible name, for a title that is ambiguous without its row. */
+    label?: string;
+    icon?: IconName;
+    /** A formatted amount at the trailing edge. */
+    amount?: string;
+}
+
+interface LabeledButtonProps extends ButtonProps {
+    size: 'regular' | 'compact' | 'text';
+}
+
+export function LabeledButton({title, label, icon, amount, size, ...buttonProps}: LabeledButtonProps): ReactElement {
+    const styles = useStyles();
+    const {foreground} = getButtonColors(buttonProps);
+    const textVariant = size === 'regular' ? 'button' : 'label';
+    return (
+        <ButtonBase
+            {...buttonProps}
+            label={label ?? (amount ? `${title} ${amount}` : title)}
+            radius={size === 'regular' ? 'lg' : 'md'}
+            contentStyle={styles[size]}>
+            {icon && <Icon name={icon} color={foreground} size={size === 'text' ? 'sm' : 'md'} />}
+            <AppText variant={textVariant} color={foreground} align={amount ? 'left' : 'center'}>
+                {title}
+            </AppText>
+            {amount ? (
+                <AppText variant={textVariant} color={foreground} style={styles.amount}>
+                    {amount}
+                </AppText>
+            ) : null}
+        </ButtonBase>
+    );
+}
+
+const useStyles = makeStyles(({sizes, spacing}) => ({
+    regular: {minHeight: sizes.button, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm},
+    compact: {minHeight: sizes.buttonCompact, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs},
+    text: {minHeight: sizes.touchTarget, paddingHorizontal: spacing.xs},
+    amount: {marginLeft: 'auto', flexShrink: 0, fontVariant: ['tabular-nums']},
+}));
