@@ -11,6 +11,8 @@ const moduleTypes = {'.js': 'jsx'} as const;
 export default defineConfig(({mode}) => ({
     base: '/app/',
     publicDir: '../web/public',
+    envDir: '..',
+    envPrefix: 'SUPPORT_EMAIL',
     plugins: [react()],
     define: {__DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis'},
     resolve: {alias: [{find: /^react-native$/, replacement: 'react-native-web'}], extensions},

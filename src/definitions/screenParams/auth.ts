@@ -1,0 +1,4 @@
+export type AuthScreenParams = {
+    SignIn: undefined;
+    DisplayName: undefined;
+};

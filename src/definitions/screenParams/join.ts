@@ -1,0 +1,3 @@
+export type JoinScreenParams = {
+    Join: undefined;
+};

@@ -1,0 +1,3 @@
+export type LedgerScreenParams = {
+    Ledger: undefined;
+};

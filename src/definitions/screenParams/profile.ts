@@ -1,0 +1,3 @@
+export type ProfileScreenParams = {
+    Profile: undefined;
+};

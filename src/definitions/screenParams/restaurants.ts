@@ -1,0 +1,3 @@
+export type RestaurantsScreenParams = {
+    Restaurants: undefined;
+};

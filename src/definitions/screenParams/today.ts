@@ -1,0 +1,3 @@
+export type TodayScreenParams = {
+    Today: undefined;
+};
