@@ -1,0 +1,26 @@
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="108dp"
+    android:height="108dp"
+    android:viewportWidth="108"
+    android:viewportHeight="108">
+    <group
+        android:scaleX="0.6"
+        android:scaleY="0.6"
+        android:translateX="25.2"
+        android:translateY="26.4">
+        <path
+            android:fillColor="#FFC93C"
+            android:pathData="M20 50V46a28 28 0 0 1 56 0V50Z" />
+        <path
+            android:fillColor="#33231C"
+            android:pathData="M45.9 27a2.1 2.1 0 0 1 4.2 0V37.6L63.06 31.12a2.1 2.1 0 0 1 1.88 3.76L51.55 41.57A3.6 3.6 0 1 1 45.9 38.08Z" />
+        <path
+            android:fillColor="#FFF9EC"
+            android:pathData="M14 54H82Q85 54 84.6 57C83 70 74 78 62 81V83Q62 86 59 86H37Q34 86 34 83V81C22 78 13 70 11.4 57Q11 54 14 54Z" />
+        <path
+            android:pathData="M16.48 33.26L12.3 31.58M28.99 17.81L26.47 14.08M48 12L48 7.5M67.01 17.81L69.53 14.08M79.52 33.26L83.7 31.58"
+            android:strokeColor="#FFC93C"
+            android:strokeLineCap="round"
+            android:strokeWidth="4.4" />
+    </group>
+</vector>
