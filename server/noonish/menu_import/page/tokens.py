@@ -1,0 +1,111 @@
+"""Splitting of a page's cells into prices, size labels, dish numbers and other text."""
+
+import re
+from collections import Counter
+from dataclasses import dataclass, replace
+from itertools import pairwise
+
+from noonish.menu_import.page.cells import Cell
+from noonish.menu_import.page.markup import Role
+from noonish.menu_import.text.names import normalize_text
+from noonish.menu_import.text.prices import Price, find_bare_price, find_prices, uses_bare_prices
+from noonish.menu_import.text.segments import Kind, classify_text, split_segments
+from noonish.menu_import.text.vocabulary import is_charge
+
+_MIN_LABEL_REPEAT_COUNT = 3
+_MAX_LABEL_WORD_COUNT = 3
+_MAX_VARIANT_COUNT = 10
+
+
+@dataclass
+class Token(Cell):
+    kind: Kind
+    cents: int | None
+
+
+def tokenize_cells(raw_cells: list[Cell]) -> list[Token]:
+    cells = _join_split_prices([replace(cell, text=normalize_text(cell.text)) for cell in raw_cells])
+    cell_prices = list(zip(cells, _find_cell_prices(cells), strict=True))
+    is_inline = [_is_inline_price(cell, prices[0]) for cell, prices in cell_prices if prices]
+    has_price_elements = sum(is_inline) < len(is_inline) / 3
+
+    tokens: list[Token] = []
+    cohesions: list[tuple[int, int]] = []
+    for cell, prices in cell_prices:
+        cohesions.append(cell.cohesion)
+        if prices and _is_remark(cell, prices, has_price_elements):
+            continue
+        for segment in split_segments(cell.text, prices):
+            cohesion = min(cohesions, default=(cell.markup.depth, 0))
+            tokens.append(Token(segment.text, cell.markup, cell.line_index, cohesion, segment.kind, segment.cents))
+            cohesions.clear()
+    _mark_variant_labels(tokens)
+    return tokens
+
+
+def _join_split_prices(cells: list[Cell]) -> list[Cell]:
+    """Join the parts of a price such as `<i>€</i><b>7</b><small>,50</small>`."""
+    joined_cells = cells[:1]
+    for cell in cells[1:]:
+        previous = joined_cells[-1]
+        is_split = re.fullmatch(
+            r"€\n\d.*|€?[\d.,]+\n€|€? ?\d+(?:\n[.,]|[.,]\n)[\d-]+ ?€?", f"{previous.text}\n{cell.text}"
+        )
+        if is_split and previous.line_index == cell.line_index:
+            previous.text += cell.text
+        else:
+            joined_cells.append(cell)
+    return joined_cells
+
+
+def _find_cell_prices(cells: list[Cell]) -> list[list[Price]]:
+    """Accept a bare `12` in a price element, or at a line's end on a page that prints its prices that way."""
+    explicit_prices = [find_prices(cell.text) for cell in cells]
+    last_cells = {cell.line_index: cell for cell in cells}
+    has_bare_prices = uses_bare_prices([cell.text for cell in last_cells.values()], sum(map(len, explicit_prices)))
+    for cell, prices in zip(cells, explicit_prices, strict=True):
+        accepts_bare_price = cell.markup.role is Role.PRICE or (has_bare_prices and last_cells[cell.line_index] is cell)
+        if not prices and accepts_bare_price and (bare_price := find_bare_price(cell.text)):
+            prices.append(bare_price)
+    return explicit_prices
+
+
+def _is_inline_price(cell: Cell, price: Price) -> bool:
+    return classify_text(cell.text[: price.start].strip()) is Kind.TEXT and not price.is_surcharge
+
+
+def _is_remark(cell: Cell, prices: list[Price], has_price_elements: bool) -> bool:
+    """Whether cell mentions an amount without offering a dish for it."""
+    if all(price.is_surcharge for price in prices):
+        return not cell.markup.is_emphasized
+    is_detail = has_price_elements and cell.markup.role is Role.DETAIL and _is_inline_price(cell, prices[0])
+    return is_detail or is_charge(cell.text[: prices[0].start].partition("(")[0])
+
+
+def _mark_variant_labels(tokens: list[Token]) -> None:
+    """Mark a short text before a price as a label if many dishes repeat it, or if it continues a list of labels."""
+    indices = [
+        index
+        for index, (token, following) in enumerate(pairwise(tokens))
+        if token.kind is Kind.TEXT
+        and following.kind is Kind.PRICE
+        and token.line_index == following.line_index != tokens[index - 1].line_index
+        and token.markup.role is not Role.TITLE
+        and len(token.text.split()) <= _MAX_LABEL_WORD_COUNT
+    ]
+    repeat_counts = Counter(tokens[index].text for index in indices)
+    for index in indices:
+        if repeat_counts[tokens[index].text] >= _MIN_LABEL_REPEAT_COUNT or _continues_label_list(tokens, index):
+            tokens[index].kind = Kind.LABEL
+
+
+def _continues_label_list(tokens: list[Token], index: int) -> bool:
+    """Whether tokens[index] is in a list of labels and prices whose first element is a label."""
+    token = tokens[index]
+    for previous_index in range(index - 2, max(index - 2 * _MAX_VARIANT_COUNT, -1), -2):
+        previous = tokens[previous_index]
+        if previous.kind is not Kind.LABEL or previous.markup.selector != token.markup.selector:
+            return False
+        if previous.cohesion[0] < token.cohesion[0]:
+            return True
+    return False
