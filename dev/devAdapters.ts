@@ -1,0 +1,7 @@
+import type {PushGateway} from '../src/platform/PushGateway';
+import {FakePushGateway} from './FakePushGateway';
+
+/** The stand-ins that both dev entry points use in place of production adapters. */
+export const devAdapters = {
+    createPushGateway: (): PushGateway => new FakePushGateway(),
+};

@@ -1,0 +1,5 @@
+import {createBrowserAdapters} from '../web/adapters';
+import {startBrowserApp} from '../web/startBrowserApp';
+import {devAdapters} from './devAdapters';
+
+startBrowserApp({...createBrowserAdapters(), ...devAdapters});
