@@ -1,0 +1,66 @@
+import {zip} from 'react-native-zip-archive';
+import {createArchiveWriter} from '../../../src/platform/native/archiveWriter';
+import {createFakeAdapters} from '../../../test/fakeAdapters';
+import {setPlatform} from './setPlatform';
+
+const mockFiles = new Map<string, string>();
+const mockListFiles = (directory: string) => [...mockFiles].filter(([path]) => path.startsWith(directory));
+
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+    CachesDirectoryPath: '/cache',
+    mkdir: async () => {},
+    exists: async (directory: string) => mockListFiles(directory).length > 0,
+    unlink: async (directory: string) => mockListFiles(directory).forEach(([path]) => mockFiles.delete(path)),
+    writeFile: async (path: string, text: string) => mockFiles.set(path, text),
+}));
+jest.mock('react-native-zip-archive', () => ({
+    zip: jest.fn(async (source, target) => mockFiles.set(target, JSON.stringify(mockListFiles(source)))),
+}));
+
+const ARCHIVE_PATH = '/cache/archive/export.zip';
+
+function exportArchive(sharing = createFakeAdapters().sharing) {
+    return createArchiveWriter(sharing).shareArchive('export.zip', [{fileName: 'name.txt', text: 'Zoë'}]);
+}
+
+beforeEach(() => mockFiles.clear());
+
+test('passes the ZIP file to the share sheet', async () => {
+    const {sharing} = createFakeAdapters();
+    expect(await exportArchive(sharing)).toBe('shared');
+    expect(sharing.files).toEqual([
+        {uri: `file://${ARCHIVE_PATH}`, fileName: 'export.zip', mimeType: 'application/zip'},
+    ]);
+});
+
+test('removes every file after sharing on iOS', async () => {
+    await exportArchive();
+    expect(mockFiles.size).toBe(0);
+});
+
+test('keeps only the ZIP file of the entries for the receiving app on Android', async () => {
+    setPlatform('android');
+    await exportArchive();
+    expect([...mockFiles]).toEqual([[ARCHIVE_PATH, expect.stringContaining('/name.txt","Zoë"')]]);
+});
+
+test('removes the ZIP file of a cancelled export on Android', async () => {
+    setPlatform('android');
+    const {sharing} = createFakeAdapters();
+    sharing.result = 'cancelled';
+    await exportArchive(sharing);
+    expect(mockFiles.size).toBe(0);
+});
+
+test('removes the previous ZIP file at start-up', async () => {
+    mockFiles.set(ARCHIVE_PATH, '');
+    createArchiveWriter(createFakeAdapters().sharing);
+    await new Promise<void>(resolve => setImmediate(resolve));
+    expect(mockFiles.size).toBe(0);
+});
+
+test('removes the entries when compression fails', async () => {
+    jest.mocked(zip).mockRejectedValueOnce(new Error('No space left'));
+    await expect(exportArchive()).rejects.toThrow('No space left');
+    expect(mockFiles.size).toBe(0);
+});
