@@ -2,7 +2,8 @@ import {useState, type ChangeEvent, type CSSProperties, type ReactElement} from 
 import {View} from 'react-native';
 import type {DateTimeInputProps} from '../../src/platform/DateTimeInputProps';
 
-/** Without a four-digit `max`, Chromium accepts years of up to six digits. */
+/** Restrict the year to four digits, so that a partly typed one is invalid. */
+const MINIMUM_DATE = '1000-01-01';
 const MAXIMUM_DATE = '9999-12-31';
 
 function getInputStyle(appearance: DateTimeInputProps['appearance'], isVisible: boolean): CSSProperties {
@@ -28,12 +29,12 @@ function getInputStyle(appearance: DateTimeInputProps['appearance'], isVisible: 
 
 /** The browser's own input lies over `children` and is visible while it has the focus. */
 export function DateTimeInput(props: DateTimeInputProps): ReactElement {
-    // Null while unfocused. An incomplete entry is the empty string and is not passed to `onChange`.
+    // Null while unfocused. An incomplete or out-of-range entry is not passed to `onChange`.
     const [draftValue, setDraftValue] = useState<string | null>(null);
 
-    function handleChange({target: {value}}: ChangeEvent<HTMLInputElement>): void {
+    function handleChange({target: {value, validity}}: ChangeEvent<HTMLInputElement>): void {
         setDraftValue(value);
-        if (value !== '') {
+        if (value !== '' && validity.valid) {
             props.onChange(value);
         }
     }
@@ -46,8 +47,7 @@ export function DateTimeInput(props: DateTimeInputProps): ReactElement {
                 aria-label={props.accessibilityLabel}
                 lang={props.locale}
                 value={draftValue ?? props.value ?? ''}
-                min={props.minimumDate}
-                max={props.mode === 'date' ? MAXIMUM_DATE : undefined}
+                {...(props.mode === 'date' && {min: props.minimumDate ?? MINIMUM_DATE, max: MAXIMUM_DATE})}
                 disabled={props.disabled}
                 style={getInputStyle(props.appearance, draftValue !== null)}
                 onChange={handleChange}

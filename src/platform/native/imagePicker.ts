@@ -14,12 +14,20 @@ const PICKER_OPTIONS: OptionsCommon = {
     assetRepresentationMode: 'compatible',
 };
 
+/** React Native's FormData takes a file by URI, which the DOM type does not declare. */
+interface NativeFormData {
+    append(fieldName: string, value: unknown): void;
+}
+
 function createPickedImage(uri: string): PickedImage {
     // The library's `type` and `fileName` can describe the original instead of the re-encoded file.
     const filePart = uri.endsWith('.png')
         ? {uri, name: 'photo.png', type: 'image/png'}
         : {uri, name: 'photo.jpg', type: 'image/jpeg'};
-    return {previewUri: uri, appendToFormData: (formData, fieldName) => formData.append(fieldName, filePart)};
+    return {
+        previewUri: uri,
+        appendToFormData: (formData: NativeFormData, fieldName) => formData.append(fieldName, filePart),
+    };
 }
 
 async function pickImage(source: ImageSource): Promise<ImagePickerResult> {
