@@ -16,7 +16,6 @@ export interface AppTheme {
     avatarTints: {background: string; text: string}[];
     cuisineTints: Record<Cuisine, string>;
     typography: Typography;
-    minusSign: string;
     spacing: typeof spacing;
     sizes: typeof sizes;
     radii: Radii;
@@ -24,6 +23,6 @@ export interface AppTheme {
     /** A `boxShadow` value. */
     cardShadow?: string;
     /** Offset of the solid shadow that a pressed button moves onto. At 0, a pressed button shrinks instead. */
-    buttonShadowOffset: number;
+    hardShadowOffset: number;
     durationsMs: typeof durationsMs;
 }

@@ -1,5 +1,6 @@
 export const spacing = {
     none: 0,
+    xxs: 2,
     xs: 4,
     sm: 8,
     md: 12,

@@ -1,6 +1,8 @@
 import {AccessibilityInfo, Animated, Easing} from 'react-native';
 import type {AppTheme} from './AppTheme';
 
+export const pressedStyle = {opacity: 0.6};
+
 const STEP_COUNT = 4;
 const smoothEasing = Easing.bezier(0.2, 0, 0, 1);
 const steppedEasing = (progress: number): number => Math.ceil(progress * STEP_COUNT) / STEP_COUNT;

@@ -3,6 +3,7 @@ import {useState, type ReactElement, type ReactNode} from 'react';
 import {ActivityIndicator, Animated, StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {makeStyles} from '../../styles/makeStyles';
 import type {Radii} from '../../styles/metrics';
+import {pressedStyle} from '../../styles/motion';
 import {useAppTheme} from '../../styles/useAppTheme';
 import {useTransitionValue} from '../../styles/useTransitionValue';
 import {getButtonColors, type ButtonAppearance} from './getButtonColors';
@@ -43,7 +44,7 @@ export function ButtonBase(props: ButtonBaseProps): ReactElement {
     const styles = useStyles();
     const [isPressed, setIsPressed] = useState(false);
     const {background, foreground} = getButtonColors(props, isPressed);
-    const shadowOffset = background && !disabled ? theme.buttonShadowOffset : 0;
+    const shadowOffset = background && !disabled ? theme.hardShadowOffset : 0;
     const pressStyle = usePressStyle(isPressed, shadowOffset);
     const shape = {borderRadius: theme.radii[radius]};
     const fill = background && {...shape, backgroundColor: theme.colors[background]};
@@ -74,7 +75,7 @@ export function ButtonBase(props: ButtonBaseProps): ReactElement {
                     onPressIn={() => setIsPressed(true)}
                     onPressOut={() => setIsPressed(false)}
                     android_ripple={null}
-                    style={[shape, isPressed && variant !== 'solid' && styles.pressed]}
+                    style={[shape, isPressed && variant !== 'solid' && pressedStyle]}
                     containerStyle={styles.container}
                     buttonStyle={styles.button}>
                     <View style={[styles.content, contentStyle, busy && styles.hidden]}>{children}</View>
@@ -98,12 +99,12 @@ function usePressStyle(isPressed: boolean, shadowOffset: number): Animated.WithA
     return {transform: [{translateX: offset}, {translateY: offset}, {scale}]};
 }
 
-const useStyles = makeStyles(({borderWidths, buttonShadowOffset, colors, sizes, spacing}) => ({
+const useStyles = makeStyles(({borderWidths, hardShadowOffset, colors, sizes, spacing}) => ({
     root: {minWidth: sizes.touchTarget, maxWidth: '100%'},
     grow: {flexGrow: 1, flexShrink: 1, minWidth: '45%'},
     shadow: {
         backgroundColor: colors.shadow,
-        transform: [{translateX: buttonShadowOffset}, {translateY: buttonShadowOffset}],
+        transform: [{translateX: hardShadowOffset}, {translateY: hardShadowOffset}],
     },
     border: {borderWidth: borderWidths.button, borderColor: colors.border},
     // RNEUI clips by default, which would hide the keyboard focus ring.
@@ -117,6 +118,5 @@ const useStyles = makeStyles(({borderWidths, buttonShadowOffset, colors, sizes, 
         justifyContent: 'center',
         gap: spacing.sm,
     },
-    pressed: {opacity: 0.6},
     hidden: {opacity: 0},
 }));

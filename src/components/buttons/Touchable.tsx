@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
-import {Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle} from 'react-native';
+import {Pressable, type PressableProps, type StyleProp, type ViewStyle} from 'react-native';
+import {pressedStyle} from '../../styles/motion';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
     style?: StyleProp<ViewStyle>;
@@ -7,7 +8,5 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 
 /** A pressable area, such as a row or a card, that dims while it is pressed. */
 export function Touchable({role = 'button', style, ...pressableProps}: TouchableProps): ReactElement {
-    return <Pressable {...pressableProps} role={role} style={({pressed}) => [style, pressed && styles.pressed]} />;
+    return <Pressable {...pressableProps} role={role} style={({pressed}) => [style, pressed && pressedStyle]} />;
 }
-
-const styles = StyleSheet.create({pressed: {opacity: 0.6}});

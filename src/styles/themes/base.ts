@@ -9,6 +9,5 @@ export const baseTheme = {
     radii: standardRadii,
     borderWidths: {card: 1, divider: 1, input: 1, selected: 2, button: 0, tile: 0},
     isPixelated: false,
-    buttonShadowOffset: 0,
-    minusSign: '−',
+    hardShadowOffset: 0,
 };

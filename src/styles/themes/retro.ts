@@ -40,6 +40,9 @@ export const retroTheme: AppTheme = {
         onDisabled: '#4A4670',
         track: '#F7E3A8',
         skeleton: '#F7E3A8',
+        switchTrack: '#F7E3A8',
+        switchThumb: '#1B1840',
+        switchThumbChecked: '#FFFBEA',
         topBar: '#1B1840',
         tabBar: '#1B1840',
         tabActive: '#FFD23F',
@@ -77,10 +80,8 @@ export const retroTheme: AppTheme = {
     },
     cardShadow: '4px 4px 0px #1B1840',
     isPixelated: true,
-    buttonShadowOffset: 4,
+    hardShadowOffset: 4,
     typography: retroTypography,
     radii: retroRadii,
     borderWidths: {card: 2, divider: 2, input: 2, selected: 2, button: 2, tile: 2},
-    // Press Start 2P has no glyph for U+2212.
-    minusSign: '-',
 };

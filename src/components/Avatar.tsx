@@ -1,0 +1,45 @@
+import {Avatar as ElementsAvatar} from '@rneui/themed';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {getInitials} from '../entities/text';
+import {getTileStyle} from '../styles/getTileStyle';
+import {useAppTheme} from '../styles/useAppTheme';
+import {AppText} from './AppText';
+
+const TEXT_VARIANTS = {sm: 'caption', md: 'caption', lg: 'label', xl: 'heading'} as const;
+
+export interface Person {
+    userId: string;
+    displayName: string;
+}
+
+interface AvatarProps {
+    person: Person;
+    size?: keyof typeof TEXT_VARIANTS;
+}
+
+function getTintIndex(userId: string, tintCount: number): number {
+    return Array.from(userId).reduce((sum, character) => sum + character.charCodeAt(0), 0) % tintCount;
+}
+
+/** Decorative: the name is expected beside it. */
+export function Avatar({person, size = 'md'}: AvatarProps): ReactElement {
+    const theme = useAppTheme();
+    const tint = theme.avatarTints[getTintIndex(person.userId, theme.avatarTints.length)];
+    const initials = getInitials(person.displayName).slice(0, size === 'sm' ? 1 : 2);
+    return (
+        <View aria-hidden>
+            <ElementsAvatar
+                size={theme.sizes.avatar[size]}
+                containerStyle={[getTileStyle(theme, 'pill'), {backgroundColor: tint?.background}]}>
+                <AppText
+                    variant={TEXT_VARIANTS[size]}
+                    align="center"
+                    allowFontScaling={false}
+                    style={{color: tint?.text}}>
+                    {initials.join('')}
+                </AppText>
+            </ElementsAvatar>
+        </View>
+    );
+}

@@ -1,0 +1,49 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useFormatters} from '../hooks/useFormatters';
+import {makeStyles} from '../styles/makeStyles';
+import {AppText} from './AppText';
+import {Icon} from './Icon';
+
+interface CountdownPillProps {
+    minutesLeft: number;
+    /** Follows the duration. Defaults to "left". */
+    caption?: string;
+    large?: boolean;
+}
+
+export function CountdownPill({minutesLeft, caption, large}: CountdownPillProps): ReactElement {
+    const {t} = useTranslation();
+    const styles = useStyles();
+    const {formatDuration} = useFormatters();
+    const duration = formatDuration(Math.max(0, Math.ceil(minutesLeft)));
+    const captionText = caption ?? t('countdown.left');
+    return (
+        <View
+            accessible
+            role="timer"
+            aria-label={`${duration} ${captionText}`}
+            style={[styles.container, large ? styles.large : styles.pill]}>
+            {!large && <Icon name="timer" size="sm" color="onInverse" />}
+            <AppText variant={large ? 'amountLarge' : 'amount'} color="onInverse">
+                {duration}
+            </AppText>
+            <AppText variant={large ? 'caption' : 'secondary'} color="onInverseSecondary">
+                {captionText}
+            </AppText>
+        </View>
+    );
+}
+
+const useStyles = makeStyles(({colors, radii, spacing}) => ({
+    container: {alignItems: 'center', maxWidth: '100%', backgroundColor: colors.surfaceInverse},
+    pill: {
+        flexDirection: 'row',
+        gap: spacing.xs,
+        paddingHorizontal: spacing.md,
+        paddingVertical: spacing.xs,
+        borderRadius: radii.pill,
+    },
+    large: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md, borderRadius: radii.lg},
+}));

@@ -1,0 +1,70 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {makeStyles} from '../../styles/makeStyles';
+import {Touchable} from '../buttons/Touchable';
+import {OptionGroup} from './OptionGroup';
+import {OptionLabel} from './OptionLabel';
+import type {OptionProps} from './OptionProps';
+
+const MIN_SEGMENT_WIDTH = 80;
+
+export function SegmentedControl<Value extends string | number | null>({
+    label,
+    options,
+    value,
+    onChange,
+}: OptionProps<Value>): ReactElement {
+    const styles = useStyles();
+    return (
+        <OptionGroup role="radiogroup" label={label} style={styles.track}>
+            {options.map(option => {
+                const isSelected = option.value === value;
+                return (
+                    <Touchable
+                        key={String(option.value)}
+                        role="radio"
+                        aria-label={option.label}
+                        aria-checked={isSelected}
+                        onPress={() => onChange(option.value)}
+                        style={styles.segment}>
+                        <View style={[styles.background, isSelected && styles.selected]} />
+                        <OptionLabel option={option} color={isSelected ? 'textPrimary' : 'textSecondary'} />
+                    </Touchable>
+                );
+            })}
+        </OptionGroup>
+    );
+}
+
+const useStyles = makeStyles(({borderWidths, colors, isPixelated, radii, sizes, spacing}) => {
+    const inset = isPixelated ? 0 : 3;
+    return {
+        track: {
+            flexShrink: 1,
+            paddingLeft: borderWidths.tile,
+            borderRadius: radii.md,
+            backgroundColor: colors.surfaceMuted,
+        },
+        segment: {
+            flexGrow: 1,
+            flexShrink: 1,
+            justifyContent: 'center',
+            minWidth: MIN_SEGMENT_WIDTH,
+            minHeight: sizes.segmentedControl,
+            paddingHorizontal: spacing.md,
+            paddingVertical: spacing.xs,
+            // Outlined segments share their borders.
+            marginLeft: -borderWidths.tile,
+            borderRadius: radii.md,
+        },
+        background: {
+            position: 'absolute',
+            inset,
+            borderRadius: radii.md - inset,
+            borderWidth: borderWidths.tile,
+            borderColor: colors.borderStrong,
+            backgroundColor: isPixelated ? colors.surface : undefined,
+        },
+        selected: {borderWidth: borderWidths.input, backgroundColor: colors.surfaceSelected},
+    };
+});

@@ -1,0 +1,25 @@
+import {Skeleton as ElementsSkeleton} from '@rneui/themed';
+import type {ReactElement} from 'react';
+import {View, type DimensionValue} from 'react-native';
+import type {Radii} from '../../styles/metrics';
+import {useAppTheme} from '../../styles/useAppTheme';
+
+interface SkeletonProps {
+    width?: DimensionValue;
+    height: number;
+    radius?: keyof Radii;
+}
+
+/** One placeholder shape. A `SkeletonGroup` around it animates it and announces the loading state. */
+export function Skeleton({width = '100%', height, radius = 'xs'}: SkeletonProps): ReactElement {
+    const {colors, radii} = useAppTheme();
+    return (
+        <View aria-hidden style={{width}}>
+            <ElementsSkeleton
+                animation="none"
+                height={height}
+                style={{backgroundColor: colors.skeleton, borderRadius: radii[radius]}}
+            />
+        </View>
+    );
+}

@@ -1,0 +1,20 @@
+import type {ReactElement} from 'react';
+import type {Cuisine} from '../../entities/cuisine';
+import {useAppTheme} from '../../styles/useAppTheme';
+import {Tile} from '../Tile';
+import {Illustration} from './Illustration';
+
+interface CuisineTileProps {
+    cuisine: Cuisine;
+    size?: 'sm' | 'md' | 'lg';
+}
+
+export function CuisineTile({cuisine, size = 'md'}: CuisineTileProps): ReactElement {
+    const {cuisineTints, sizes, spacing} = useAppTheme();
+    const tileSize = sizes.cuisineTile[size];
+    return (
+        <Tile size={tileSize} radius={size === 'sm' ? 'md' : 'lg'} tint={cuisineTints[cuisine]}>
+            <Illustration name={cuisine} width={tileSize - 2 * spacing.xs} />
+        </Tile>
+    );
+}

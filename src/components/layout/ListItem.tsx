@@ -1,0 +1,112 @@
+import {ListItem as ElementsListItem, type ListItemProps as ElementsListItemProps} from '@rneui/themed';
+import type {ReactElement, ReactNode} from 'react';
+import {View, type ViewProps} from 'react-native';
+import type {ColorName, Tone} from '../../styles/colors';
+import {makeStyles} from '../../styles/makeStyles';
+import {useSoftBackground} from '../../styles/useSoftBackground';
+import {AppText} from '../AppText';
+import {Touchable} from '../buttons/Touchable';
+import {Icon, type IconName} from '../Icon';
+import {Row} from './Row';
+import {SecondaryContent} from './SecondaryContent';
+
+export interface ListItemProps extends Pick<ViewProps, 'role' | 'aria-checked' | 'aria-expanded'> {
+    title: string;
+    titleColor?: ColorName;
+    /** A caption above the title. */
+    overline?: string;
+    subtitle?: ReactNode;
+    icon?: IconName;
+    leading?: ReactNode;
+    /** Secondary text at the trailing edge, such as the current value of a setting. */
+    value?: string;
+    /** Non-interactive content at the trailing edge. */
+    trailing?: ReactNode;
+    /** A control at the trailing edge, outside the pressable area of the row. */
+    action?: ReactNode;
+    /** Defaults to true for a pressable row without `action`. */
+    chevron?: boolean;
+    tone?: Tone;
+    /** Accessible name of a pressable row. Defaults to the text of the row. */
+    label?: string;
+    onPress?: () => void;
+    onLongPress?: () => void;
+    disabled?: boolean;
+}
+
+export function ListItem(props: ListItemProps): ReactElement {
+    const {title, titleColor, overline, subtitle, icon, leading, value, trailing, action, tone, disabled} = props;
+    const {chevron = Boolean(props.onPress) && !action} = props;
+    const styles = useStyles();
+    const background = useSoftBackground(tone);
+    return (
+        <View style={[styles.row, background]}>
+            <ElementsListItem
+                {...getPressProps(props)}
+                pad={0}
+                style={styles.main}
+                containerStyle={[styles.container, Boolean(action) && styles.beforeAction]}>
+                <Row grow gap="md">
+                    {icon && <Icon name={icon} color={titleColor ?? 'textSecondary'} />}
+                    {leading}
+                    <ElementsListItem.Content style={styles.content}>
+                        {overline ? (
+                            <AppText variant="caption" color="textSecondary">
+                                {overline}
+                            </AppText>
+                        ) : null}
+                        <AppText variant="bodyStrong" color={disabled ? 'textSecondary' : titleColor}>
+                            {title}
+                        </AppText>
+                        <SecondaryContent>{subtitle}</SecondaryContent>
+                    </ElementsListItem.Content>
+                    {trailing}
+                    {value ? (
+                        <AppText color="textSecondary" align="right" style={styles.value}>
+                            {value}
+                        </AppText>
+                    ) : null}
+                    {chevron && (
+                        <View style={styles.chevron}>
+                            <Icon name="chevron-right" color="textSecondary" />
+                        </View>
+                    )}
+                </Row>
+            </ElementsListItem>
+            {action ? <Row style={styles.action}>{action}</Row> : null}
+        </View>
+    );
+}
+
+function getPressProps({onPress, onLongPress, disabled, label, role, ...props}: ListItemProps): ElementsListItemProps {
+    if (!onPress && !onLongPress) {
+        return {};
+    }
+    return {
+        Component: Touchable,
+        onPress: () => onPress?.(),
+        onLongPress,
+        disabled,
+        role,
+        'aria-label': label,
+        'aria-checked': props['aria-checked'],
+        'aria-expanded': props['aria-expanded'],
+    };
+}
+
+const useStyles = makeStyles(({borderWidths, sizes, spacing}) => ({
+    row: {flexDirection: 'row', alignItems: 'center'},
+    // A card clips its rows, so the keyboard focus ring is drawn inside.
+    main: {flex: 1, outlineOffset: -borderWidths.selected},
+    container: {
+        minHeight: sizes.listItem,
+        paddingVertical: spacing.sm,
+        paddingHorizontal: spacing.cardPadding,
+        backgroundColor: 'transparent',
+    },
+    beforeAction: {paddingRight: spacing.sm},
+    content: {alignItems: 'stretch', paddingVertical: spacing.xxs},
+    value: {maxWidth: '45%'},
+    chevron: {marginLeft: -spacing.sm},
+    action: {maxWidth: '65%', paddingRight: spacing.cardPadding, paddingVertical: spacing.xs},
+}));

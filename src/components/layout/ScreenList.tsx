@@ -1,0 +1,33 @@
+import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
+import type {ReactElement, Ref} from 'react';
+import {makeStyles} from '../../styles/makeStyles';
+import {useContentStyles} from './useContentStyles';
+import {useRefreshControl, type RefreshHandler} from './useRefreshControl';
+
+interface ScreenListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh' | 'refreshing'> {
+    onRefresh?: RefreshHandler;
+    ref?: Ref<FlashListRef<Item>>;
+}
+
+/** A FlashList with the padding of a screen. Its parent is `<Screen scroll={false}>`. */
+export function ScreenList<Item>({onRefresh, ...listProps}: ScreenListProps<Item>): ReactElement {
+    const styles = useStyles();
+    const {padding} = useContentStyles();
+    const refreshControl = useRefreshControl(onRefresh);
+    return (
+        <FlashList
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={{disabled: true}}
+            refreshControl={refreshControl}
+            contentContainerStyle={padding}
+            ListHeaderComponentStyle={styles.header}
+            ListFooterComponentStyle={styles.footer}
+            {...listProps}
+        />
+    );
+}
+
+const useStyles = makeStyles(({spacing}) => ({
+    header: {gap: spacing.cardGap, paddingBottom: spacing.cardGap},
+    footer: {gap: spacing.cardGap, paddingTop: spacing.cardGap},
+}));

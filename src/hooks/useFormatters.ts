@@ -1,0 +1,9 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {createFormatters, type Formatters} from '../locales/createFormatters';
+
+/** Formats money, times, dates and lists in the current language. */
+export function useFormatters(): Formatters {
+    const {t, i18n} = useTranslation();
+    return useMemo(() => createFormatters(t, i18n.language), [t, i18n.language]);
+}
