@@ -14,15 +14,22 @@ export default defineConfig(({mode}) => ({
     envDir: '..',
     envPrefix: 'SUPPORT_EMAIL',
     plugins: [react()],
-    define: {__DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis'},
-    resolve: {alias: [{find: /^react-native$/, replacement: 'react-native-web'}], extensions},
+    // Globals that Metro provides and React Native libraries read.
+    define: {__DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis', 'process.env': '{}'},
+    resolve: {
+        alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
+        extensions,
+        // Without `jsnext:main`, with which moment's locales would register on a second copy of moment.
+        mainFields: ['browser', 'module', 'main'],
+    },
     optimizeDeps: {rolldownOptions: {moduleTypes, resolve: {extensions}}},
     build: {
         outDir: '../dist/web',
         emptyOutDir: true,
         // The Content Security Policy allows no `data:` fonts.
         assetsInlineLimit: 0,
-        rolldownOptions: {moduleTypes},
+        // Reanimated's native-only modules import names that its browser build does not export.
+        rolldownOptions: {moduleTypes, shimMissingExports: true},
     },
     server: {proxy: {'^/(?!app/)': `http://127.0.0.1:${apiPort}`}},
 }));

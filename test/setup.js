@@ -10,3 +10,9 @@ jest.mock('react-native-reanimated', () => ({
 }));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+
+// react-native-navigation's mock calls `connect()`, which remx has deprecated in favour of `observer`.
+jest.mock('remx', () => {
+    const remx = jest.requireActual('remx');
+    return {...remx, connect: () => remx.observer};
+});

@@ -9,12 +9,12 @@ export interface ConfirmOptions {
     message?: string;
     confirmLabel: string;
     cancelLabel?: string;
-    isDestructive?: boolean;
+    destructive?: boolean;
 }
 
 export interface ActionsOptions {
     title: string;
-    actions: {label: string; icon: LucideIconName; isDestructive?: boolean; onPress: () => void}[];
+    actions: {label: string; icon: LucideIconName; destructive?: boolean; onPress: () => void}[];
 }
 
 export interface SnackbarOptions {
@@ -31,10 +31,12 @@ export interface AppNavigator {
     openDetail: OpenScreen;
     /** Opens a task in a stack of its own, with a Close button. */
     showModal: OpenScreen;
-    /** Opens a screen as a bottom sheet. A sheet closes when it opens anything but another sheet. */
+    /** Opens a screen that renders `BottomSheet`. A sheet closes when it opens any screen but another sheet. */
     showSheet: OpenScreen;
     /** Closes this screen without asking about unsaved changes. */
     close: () => void;
+    /** Closes this screen as its Back button does: asks first if it has unsaved changes. */
+    requestClose: () => void;
     /** Closes the modal that holds this screen, with all its screens. */
     closeModal: () => void;
     /** Closes everything above the root screen. */

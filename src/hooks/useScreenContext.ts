@@ -16,7 +16,8 @@ export interface ScreenContextValue {
     hasTabBar: boolean;
     /** Defined for tab roots only. */
     detailColumn?: DetailColumn;
-    setTopBar: (topBar: TopBar) => void;
+    /** Undefined for sheets. */
+    setTopBar?: (topBar: TopBar) => void;
     /** Marks the screen as having unsaved changes, until the returned function is called. */
     registerUnsavedChanges: () => () => void;
 }

@@ -13,7 +13,7 @@ export function useTopBar(topBar: TopBar): void {
 
     useLayoutEffect(() => {
         const {leftButton, rightButtons, ...titles} = topBarRef.current;
-        setTopBar({
+        setTopBar?.({
             ...titles,
             leftButton: leftButton && {...leftButton, onPress: () => topBarRef.current.leftButton?.onPress()},
             rightButtons: rightButtons?.map((button, index) => ({

@@ -1,0 +1,66 @@
+import {openSample, renderSampleApp} from './renderSampleApp';
+import {fireEvent} from '@testing-library/react-native';
+import {
+    overlay,
+    PHONE_WIDTH,
+    press,
+    pressHardwareBack,
+    pressTab,
+    setWindowWidth,
+    TABLET_WIDTH,
+    visibleScreen,
+} from '../../test/navigation';
+
+function getVisibleScreenIds() {
+    return visibleScreen.getAllByText(/ is visible$/).map(text => text.props.children.split(' ')[0]);
+}
+
+beforeEach(() => renderSampleApp({windowWidth: TABLET_WIDTH}));
+
+test('a tab without a detail shows a placeholder', async () => {
+    await pressTab('Ledger');
+    expect(visibleScreen.getByText('Pick a balance')).toBeOnTheScreen();
+});
+
+test('the default detail shows in two columns only', async () => {
+    await pressTab('Restaurants');
+    expect(getVisibleScreenIds()).toEqual(['restaurants', 'default']);
+    setWindowWidth(PHONE_WIDTH);
+    expect(getVisibleScreenIds()).toEqual(['restaurants']);
+});
+
+describe('with an open detail', () => {
+    beforeEach(() => openSample('today', 'openDetail', 'first'));
+
+    test('openDetail replaces it', async () => {
+        await openSample('today', 'openDetail', 'second');
+        expect(getVisibleScreenIds()).toEqual(['today', 'second']);
+        expect(visibleScreen.queryByRole('button', {name: 'Back'})).toBeNull();
+    });
+
+    test('a push stays in the column and has a Back button', async () => {
+        await openSample('first', 'push', 'second');
+        expect(getVisibleScreenIds()).toEqual(['today', 'second']);
+        await press(visibleScreen.getByRole('button', {name: 'Back'}));
+        expect(getVisibleScreenIds()).toEqual(['today', 'first']);
+    });
+
+    test('Android Back pops the column', async () => {
+        await openSample('first', 'push', 'second');
+        await pressHardwareBack();
+        expect(getVisibleScreenIds()).toEqual(['today', 'first']);
+    });
+
+    test('narrowing the window keeps its typed text', () => {
+        fireEvent.changeText(visibleScreen.getByLabelText('first note'), 'No onions');
+        setWindowWidth(PHONE_WIDTH);
+        expect(getVisibleScreenIds()).toEqual(['first']);
+        expect(visibleScreen.getByDisplayValue('No onions')).toBeOnTheScreen();
+    });
+
+    test('openDetail asks before it discards typed text', async () => {
+        fireEvent.changeText(visibleScreen.getByLabelText('first note'), 'No onions');
+        await openSample('today', 'openDetail', 'second');
+        expect(overlay.getByText('Discard your changes?')).toBeOnTheScreen();
+    });
+});

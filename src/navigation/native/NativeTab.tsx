@@ -1,0 +1,68 @@
+import {type ReactElement, useEffect, useState, useSyncExternalStore} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Navigation, type NavigationProps} from 'react-native-navigation';
+
+import type {TabName} from '../../definitions/Route';
+import type {TopBar} from '../../definitions/TopBar';
+import {useLedgerBadgeCount} from '../../hooks/useLedgerBadgeCount';
+import {useAppTheme} from '../../styles/useAppTheme';
+import {ObservableValue} from '../ObservableValue';
+import {TAB_NAMES} from '../roots';
+import type {StackEntry} from '../stackEntries';
+import {confirmDiscard} from '../unsavedChanges';
+import {StackScreen, type StackScreenProps} from '../views/StackScreen';
+import {TabColumns} from '../views/TabColumns';
+import {useIsComponentVisible} from './componentVisibility';
+import {getTabStackId} from './layouts';
+import {useLinkTarget} from './linkTarget';
+import {createTabCommands} from './nativeCommands';
+import {getTabOptions} from './themeOptions';
+import {useHardwareBack} from './useHardwareBack';
+import {useNativeTopBar} from './useNativeTopBar';
+
+function DetailScreen(props: StackScreenProps): ReactElement {
+    const {entry, commands, isVisible, canClose} = props;
+    useHardwareBack(isVisible && canClose, () => confirmDiscard([entry.id], commands.close));
+    return <StackScreen {...props} hasTabBar />;
+}
+
+function LedgerTabBadge(): null {
+    const badgeCount = useLedgerBadgeCount();
+    useEffect(() => {
+        Navigation.mergeOptions(getTabStackId('Ledger'), {bottomTab: {badge: badgeCount > 0 ? `${badgeCount}` : ''}});
+    }, [badgeCount]);
+    return null;
+}
+
+export function NativeTab({componentId, tabName}: {tabName: TabName} & NavigationProps): ReactElement {
+    const {t} = useTranslation('navigation');
+    const theme = useAppTheme();
+    const label = t(`tabs.${tabName}`);
+    const [details] = useState(() => new ObservableValue<StackEntry[]>([]));
+    const [commands] = useState(() => createTabCommands(componentId, details));
+    const [topBar, setTopBar] = useState<TopBar>({title: label});
+    const detailEntries = useSyncExternalStore(details.subscribe, details.getValue);
+    const isVisible = useIsComponentVisible(componentId, tabName === TAB_NAMES[0]);
+
+    useNativeTopBar(componentId, topBar);
+    useLinkTarget(componentId, tabName, commands, details);
+    useEffect(() => {
+        const {bottomTab, bottomTabs} = getTabOptions(theme);
+        Navigation.mergeOptions(getTabStackId(tabName), {bottomTabs, bottomTab: {...bottomTab, text: label}});
+    }, [label, tabName, theme]);
+
+    return (
+        <>
+            {tabName === 'Ledger' && <LedgerTabBadge />}
+            <TabColumns
+                tabName={tabName}
+                commands={commands}
+                isVisible={isVisible}
+                details={detailEntries}
+                updateDetails={details.updateValue}
+                setTopBar={setTopBar}
+                DetailScreen={DetailScreen}
+            />
+        </>
+    );
+}

@@ -1,0 +1,49 @@
+import type {ReactElement} from 'react';
+import {Keyboard} from 'react-native';
+import {Navigation} from 'react-native-navigation';
+import {initialWindowMetrics} from 'react-native-safe-area-context';
+
+import {type ActiveDialog, activeDialog, type ActiveSnackbar, activeSnackbar, closeDialog} from '../overlays';
+import {DialogView} from '../views/DialogView';
+import {SnackbarView} from '../views/SnackbarView';
+import {TRANSPARENT_OPTIONS} from './layouts';
+import {useHardwareBack} from './useHardwareBack';
+
+export function NativeDialog({overlay}: {overlay: ActiveDialog}): ReactElement {
+    useHardwareBack(true, () => closeDialog(false));
+    return <DialogView dialog={overlay} />;
+}
+
+export function NativeSnackbar({overlay}: {overlay: ActiveSnackbar}): ReactElement {
+    const bottomInset = Keyboard.metrics()?.height ?? initialWindowMetrics?.insets.bottom;
+    return <SnackbarView snackbar={overlay} bottomInset={bottomInset} />;
+}
+
+/** Returns a listener that shows, replaces or dismisses the native overlay `name` to match `getOverlay()`. */
+function createOverlayListener(name: 'Dialog' | 'Snackbar', getOverlay: () => {id: string} | undefined): () => void {
+    const isModal = name === 'Dialog';
+    const options = {...TRANSPARENT_OPTIONS, overlay: {interceptTouchOutside: isModal}};
+    let shownId: string | undefined;
+
+    return () => {
+        const overlay = getOverlay();
+        if (shownId) {
+            Navigation.dismissOverlay(shownId);
+        }
+        shownId = overlay?.id;
+        if (overlay) {
+            if (isModal) {
+                Keyboard.dismiss();
+            }
+            Navigation.showOverlay({component: {id: overlay.id, name, passProps: {overlay}, options}});
+        }
+    };
+}
+
+const updateDialogOverlay = createOverlayListener('Dialog', activeDialog.getValue);
+const updateSnackbarOverlay = createOverlayListener('Snackbar', activeSnackbar.getValue);
+
+export function startOverlays(): void {
+    activeDialog.subscribe(updateDialogOverlay);
+    activeSnackbar.subscribe(updateSnackbarOverlay);
+}

@@ -1,0 +1,6 @@
+import {useTopBar} from '../../hooks/useTopBar';
+
+export function DisplayNameScreen(): null {
+    useTopBar({title: 'DisplayName'});
+    return null;
+}

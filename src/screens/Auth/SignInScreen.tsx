@@ -1,0 +1,6 @@
+import {useTopBar} from '../../hooks/useTopBar';
+
+export function SignInScreen(): null {
+    useTopBar({title: 'SignIn'});
+    return null;
+}

@@ -1,0 +1,6 @@
+import {useTopBar} from '../../hooks/useTopBar';
+
+export function JoinScreen(): null {
+    useTopBar({title: 'Join'});
+    return null;
+}

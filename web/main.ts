@@ -1,0 +1,4 @@
+import {createBrowserAdapters} from './adapters';
+import {startBrowserApp} from './startBrowserApp';
+
+startBrowserApp(createBrowserAdapters());
