@@ -25,7 +25,7 @@ export function fillDetailColumn(entries: StackEntry[], updateEntries: UpdateEnt
 export function createDetailCommands(
     tabCommands: StackCommands,
     updateEntries: UpdateEntries,
-    entryId: string,
+    {id, presentation}: StackEntry,
 ): StackCommands {
     function push(route: Route): void {
         updateEntries(entries => [...entries, createEntry(route, 'push')]);
@@ -35,7 +35,7 @@ export function createDetailCommands(
         ...tabCommands,
         push,
         openDetail: push,
-        replace: route => updateEntries(entries => [...getEntriesBelow(entries, entryId), createEntry(route, 'push')]),
-        close: () => updateEntries(entries => getEntriesBelow(entries, entryId)),
+        replace: route => updateEntries(entries => [...getEntriesBelow(entries, id), createEntry(route, presentation)]),
+        close: () => updateEntries(entries => getEntriesBelow(entries, id)),
     };
 }

@@ -58,7 +58,7 @@ function Columns({tabName, details, updateDetails, DetailScreen, ...hostProps}: 
                     <View key={entry.id} style={[styles.fill, !isDisplayed && styles.hidden]}>
                         <DetailScreen
                             entry={entry}
-                            commands={createDetailCommands(hostProps.commands, updateDetails, entry.id)}
+                            commands={createDetailCommands(hostProps.commands, updateDetails, entry)}
                             isVisible={hostProps.isVisible && isDisplayed}
                             canClose={entry.presentation === 'push' || !isTwoColumn}
                         />
