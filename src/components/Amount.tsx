@@ -7,6 +7,7 @@ import {AppText, type AppTextProps} from './AppText';
 
 /** Large amounts with more characters than "€100.00" shrink to about its width. */
 const FULL_SIZE_LENGTH = 7;
+const FADE_START_OPACITY = 0.2;
 
 interface AmountProps extends Pick<AppTextProps, 'variant' | 'color' | 'align'> {
     cents: number;
@@ -43,7 +44,7 @@ function useFadeOnChange(cents: number): Animated.Value {
 
     useEffect(() => {
         if (previousCents.current !== cents && !isMotionReduced()) {
-            opacity.setValue(0);
+            opacity.setValue(FADE_START_OPACITY);
             createTransition(theme, opacity, 1, theme.durationsMs.amountChange).start();
         }
         previousCents.current = cents;

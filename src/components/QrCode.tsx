@@ -5,7 +5,7 @@ import {makeStyles} from '../styles/makeStyles';
 import {useAppTheme} from '../styles/useAppTheme';
 
 const SIZE = 180;
-/** Four modules of a symbol of 33 modules, which a link or a bank transfer reaches. */
+/** At least four modules for symbols from 33 modules across, the size of a link or a bank transfer. */
 const QUIET_ZONE = 22;
 
 interface QrCodeProps {

@@ -42,15 +42,16 @@ export const standardTypography: Typography = {
     tabLabel: {fontFamily: 'Figtree-SemiBold', fontSize: 11, lineHeight: 14},
 };
 
+// Letter spacing turns off the ligatures of Press Start 2P, which squeeze "fi" into one cell.
 export const retroTypography: Typography = {
     amountHero: {fontFamily: 'PressStart2P-Regular', fontSize: 28, lineHeight: 48, fontVariant: ['tabular-nums']},
-    display: {fontFamily: 'PressStart2P-Regular', fontSize: 20, lineHeight: 32},
+    display: {fontFamily: 'PressStart2P-Regular', fontSize: 20, lineHeight: 32, letterSpacing: -1},
     amountLarge: {fontFamily: 'PressStart2P-Regular', fontSize: 18, lineHeight: 32, fontVariant: ['tabular-nums']},
-    title: {fontFamily: 'PressStart2P-Regular', fontSize: 16, lineHeight: 28},
-    heading: {fontFamily: 'PressStart2P-Regular', fontSize: 14, lineHeight: 24},
-    topBarTitle: {fontFamily: 'PressStart2P-Regular', fontSize: 14, lineHeight: 22},
+    title: {fontFamily: 'PressStart2P-Regular', fontSize: 16, lineHeight: 28, letterSpacing: -0.5},
+    heading: {fontFamily: 'PressStart2P-Regular', fontSize: 14, lineHeight: 24, letterSpacing: -0.5},
+    topBarTitle: {fontFamily: 'PressStart2P-Regular', fontSize: 14, lineHeight: 22, letterSpacing: -0.5},
     amount: {fontFamily: 'Jersey15-Regular', fontSize: 24, lineHeight: 24, fontVariant: ['tabular-nums']},
-    button: {fontFamily: 'PressStart2P-Regular', fontSize: 14, lineHeight: 24},
+    button: {fontFamily: 'PressStart2P-Regular', fontSize: 14, lineHeight: 24, letterSpacing: -0.5},
     body: {fontFamily: 'Jersey15-Regular', fontSize: 20, lineHeight: 22, letterSpacing: 0.2},
     bodyStrong: {fontFamily: 'Jersey15-Regular', fontSize: 22, lineHeight: 22, letterSpacing: 0.2},
     secondary: {fontFamily: 'Jersey15-Regular', fontSize: 18, lineHeight: 20, letterSpacing: 0.2},

@@ -27,7 +27,7 @@ export function LabeledButton({title, label, icon, amount, size, ...buttonProps}
             {...buttonProps}
             label={label ?? (amount ? `${title} ${amount}` : title)}
             radius={size === 'regular' ? 'lg' : 'md'}
-            contentStyle={styles[size]}>
+            contentStyle={[styles[size], size === 'compact' && icon && styles.compactWithIcon]}>
             {icon && <Icon name={icon} color={foreground} size={size === 'text' ? 'sm' : 'md'} />}
             <AppText variant={textVariant} color={foreground} align={amount ? 'left' : 'center'}>
                 {title}
@@ -44,6 +44,7 @@ export function LabeledButton({title, label, icon, amount, size, ...buttonProps}
 const useStyles = makeStyles(({sizes, spacing}) => ({
     regular: {minHeight: sizes.button, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm},
     compact: {minHeight: sizes.buttonCompact, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs},
+    compactWithIcon: {paddingHorizontal: spacing.md},
     text: {minHeight: sizes.touchTarget, paddingHorizontal: spacing.xs},
     amount: {marginLeft: 'auto', flexShrink: 0, fontVariant: ['tabular-nums']},
 }));

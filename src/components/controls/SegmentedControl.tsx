@@ -17,7 +17,7 @@ export function SegmentedControl<Value extends string | number | null>({
     const styles = useStyles();
     return (
         <OptionGroup role="radiogroup" label={label} style={styles.track}>
-            {options.map(option => {
+            {options.map((option, index) => {
                 const isSelected = option.value === value;
                 return (
                     <Touchable
@@ -26,7 +26,7 @@ export function SegmentedControl<Value extends string | number | null>({
                         aria-label={option.label}
                         aria-checked={isSelected}
                         onPress={() => onChange(option.value)}
-                        style={styles.segment}>
+                        style={[styles.segment, index > 0 && styles.sharedBorder]}>
                         <View style={[styles.background, isSelected && styles.selected]} />
                         <OptionLabel option={option} color={isSelected ? 'textPrimary' : 'textSecondary'} />
                     </Touchable>
@@ -41,7 +41,6 @@ const useStyles = makeStyles(({borderWidths, colors, isPixelated, radii, sizes, 
     return {
         track: {
             flexShrink: 1,
-            paddingLeft: borderWidths.tile,
             borderRadius: radii.md,
             backgroundColor: colors.surfaceMuted,
         },
@@ -53,10 +52,9 @@ const useStyles = makeStyles(({borderWidths, colors, isPixelated, radii, sizes, 
             minHeight: sizes.segmentedControl,
             paddingHorizontal: spacing.md,
             paddingVertical: spacing.xs,
-            // Outlined segments share their borders.
-            marginLeft: -borderWidths.tile,
             borderRadius: radii.md,
         },
+        sharedBorder: {marginLeft: -borderWidths.tile},
         background: {
             position: 'absolute',
             inset,

@@ -1,4 +1,3 @@
-import {Skeleton as ElementsSkeleton} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import {View, type DimensionValue} from 'react-native';
 import type {Radii} from '../../styles/metrics';
@@ -10,16 +9,11 @@ interface SkeletonProps {
     radius?: keyof Radii;
 }
 
-/** One placeholder shape. A `SkeletonGroup` around it animates it and announces the loading state. */
+/**
+ * One placeholder shape. A `SkeletonGroup` around it animates it and announces the loading state.
+ * RNEUI's Skeleton is not used, because its animation loop keeps running after it unmounts.
+ */
 export function Skeleton({width = '100%', height, radius = 'xs'}: SkeletonProps): ReactElement {
     const {colors, radii} = useAppTheme();
-    return (
-        <View aria-hidden style={{width}}>
-            <ElementsSkeleton
-                animation="none"
-                height={height}
-                style={{backgroundColor: colors.skeleton, borderRadius: radii[radius]}}
-            />
-        </View>
-    );
+    return <View style={{width, height, backgroundColor: colors.skeleton, borderRadius: radii[radius]}} />;
 }

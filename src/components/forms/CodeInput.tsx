@@ -17,6 +17,13 @@ interface CodeInputProps extends Pick<
     length: number;
 }
 
+/** A complete code that is pasted after `previousCode` replaces it. */
+function extractCode(text: string, previousCode: string, length: number): string {
+    const digits = text.replace(/\D/g, '');
+    const appendedDigits = digits.startsWith(previousCode) ? digits.slice(previousCode.length) : '';
+    return (appendedDigits.length >= length ? appendedDigits : digits).slice(0, length);
+}
+
 /** One invisible input over the cells, so that pasting and one-time-code autofill work. */
 export function CodeInput({label, length, error, onChangeText, ...inputProps}: CodeInputProps): ReactElement {
     const {colorScheme} = useAppTheme();
@@ -48,7 +55,7 @@ export function CodeInput({label, length, error, onChangeText, ...inputProps}: C
                     autoComplete="one-time-code"
                     inputMode="numeric"
                     keyboardAppearance={colorScheme}
-                    onChangeText={text => onChangeText(text.replace(/\D/g, '').slice(0, length))}
+                    onChangeText={text => onChangeText(extractCode(text, value, length))}
                     onFocus={() => setIsFocused(true)}
                     onBlur={() => setIsFocused(false)}
                     style={[StyleSheet.absoluteFill, styles.input]}

@@ -95,7 +95,7 @@ const useStyles = makeStyles(({colors, spacing}) => ({
         outlineStyle: 'solid',
         outlineWidth: 0,
     },
-    numeric: {paddingLeft: spacing.xs, paddingRight: spacing.sm, fontVariant: ['tabular-nums']},
+    numeric: {paddingHorizontal: spacing.sm, fontVariant: ['tabular-nums']},
     multiline: {minHeight: MULTILINE_HEIGHT, paddingTop: spacing.md, paddingBottom: spacing.md, verticalAlign: 'top'},
     action: {paddingRight: spacing.sm},
 }));

@@ -1,4 +1,4 @@
-import {ListItem as ElementsListItem, type ListItemProps as ElementsListItemProps} from '@rneui/themed';
+import {ListItem as ElementsListItem} from '@rneui/themed';
 import type {ReactElement, ReactNode} from 'react';
 import {View, type ViewProps} from 'react-native';
 import type {ColorName, Tone} from '../../styles/colors';
@@ -35,63 +35,66 @@ export interface ListItemProps extends Pick<ViewProps, 'role' | 'aria-checked' |
 }
 
 export function ListItem(props: ListItemProps): ReactElement {
-    const {title, titleColor, overline, subtitle, icon, leading, value, trailing, action, tone, disabled} = props;
-    const {chevron = Boolean(props.onPress) && !action} = props;
+    const {action, tone, label, role, onPress, onLongPress, disabled} = props;
     const styles = useStyles();
     const background = useSoftBackground(tone);
+    const content = <ListItemContent {...props} />;
     return (
         <View style={[styles.row, background]}>
-            <ElementsListItem
-                {...getPressProps(props)}
-                pad={0}
-                style={styles.main}
-                containerStyle={[styles.container, Boolean(action) && styles.beforeAction]}>
-                <Row grow gap="md">
-                    {icon && <Icon name={icon} color={titleColor ?? 'textSecondary'} />}
-                    {leading}
-                    <ElementsListItem.Content style={styles.content}>
-                        {overline ? (
-                            <AppText variant="caption" color="textSecondary">
-                                {overline}
-                            </AppText>
-                        ) : null}
-                        <AppText variant="bodyStrong" color={disabled ? 'textSecondary' : titleColor}>
-                            {title}
-                        </AppText>
-                        <SecondaryContent>{subtitle}</SecondaryContent>
-                    </ElementsListItem.Content>
-                    {trailing}
-                    {value ? (
-                        <AppText color="textSecondary" align="right" style={styles.value}>
-                            {value}
-                        </AppText>
-                    ) : null}
-                    {chevron && (
-                        <View style={styles.chevron}>
-                            <Icon name="chevron-right" color="textSecondary" />
-                        </View>
-                    )}
-                </Row>
-            </ElementsListItem>
+            {onPress || onLongPress ? (
+                <Touchable
+                    role={role}
+                    aria-label={label}
+                    aria-checked={props['aria-checked']}
+                    aria-expanded={props['aria-expanded']}
+                    disabled={disabled}
+                    onPress={() => onPress?.()}
+                    onLongPress={onLongPress}
+                    style={styles.main}>
+                    {content}
+                </Touchable>
+            ) : (
+                <View style={styles.main}>{content}</View>
+            )}
             {action ? <Row style={styles.action}>{action}</Row> : null}
         </View>
     );
 }
 
-function getPressProps({onPress, onLongPress, disabled, label, role, ...props}: ListItemProps): ElementsListItemProps {
-    if (!onPress && !onLongPress) {
-        return {};
-    }
-    return {
-        Component: Touchable,
-        onPress: () => onPress?.(),
-        onLongPress,
-        disabled,
-        role,
-        'aria-label': label,
-        'aria-checked': props['aria-checked'],
-        'aria-expanded': props['aria-expanded'],
-    };
+function ListItemContent(props: ListItemProps): ReactElement {
+    const {title, titleColor, overline, subtitle, icon, leading, value, trailing, action, disabled} = props;
+    const {chevron = Boolean(props.onPress) && !action} = props;
+    const styles = useStyles();
+    return (
+        <ElementsListItem containerStyle={[styles.container, Boolean(action) && styles.beforeAction]}>
+            <Row grow gap="md">
+                {icon && <Icon name={icon} color={titleColor ?? 'textSecondary'} />}
+                {leading}
+                <ElementsListItem.Content style={styles.content}>
+                    {overline ? (
+                        <AppText variant="caption" color="textSecondary">
+                            {overline}
+                        </AppText>
+                    ) : null}
+                    <AppText variant="bodyStrong" color={disabled ? 'textSecondary' : titleColor}>
+                        {title}
+                    </AppText>
+                    <SecondaryContent>{subtitle}</SecondaryContent>
+                </ElementsListItem.Content>
+                {trailing}
+                {value ? (
+                    <AppText color="textSecondary" align="right" style={styles.value}>
+                        {value}
+                    </AppText>
+                ) : null}
+                {chevron && (
+                    <View style={styles.chevron}>
+                        <Icon name="chevron-right" color="textSecondary" />
+                    </View>
+                )}
+            </Row>
+        </ElementsListItem>
+    );
 }
 
 const useStyles = makeStyles(({borderWidths, sizes, spacing}) => ({
@@ -101,7 +104,8 @@ const useStyles = makeStyles(({borderWidths, sizes, spacing}) => ({
     container: {
         minHeight: sizes.listItem,
         paddingVertical: spacing.sm,
-        paddingHorizontal: spacing.cardPadding,
+        paddingLeft: spacing.cardPadding,
+        paddingRight: spacing.cardPadding,
         backgroundColor: 'transparent',
     },
     beforeAction: {paddingRight: spacing.sm},

@@ -10,15 +10,27 @@ export interface StackProps extends ViewProps {
     justify?: ViewStyle['justifyContent'];
     /** Fills the free space of its parent. */
     grow?: boolean;
+    /** In a wrapping `Row`, the width below which it moves to the next line. */
+    minWidth?: number;
 }
 
-export function Stack({gap = 'md', padding, align, justify, grow, style, ...viewProps}: StackProps): ReactElement {
+export function Stack({
+    gap = 'md',
+    padding,
+    align,
+    justify,
+    grow,
+    minWidth,
+    style,
+    ...viewProps
+}: StackProps): ReactElement {
     const {spacing} = useAppTheme();
     const layout = {
         gap: spacing[gap],
         padding: padding && spacing[padding],
         alignItems: align,
         justifyContent: justify,
+        minWidth,
     };
     return <View {...viewProps} style={[layout, grow && styles.grow, style]} />;
 }

@@ -1,0 +1,51 @@
+import {i18n} from '../../src/locales';
+import {createFormatters} from '../../src/locales/createFormatters';
+
+const formatters = createFormatters(i18n.t, 'en');
+
+test('formats a group-local date as that calendar day', () => {
+    expect(formatters.formatLongDate('2027-02-01')).toBe('Monday, 1 February');
+});
+
+test('uses the 24-hour clock in English', () => {
+    expect(formatters.formatTimeOfDay('13:05:00')).toBe('13:05');
+});
+
+test.each([
+    ['de', 'Sonntag'],
+    ['fr', 'dimanche'],
+    ['es', 'domingo'],
+    ['it', 'domenica'],
+    ['nl', 'zondag'],
+])('names ISO weekday 7 in %s', (language, expectedName) => {
+    expect(createFormatters(i18n.t, language).formatWeekday(7)).toBe(expectedName);
+});
+
+test.each([
+    ['2027-01-12', 'Today'],
+    ['2027-01-13', 'Tomorrow'],
+    ['2027-01-11', 'Yesterday'],
+    ['2027-01-08', 'Friday'],
+    ['2027-01-19', '19 Jan'],
+    ['2026-12-24', '24 Dec 2026'],
+])('formats %s relative to 2027-01-12 as %s', (date, expectedText) => {
+    expect(formatters.formatRelativeDay(date, '2027-01-12')).toBe(expectedText);
+});
+
+test.each([
+    [18, '18 min'],
+    [120, '2 h'],
+    [125, '2 h 5 min'],
+])('formats %d minutes as %s', (minutes, expectedText) => {
+    expect(formatters.formatDuration(minutes)).toBe(expectedText);
+});
+
+test.each([
+    [[], ''],
+    [['Tom'], 'Tom'],
+    [['Tom', 'Daan'], 'Tom and Daan'],
+    [['Tom', 'Daan', 'Léa'], 'Tom, Daan and Léa'],
+    [['Tom', 'Daan', 'Léa', 'Mia'], 'Tom, Daan and 2 others'],
+])('lists %j in at most three items', (names, expectedText) => {
+    expect(formatters.formatList(names, 3)).toBe(expectedText);
+});
