@@ -4,6 +4,7 @@ import {makeStyles} from '../../styles/makeStyles';
 import {useTransitionValue} from '../../styles/useTransitionValue';
 import {AppText} from '../AppText';
 import {Touchable} from '../buttons/Touchable';
+import {useAnnouncement} from './useAnnouncement';
 
 interface SnackbarProps {
     message: string;
@@ -13,9 +14,10 @@ interface SnackbarProps {
 export function Snackbar({message, action}: SnackbarProps): ReactElement {
     const styles = useStyles();
     const opacity = useTransitionValue(1, 'stateChange', 0);
+    useAnnouncement(message);
     return (
         <Animated.View style={[styles.snackbar, {opacity}]}>
-            <AppText role="alert" aria-live="polite" variant="label" color="onInverse" style={styles.message}>
+            <AppText role="alert" variant="label" color="onInverse" style={styles.message}>
                 {message}
             </AppText>
             {action && (

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {useAnnouncement} from '../feedback/useAnnouncement';
 import {IconLabel} from '../IconLabel';
 
 interface FieldErrorProps {
@@ -6,5 +7,6 @@ interface FieldErrorProps {
 }
 
 export function FieldError({message}: FieldErrorProps): ReactElement {
+    useAnnouncement(message);
     return <IconLabel role="alert" icon="circle-alert" variant="label" color="error" text={message} />;
 }

@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useHasTabBar} from '../../hooks/useHasTabBar';
 import {makeStyles} from '../../styles/makeStyles';
 import {AppText} from '../AppText';
+import {useAnnouncement} from '../feedback/useAnnouncement';
 import {Stack} from './Stack';
 import {useContentStyles} from './useContentStyles';
 
@@ -22,6 +23,7 @@ export function BottomActionBar({footer, footerHint, footerError}: FooterProps):
     const {bottom} = useSafeAreaInsets();
     const hasTabBar = useHasTabBar();
     const safeArea = {paddingBottom: bottom};
+    useAnnouncement(footerError);
 
     if (!footer && !footerHint && !footerError) {
         return <View style={safeArea} />;
