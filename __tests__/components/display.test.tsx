@@ -13,7 +13,7 @@ import '../../src/locales';
 import {AppThemeProvider} from '../../src/styles/AppThemeProvider';
 
 test('AvatarStack counts the people beyond four', () => {
-    const people = ['Mia', 'Tom', 'Léa', 'Daan', 'Omar', 'Priya'].map(name => ({userId: name, displayName: name}));
+    const people = ['Mia', 'Tom', 'Léa', 'Daan', 'Omar', 'Priya'].map(name => ({id: name, displayName: name}));
     render(<AvatarStack people={people} />);
     expect(screen.getByRole('img', {name: 'Mia, Tom, Léa, Daan and 2 others'})).toHaveTextContent('MTLD+2');
 });

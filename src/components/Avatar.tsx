@@ -9,8 +9,9 @@ import {AppText} from './AppText';
 const TEXT_VARIANTS = {sm: 'caption', md: 'caption', lg: 'label', xl: 'heading'} as const;
 
 export interface Person {
-    userId: string;
-    displayName: string;
+    id: string;
+    /** Null for a deleted account. */
+    displayName: string | null;
 }
 
 interface AvatarProps {
@@ -25,8 +26,8 @@ function getTintIndex(userId: string, tintCount: number): number {
 /** Decorative: the name is expected beside it. */
 export function Avatar({person, size = 'md'}: AvatarProps): ReactElement {
     const theme = useAppTheme();
-    const tint = theme.avatarTints[getTintIndex(person.userId, theme.avatarTints.length)];
-    const initials = getInitials(person.displayName).slice(0, size === 'sm' ? 1 : 2);
+    const tint = theme.avatarTints[getTintIndex(person.id, theme.avatarTints.length)];
+    const initials = getInitials(person.displayName ?? '?').slice(0, size === 'sm' ? 1 : 2);
     return (
         <View aria-hidden>
             <ElementsAvatar

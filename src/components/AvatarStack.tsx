@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useFormatters} from '../hooks/useFormatters';
 import {makeStyles} from '../styles/makeStyles';
@@ -16,11 +17,12 @@ interface AvatarStackProps {
 }
 
 export function AvatarStack({people, size = 'sm'}: AvatarStackProps): ReactElement | null {
+    const {t} = useTranslation();
     const {sizes} = useAppTheme();
     const styles = useStyles();
     const {formatList} = useFormatters();
     const overflowCount = people.length - MAX_AVATAR_COUNT;
-    const names = people.map(person => person.displayName);
+    const names = people.map(person => person.displayName ?? t('formerMember'));
 
     if (people.length === 0) {
         return null;
