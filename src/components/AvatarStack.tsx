@@ -30,7 +30,7 @@ export function AvatarStack({people, size = 'sm'}: AvatarStackProps): ReactEleme
     return (
         <View accessible role="img" aria-label={formatList(names, MAX_AVATAR_COUNT + 1)} style={styles.stack}>
             {people.slice(0, MAX_AVATAR_COUNT).map((person, index) => (
-                <View key={person.userId} style={[styles.ring, index > 0 && styles.overlap]}>
+                <View key={person.id} style={[styles.ring, index > 0 && styles.overlap]}>
                     <Avatar person={person} size={size} />
                 </View>
             ))}
