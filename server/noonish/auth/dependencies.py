@@ -1,0 +1,40 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from noonish.auth.tokens import ACCESS_AUDIENCE, decode_token
+from noonish.dependencies import AppServices, Session
+from noonish.errors import ApiError, ErrorCode
+from noonish.users.models import User
+
+
+async def get_current_user_id(
+    services: AppServices, credentials: Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
+) -> UUID:
+    return UUID(decode_token(services, ACCESS_AUDIENCE, credentials.credentials)["sub"])
+
+
+# Checks only the token. Use it where a membership check follows: a deleted account has no memberships.
+CurrentUserId = Annotated[UUID, Depends(get_current_user_id)]
+
+
+def _require_account(user: User | None) -> User:
+    if user is None or user.is_deleted:
+        raise ApiError(ErrorCode.UNAUTHORIZED, "the access token's account does not exist")
+    return user
+
+
+async def load_current_user(session: Session, user_id: CurrentUserId) -> User:
+    return _require_account(await session.get(User, user_id))
+
+
+async def lock_current_user(session: Session, user_id: CurrentUserId) -> User:
+    # FOR NO KEY UPDATE does not block other transactions' foreign key checks.
+    return _require_account(await session.get(User, user_id, with_for_update={"key_share": True}))
+
+
+CurrentUser = Annotated[User, Depends(load_current_user)]
+# Serializes the writes to an account and the creation of its memberships. This lock comes before any group lock.
+LockedUser = Annotated[User, Depends(lock_current_user)]

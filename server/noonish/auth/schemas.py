@@ -1,0 +1,38 @@
+from typing import Annotated, Literal
+
+from pydantic import AfterValidator, EmailStr, Field, StrictBool
+
+from noonish.localization import Locale
+from noonish.schemas import ApiModel
+from noonish.users.schemas import User
+
+Email = Annotated[EmailStr, AfterValidator(lambda email: email.lower())]
+
+
+class CodeRequest(ApiModel):
+    email: Email
+
+
+class SignInCodeRequest(CodeRequest):
+    age_confirmed: Literal[True]
+    locale: Locale = Field(Locale.EN, description="The language of the e-mail")
+
+
+class CodeVerification(ApiModel):
+    email: Email
+    code: str = Field(pattern=r"^[0-9]{6}$")
+
+
+class SignInVerification(CodeVerification):
+    locale: Locale = Field(Locale.EN, description="The language of a new account")
+    use_cookie: StrictBool = Field(False, description="Return the refresh token in an HttpOnly cookie")
+
+
+class RefreshTokenInput(ApiModel):
+    refresh_token: str | None = Field(None, max_length=1000, description="Omitted when the cookie holds the token")
+
+
+class AuthResult(ApiModel):
+    access_token: str
+    refresh_token: str | None
+    user: User

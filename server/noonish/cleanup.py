@@ -1,0 +1,12 @@
+from sqlalchemy import delete
+
+from noonish.auth.models import AuthSession, VerificationCode
+from noonish.dependencies import Services
+from noonish.outbox.models import AcceptedOperation
+from noonish.rate_limits import RateLimitCounter
+
+
+async def delete_expired_rows(services: Services) -> None:
+    async with services.database.autocommit_engine.connect() as connection:
+        for model in (VerificationCode, AuthSession, RateLimitCounter, AcceptedOperation):
+            await connection.execute(delete(model).where(model.expires_at <= services.clock()))

@@ -1,0 +1,62 @@
+"""The orderer's changes to any member's items, which are possible until settlement."""
+
+from uuid import UUID
+
+from noonish.groups.memberships import require_active_member
+from noonish.notifications.kinds import NotificationEvent
+from noonish.notifications.queue import enqueue_notification
+from noonish.orders.access import OrderContext, require_status
+from noonish.orders.models import UNSETTLED_STATUSES, ItemChangeKind, OrderItem, OrderItemChange
+from noonish.orders.own_items import create_item
+from noonish.orders.schemas import ItemPriceInput, MemberItemInput
+
+
+async def add_member_item(context: OrderContext, values: MemberItemInput) -> None:
+    _require_editable(context)
+    if any(item.id == values.client_id for item in context.order.items):
+        return
+    await require_active_member(context, values.user_id)
+    item = await create_item(context, context.order, values.client_id, values.user_id, values)
+    _record_changes(context, ItemChangeKind.ADDED, [item])
+
+
+def remove_member_item(context: OrderContext, item_id: UUID) -> None:
+    _require_editable(context)
+    item = context.get_item(item_id)
+    _record_changes(context, ItemChangeKind.REMOVED, [item])
+    context.order.items.remove(item)
+    context.order.items_version += 1
+
+
+def set_item_prices(context: OrderContext, values: ItemPriceInput) -> None:
+    _require_editable(context)
+    items = [context.get_item(item_id) for item_id in set(values.item_ids)]
+    changed_items = [item for item in items if item.unit_price_cents != values.unit_price_cents]
+    _record_changes(context, ItemChangeKind.PRICE_CHANGED, changed_items)
+    for item in changed_items:
+        item.unit_price_cents = values.unit_price_cents
+    context.order.items_version += 1
+
+
+def _require_editable(context: OrderContext) -> None:
+    context.require_orderer()
+    require_status(context.order, UNSETTLED_STATUSES)
+
+
+def _record_changes(context: OrderContext, kind: ItemChangeKind, items: list[OrderItem]) -> None:
+    """Store who changed other members' items, and notify those members."""
+    other_members_items = [item for item in items if item.user_id != context.actor_id]
+    context.session.add_all(
+        OrderItemChange(
+            order_id=context.order.id,
+            item_id=item.id,
+            user_id=item.user_id,
+            actor_id=context.actor_id,
+            kind=kind,
+            item_name=item.name,
+            unit_price_cents=item.unit_price_cents,
+        )
+        for item in other_members_items
+    )
+    recipient_ids = [item.user_id for item in other_members_items]
+    enqueue_notification(context, NotificationEvent.ITEM_CHANGED, recipient_ids, order_id=context.order.id)

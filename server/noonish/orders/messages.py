@@ -1,0 +1,26 @@
+from sqlalchemy import select
+
+from noonish.errors import require_within_limit
+from noonish.limits import MAX_ORDER_MESSAGES
+from noonish.notifications.kinds import NotificationEvent
+from noonish.notifications.queue import enqueue_notification
+from noonish.orders.access import OrderContext
+from noonish.orders.models import OrderMessage
+from noonish.orders.schemas import MessageInput
+
+
+async def add_message(context: OrderContext, values: MessageInput) -> None:
+    """Append a message to the order's thread. Only the orderer's messages cause a notification."""
+    order = context.order
+    message_ids = (await context.session.scalars(select(OrderMessage.id).filter_by(order_id=order.id))).all()
+    if values.client_id in message_ids:
+        return
+    require_within_limit(len(message_ids) + 1, MAX_ORDER_MESSAGES, "order message")
+    message = OrderMessage(
+        id=values.client_id, order_id=order.id, user_id=context.actor_id, text=values.text, created_at=context.now
+    )
+    context.session.add(message)
+    if context.is_orderer:
+        enqueue_notification(
+            context, NotificationEvent.ORDER_MESSAGE, order.member_ids, order_id=order.id, message_id=message.id
+        )

@@ -1,0 +1,173 @@
+"""Creating an order, and the transitions of its status up to delivered."""
+
+import datetime as dt
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from noonish.errors import ApiError, ErrorCode, require_within_limit
+from noonish.groups.access import GroupContext, MemberContext
+from noonish.groups.opt_outs import get_participating_user_ids, remove_day_opt_out
+from noonish.groups.schedule import validate_deadline
+from noonish.limits import MAX_ORDERS_PER_DAY
+from noonish.notifications.kinds import NotificationEvent
+from noonish.notifications.queue import enqueue_notification
+from noonish.orders.access import OrderContext, require_status
+from noonish.orders.models import PLACED_STATUSES, UNPLACED_STATUSES, UNSETTLED_STATUSES, Order, OrderMode, OrderStatus
+from noonish.orders.own_items import remove_opt_outs
+from noonish.orders.schemas import OrderCreate, OrderStatusInput, OrderUpdate
+from noonish.restaurants.service import get_available_restaurant
+
+
+async def create_order(
+    context: GroupContext,
+    *,
+    restaurant_id: UUID,
+    orderer_id: UUID | None,
+    deadline: dt.datetime,
+    mode: OrderMode = OrderMode.DELIVERY,
+    poll_id: UUID | None = None,
+) -> Order:
+    group = context.group
+    order = Order(
+        group_id=group.id,
+        sequence_number=group.order_count,
+        poll_id=poll_id,
+        restaurant_id=restaurant_id,
+        orderer_id=orderer_id,
+        mode=mode,
+        date=context.local_date,
+        date_ends_at=group.get_instant(context.local_date + dt.timedelta(days=1), dt.time.min),
+        deadline=deadline,
+        created_at=context.now,
+    )
+    group.order_count += 1
+    await _copy_previous_fees(context, order)
+    context.session.add(order)
+    await context.session.flush()
+    return order
+
+
+async def start_order(context: MemberContext, values: OrderCreate) -> Order:
+    """Create an order without a poll, with the caller as its orderer."""
+    validate_deadline(values.deadline, context.now)
+    restaurant = await get_available_restaurant(context, values.restaurant_id)
+    count_query = select(func.count()).where(Order.group_id == context.group.id, Order.date == context.local_date)
+    require_within_limit((await context.session.scalars(count_query)).one() + 1, MAX_ORDERS_PER_DAY, "daily order")
+    order = await create_order(
+        context, restaurant_id=restaurant.id, orderer_id=context.actor_id, deadline=values.deadline, mode=values.mode
+    )
+    order.pickup_time = values.pickup_time
+    await remove_day_opt_out(context, context.actor_id)
+    await notify_order_opened(context, order)
+    return order
+
+
+async def notify_order_opened(context: GroupContext, order: Order) -> None:
+    recipient_ids = await get_participating_user_ids(context)
+    enqueue_notification(context, NotificationEvent.ORDER_OPENED, recipient_ids, order_id=order.id)
+
+
+async def update_order(context: OrderContext, changes: OrderUpdate) -> None:
+    order = context.order
+    context.require_orderer()
+    require_status(order, UNSETTLED_STATUSES)
+    if changes.deadline:
+        validate_deadline(changes.deadline, context.now)
+        if not order.is_collecting(context.now):
+            raise ApiError(ErrorCode.ORDER_LOCKED, f"order {order.id} is locked; reopen it to set a deadline")
+    if changes.mode and changes.mode != order.mode:
+        order.mode = changes.mode
+        await _copy_previous_fees(context, order)
+    changes.apply_to(order)
+
+
+async def claim_order(context: OrderContext) -> None:
+    """Make the caller the orderer of an order that has none."""
+    order = context.order
+    require_status(order, UNPLACED_STATUSES)
+    if order.orderer_id not in (None, context.actor_id):
+        raise ApiError(ErrorCode.ORDERER_ALREADY_SET, f"order {order.id} already has an orderer")
+    order.orderer_id = context.actor_id
+    await remove_opt_outs(context, order, context.actor_id)
+
+
+def set_order_status(context: OrderContext, values: OrderStatusInput) -> None:
+    order = context.order
+    if not (
+        values.status == OrderStatus.CANCELLED and order.status in UNPLACED_STATUSES and context.membership.is_admin
+    ):
+        context.require_orderer()
+    lock_order_if_due(context, order)
+    match values.status:
+        case order.status:
+            pass  # A repeated request succeeds.
+        case OrderStatus.COLLECTING:
+            _reopen_order(context, values.deadline)
+        case OrderStatus.LOCKED:
+            _lock_order(context, order)
+        case OrderStatus.ORDERED:
+            require_status(order, [OrderStatus.LOCKED])
+            order.status = OrderStatus.ORDERED
+        case OrderStatus.DELIVERED:
+            _deliver_order(context, order)
+        case OrderStatus.CANCELLED:
+            cancel_order(context, order)
+        case OrderStatus.SETTLED:
+            raise ApiError(ErrorCode.ORDER_STATUS_INVALID, "status settled is set by POST /orders/{id}/settlement")
+
+
+def lock_order_if_due(context: GroupContext, order: Order) -> None:
+    """Lock a collecting order whose deadline has passed, or cancel it if it has no items."""
+    if order.status != OrderStatus.COLLECTING or context.now < order.deadline:
+        return
+    if order.items:
+        _lock_order(context, order)
+    else:
+        cancel_order(context, order)
+
+
+def cancel_order(context: GroupContext, order: Order) -> None:
+    require_status(order, UNSETTLED_STATUSES)
+    order.status = OrderStatus.CANCELLED
+    order.handover = None
+    enqueue_notification(context, NotificationEvent.ORDER_CANCELLED, order.member_ids, order_id=order.id)
+
+
+def _lock_order(context: GroupContext, order: Order) -> None:
+    require_status(order, [OrderStatus.COLLECTING])
+    if not order.items:
+        raise ApiError(ErrorCode.ORDER_EMPTY, f"order {order.id} has no items")
+    order.status = OrderStatus.LOCKED
+    enqueue_notification(context, NotificationEvent.ORDER_LOCKED, order.member_ids, order_id=order.id)
+
+
+def _reopen_order(context: OrderContext, deadline: dt.datetime | None) -> None:
+    require_status(context.order, [OrderStatus.LOCKED])
+    if deadline is None:
+        raise ApiError(ErrorCode.DEADLINE_INVALID, "status collecting requires a deadline")
+    validate_deadline(deadline, context.now)
+    context.order.status = OrderStatus.COLLECTING
+    context.order.deadline = deadline
+
+
+def _deliver_order(context: GroupContext, order: Order) -> None:
+    require_status(order, [OrderStatus.LOCKED, OrderStatus.ORDERED])
+    order.status = OrderStatus.DELIVERED
+    order.delivered_at = context.now
+    enqueue_notification(context, NotificationEvent.ORDER_DELIVERED, order.member_ids, order_id=order.id)
+
+
+async def _copy_previous_fees(context: GroupContext, order: Order) -> None:
+    """Take the fees and the split mode of the restaurant's last placed order with the same mode."""
+    previous_order = await context.session.scalar(
+        select(Order)
+        .filter_by(restaurant_id=order.restaurant_id, mode=order.mode)
+        .where(Order.sequence_number < order.sequence_number, Order.status.in_(PLACED_STATUSES))
+        .order_by(Order.sequence_number.desc())
+        .limit(1)
+    )
+    order.delivery_fee_cents = previous_order.delivery_fee_cents if previous_order else 0
+    order.service_fee_cents = previous_order.service_fee_cents if previous_order else 0
+    if previous_order:
+        order.split_mode = previous_order.split_mode

@@ -1,0 +1,60 @@
+"""Serves Today, which every open app polls, with one query while the group is unchanged."""
+
+from dataclasses import dataclass
+from datetime import date
+from uuid import UUID
+
+from cachetools import LRUCache
+from sqlalchemy import bindparam, select
+
+from noonish.dependencies import Services
+from noonish.groups.access import GroupAuthorizer, build_not_found_error
+from noonish.groups.models import Group, Membership, MembershipStatus, get_local_date
+from noonish.today.service import build_today
+
+MAX_CACHE_BYTES = 32 * 1024 * 1024
+
+# Built once, because building a statement takes about as long as running this one.
+_REVISION_QUERY = (
+    select(Group.revision, Group.timezone)
+    .join(Membership)
+    .where(
+        Group.id == bindparam("group_id"),
+        Membership.user_id == bindparam("user_id"),
+        Membership.status == MembershipStatus.ACTIVE,
+    )
+)
+
+
+@dataclass(frozen=True)
+class TodayPayload:
+    etag: str
+    content: bytes
+
+
+_payloads_by_group: LRUCache[UUID, TodayPayload] = LRUCache(MAX_CACHE_BYTES, lambda payload: len(payload.content))
+
+
+async def get_current_etag(services: Services, group_id: UUID, user_id: UUID) -> str:
+    """Check that user_id is an active member, and return the ETag of the group's Today."""
+    async with services.database.autocommit_engine.connect() as connection:
+        row = (await connection.execute(_REVISION_QUERY, {"group_id": group_id, "user_id": user_id})).first()
+    if row is None:
+        raise build_not_found_error()
+    revision, timezone = row
+    return _build_etag(revision, get_local_date(services.clock(), timezone))
+
+
+async def get_payload(services: Services, group_id: UUID, user_id: UUID, etag: str) -> TodayPayload:
+    payload = _payloads_by_group.get(group_id)
+    if payload is None or payload.etag != etag:
+        # One snapshot for the revision and the content, so that an ETag never labels other content.
+        async with services.database.snapshot_session_factory() as session:
+            today = await build_today(await GroupAuthorizer(session, user_id, services.clock).authorize_read(group_id))
+        payload = TodayPayload(_build_etag(today.revision, today.date), today.model_dump_json(by_alias=True).encode())
+        _payloads_by_group[group_id] = payload
+    return payload
+
+
+def _build_etag(revision: int, local_date: date) -> str:
+    return f'"{revision}-{local_date}"'

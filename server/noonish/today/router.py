@@ -1,0 +1,24 @@
+from uuid import UUID
+
+from fastapi import APIRouter, Request, Response
+
+from noonish.auth.dependencies import CurrentUserId
+from noonish.dependencies import AppServices
+from noonish.today import cache
+from noonish.today.schemas import Today
+
+router = APIRouter(tags=["today"])
+
+# no-cache makes the client's HTTP stack store the response and revalidate it with If-None-Match.
+CACHE_CONTROL = "private, no-cache"
+
+
+@router.get("/groups/{group_id}/today", response_model=Today)
+async def get_today(request: Request, services: AppServices, caller_id: CurrentUserId, group_id: UUID) -> Response:
+    etag = await cache.get_current_etag(services, group_id, caller_id)
+    # A substring test, because a compressing proxy adds the prefix W/.
+    if etag in request.headers.get("If-None-Match", ""):
+        return Response(status_code=304, headers={"ETag": etag, "Cache-Control": CACHE_CONTROL})
+    payload = await cache.get_payload(services, group_id, caller_id, etag)
+    headers = {"ETag": payload.etag, "Cache-Control": CACHE_CONTROL}
+    return Response(payload.content, media_type="application/json", headers=headers)

@@ -1,0 +1,34 @@
+import re
+from datetime import UTC, datetime, timedelta
+
+# Monday, 09:00 in Berlin.
+START_TIME = datetime(2027, 1, 11, 8, 0, tzinfo=UTC)
+
+
+class FakeClock:
+    def __init__(self):
+        self.now = START_TIME
+
+    def __call__(self):
+        return self.now
+
+    def advance_time(self, **duration):
+        self.now += timedelta(**duration)
+
+    def set_time(self, iso_instant):
+        self.now = datetime.fromisoformat(iso_instant)
+
+    def format_instant_after(self, **duration):
+        return (self.now + timedelta(**duration)).isoformat()
+
+
+class FakeMailer:
+    def __init__(self):
+        self.messages = []
+
+    async def send_message(self, message):
+        self.messages.append(message)
+
+    def get_last_code(self, email):
+        subjects = [message["Subject"] for message in self.messages if message["To"] == email]
+        return re.search(r"\d{6}", subjects[-1])[0]
