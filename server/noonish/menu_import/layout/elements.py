@@ -3,7 +3,6 @@
 import re
 from collections.abc import Iterator
 from dataclasses import dataclass, replace
-from statistics import median
 
 from noonish.menu_import.layout.boxes import TextBox
 from noonish.menu_import.text.names import normalize_text, parse_dish_number
@@ -13,7 +12,6 @@ from noonish.menu_import.text.sizes import is_size
 from noonish.menu_import.text.vocabulary import has_word
 
 _MAX_NUMBER_GAP = 3
-_MAX_MEDIAN_PRICE_RATIO = 15
 
 
 @dataclass(frozen=True)
@@ -31,7 +29,7 @@ def split_elements(raw_boxes: list[TextBox]) -> list[Element]:
     elements: list[Element] = []
     for box, prices in prices_by_box.items():
         elements.extend(_split_box(box, prices or _find_implied_prices(box, price_boxes, has_bare_prices)))
-    return _clear_outliers(elements)
+    return [element for element in elements if element.kind is not Kind.NUMBER]
 
 
 def _join_dish_numbers(boxes: list[TextBox]) -> list[TextBox]:
@@ -53,7 +51,7 @@ def _find_implied_prices(box: TextBox, price_boxes: list[TextBox], has_bare_pric
     """Accept a bare number on a menu of bare prices. Other digits in a column of prices are an unreadable price."""
     if has_bare_prices and (bare_price := find_bare_price(box.text)):
         return [bare_price]
-    if has_word(box.text) or is_size(box.text) or not re.search(r"[\d€]", box.text):
+    if has_word(box.text) or is_size(box.text) or not re.search(r"\d", box.text):
         return []
     column = [other for other in price_boxes if box.overlaps_horizontally(other) and box.is_within_lines(other, 8)]
     if not column:
@@ -67,9 +65,3 @@ def _split_box(box: TextBox, prices: list[Price]) -> Iterator[Element]:
         left, right = box.interpolate_x(segment.start), box.interpolate_x(segment.end)
         cents = segment.cents if box.is_price_certain else None
         yield Element(replace(box, text=segment.text, left=left, right=right), segment.kind, cents)
-
-
-def _clear_outliers(elements: list[Element]) -> list[Element]:
-    """Blank a price such as `450 €` among prices near 5 €, which has probably lost its decimal separator."""
-    max_cents = _MAX_MEDIAN_PRICE_RATIO * median([element.cents for element in elements if element.cents] or [0])
-    return [replace(element, cents=None) if (element.cents or 0) > max_cents else element for element in elements]

@@ -2,7 +2,7 @@
 
 from noonish.menu_import.layout.rows import Row
 from noonish.menu_import.text.names import split_dish_number
-from noonish.menu_import.text.vocabulary import ends_mid_phrase, is_description
+from noonish.menu_import.text.vocabulary import ends_mid_phrase, is_description, starts_with_connector
 
 _MAX_BLOCK_ROW_COUNT = 5
 _MIN_WRAPPED_LINE_FILL = 0.8
@@ -11,12 +11,15 @@ _MIN_WRAPPED_LINE_FILL = 0.8
 def find_name_rows(priced_rows: list[Row]) -> dict[Row, list[Row]]:
     """Map each priced row to the rows of its name, which can wrap, and can stand above a description."""
     titles = {row: _find_title_above(row) for row in priced_rows}
-    are_prices_below_names = 2 * sum(title is not None for title in titles.values()) > len(priced_rows)
     name_rows: dict[Row, list[Row]] = {}
     for row, title in titles.items():
-        if title and (are_prices_below_names or not row.has_text or _is_priced_description(row)):
+        if row.has_text and _is_remark(row):
+            continue
+        if row.above in name_rows and is_variant_row(row):
+            name_rows[row] = name_rows[row.above]
+        elif title and (not row.has_text or _is_name_of(title, row, titles)):
             name_rows[row] = _extend_upward(title)
-        elif row.has_text and not _is_remark(row):
+        elif row.has_text:
             name_rows[row] = _extend_upward(row)
 
     claimed_rows = {row for rows in name_rows.values() for row in rows}
@@ -24,6 +27,12 @@ def find_name_rows(priced_rows: list[Row]) -> dict[Row, list[Row]]:
         while (below := rows[-1].below) and below not in claimed_rows and _wraps_into(rows[-1], below, row):
             rows.append(below)
     return name_rows
+
+
+def is_variant_row(row: Row) -> bool:
+    """Whether row prices a size or an option such as `with beef`, and has no name of its own."""
+    has_label = starts_with_connector(row.lead.text) if row.has_text else len(row.elements) > len(row.prices)
+    return bool(row.prices) and has_label
 
 
 def _has_number(row: Row) -> bool:
@@ -39,34 +48,34 @@ def _list_unpriced_rows_above(row: Row) -> list[Row]:
 
 
 def _find_title_above(row: Row) -> Row | None:
-    """Find the nearest row above that stands out from the text next to the price."""
+    """Find the nearest row above that stands out from the text next to the price, by its style or its wording."""
     block = ([row] if row.has_text else []) + _list_unpriced_rows_above(row)
-    if not block:
-        return None
-    reference = block[0]
-    for candidate in block:
-        is_plain_name = is_description(reference.lead.text) and not is_description(candidate.lead.text)
-        is_complete = not ends_mid_phrase(candidate.lead.text)
-        if (
-            _has_number(candidate)
-            or candidate.lead.is_more_prominent(reference.lead)
-            or (is_plain_name and is_complete)
-        ):
-            return None if candidate is row else candidate
-    return None if row.has_text else block[-1]
+    candidates = [other for other in block if _has_number(other) or other.lead.is_more_prominent(block[0].lead)]
+    if block and is_description(block[0].lead.text):
+        candidates += [other for other in block if not is_description(other.lead.text)]
+    title = next(iter(candidates), None if row.has_text or not block else block[-1])
+    return None if title is row else title
 
 
-def _is_priced_description(row: Row) -> bool:
-    is_in_list = row.below is not None and bool(row.below.prices) and row.below.lead.has_same_style(row.lead)
-    return is_description(row.lead.text) and not is_in_list
+def _is_name_of(title: Row, row: Row, titles: dict[Row, Row | None]) -> bool:
+    """Tell a name above its priced description from a heading above its first dish, by which style names more rows."""
+    if _has_number(title) or starts_with_connector(row.lead.text):
+        return True
+    names = [
+        (other_title or other).lead for other, other_title in titles.items() if other_title or not is_variant_row(other)
+    ]
+    return sum(map(title.lead.has_same_style, names)) > sum(map(row.lead.has_same_style, names)) or (
+        is_description(row.lead.text) and title.lead.has_same_style(row.lead)
+    )
 
 
 def _is_remark(row: Row) -> bool:
     """Whether row's price is part of the running text of another dish's description."""
-    block = _list_unpriced_rows_above(row)
-    dish_row = (block[-1] if block else row).above
-    is_running_text = abs(row.prices[0].box.left - row.lead.right) < row.lead.height / 2
-    return is_running_text and dish_row is not None and dish_row.has_text and dish_row.lead.is_more_prominent(row.lead)
+    block = [row, *_list_unpriced_rows_above(row)]
+    dish_row = block[-1].above
+    if not dish_row or not dish_row.has_text or abs(row.prices[0].box.left - row.lead.right) > row.lead.height / 2:
+        return False
+    return all(dish_row.lead.is_more_prominent(other.lead) for other in block)
 
 
 def _extend_upward(row: Row) -> list[Row]:

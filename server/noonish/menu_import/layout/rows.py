@@ -7,6 +7,7 @@ from noonish.menu_import.layout.elements import Element
 from noonish.menu_import.text.segments import Kind
 
 _MAX_BASELINE_OFFSET = 0.85
+_MIN_COLUMN_SIZE = 3
 _MAX_WORD_GAP = 1.5
 _MAX_LEADING_PRICE_GAP = 4
 
@@ -45,8 +46,24 @@ def build_rows(elements: list[Element]) -> list[Row]:
         else:
             rows.append(Row([element]))
     rows.sort(key=lambda row: row.lead.center_y)
+    prices = [price for row in rows for price in row.prices]
+    for row in rows:
+        _remove_stray_prices(row, prices)
     _link_adjacent_rows(rows)
     return rows
+
+
+def _remove_stray_prices(row: Row, all_prices: list[Element]) -> None:
+    """Remove what precedes a row's last price without being in a price column, such as the allergen marks `2,17`."""
+    for price in row.prices[:-1]:
+        box = price.box
+        column_size = sum(
+            abs(other.box.right - box.right) < box.height and other.box.is_within_lines(box, 8) for other in all_prices
+        )
+        lacks_currency = "€" in row.prices[-1].box.text and "€" not in box.text
+        is_distant = row.prices[-1].box.left - box.right > _MAX_WORD_GAP * box.height
+        if column_size < _MIN_COLUMN_SIZE and (price.cents is None or (lacks_currency and is_distant)):
+            row.elements.remove(price)
 
 
 def _find_left_row(box: TextBox, rows: list[Row]) -> Row | None:
@@ -61,29 +78,40 @@ def _find_left_row(box: TextBox, rows: list[Row]) -> Row | None:
         return None
     nearest_box = max(last_boxes.values(), key=lambda last_box: last_box.right)
     column_rows = [row for row, last_box in last_boxes.items() if last_box.right >= nearest_box.left]
-    return min(column_rows, key=lambda row: abs(last_boxes[row].center_y - box.center_y))
+    return min(column_rows, key=lambda row: abs(row.lead.center_y + last_boxes[row].center_y - 2 * box.center_y))
 
 
 def _continues_row(row: Row, element: Element, elements: list[Element]) -> bool:
     box, last_box = element.box, row.elements[-1].box
     gap = (box.left - last_box.right) / box.height
-    if element.kind is Kind.TEXT and row.prices:
-        return not row.has_text and gap < _MAX_LEADING_PRICE_GAP
+    if row.prices and element.kind is Kind.TEXT:
+        return not row.has_text and gap < _MAX_LEADING_PRICE_GAP and len(row.elements) == 1
     if gap < _MAX_WORD_GAP:
         return True
     if element.kind is Kind.TEXT:
-        # A column of prices ends a column of the menu.
-        prices = (other.box for other in elements if other.kind is Kind.PRICE)
-        return not any(last_box.left < price.center_x < box.left and price.is_within_lines(box, 12) for price in prices)
-    texts = [other.box for other in elements if other.kind is Kind.TEXT and other.box.is_within_lines(box, 2.5)]
-    return not any(_starts_other_column(text, last_box, box) for text in texts)
+        return _is_description_cell(box, last_box, [other.box for other in elements if other.kind is Kind.PRICE])
+    texts = [other.box for other in elements if other.kind is Kind.TEXT and other.box.left > last_box.right]
+    if row.prices and any(text.left < box.left - box.height and text.is_within_lines(box, 2.5) for text in texts):
+        return False
+    return not any(_stands_under(element, text) for text in texts)
 
 
-def _starts_other_column(text: TextBox, last_box: TextBox, price: TextBox) -> bool:
-    """Whether price stands under text, in a column to the right of last_box."""
-    is_aligned = min(abs(text.left - price.left), abs(text.center_x - price.center_x)) < price.height
-    is_wider = text.right - text.left > 2 * (price.right - price.left)
-    return text.left > last_box.right and text.center_y < price.top and is_aligned and is_wider
+def _is_description_cell(text: TextBox, name: TextBox, prices: list[TextBox]) -> bool:
+    """Whether text describes the name to its left. Prices between the two mark the end of a menu column."""
+    is_subordinate = name.is_more_prominent(text) or (
+        name.is_within_lines(text, 0.25) and not text.is_more_prominent(name)
+    )
+    return is_subordinate and not any(
+        name.left < price.center_x < text.left and price.is_within_lines(text, 12) for price in prices
+    )
+
+
+def _stands_under(element: Element, text: TextBox) -> bool:
+    """Whether a price or label is aligned under text, as the last line of a dish in text's column."""
+    box = element.box
+    is_aligned = min(abs(text.left - box.left), abs(text.center_x - box.center_x)) < box.height
+    is_wider = text.right - text.left > 1.5 * (box.right - box.left)
+    return is_aligned and is_wider and text.center_y < box.top and text.is_within_lines(box, 4)
 
 
 def _link_adjacent_rows(rows: list[Row]) -> None:

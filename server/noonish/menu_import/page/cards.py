@@ -48,7 +48,7 @@ def find_category_indices(tokens: list[Token], cards: list[Card]) -> set[int]:
     titles = {
         index: token.markup
         for index, token in enumerate(tokens)
-        if token.kind is Kind.TEXT and token.markup.is_emphasized
+        if token.kind is Kind.TEXT and token.markup.is_emphasized and not _follows_text(tokens, index)
     }
     next_by_selector: dict[tuple[str, ...], int] = {}
     next_by_level: dict[int, int] = {}
@@ -68,6 +68,11 @@ def find_category_indices(tokens: list[Token], cards: list[Card]) -> set[int]:
     return indices | {index for index, markup in titles.items() if markup.selector in selectors}
 
 
+def _follows_text(tokens: list[Token], index: int) -> bool:
+    previous = tokens[index - 1]
+    return index > 0 and previous.kind is Kind.TEXT and previous.line_index == tokens[index].line_index
+
+
 def _find_price_groups(tokens: list[Token]) -> list[range]:
     """Find the runs of prices and labels that contain a price."""
     runs: list[range] = []
@@ -78,7 +83,21 @@ def _find_price_groups(tokens: list[Token]) -> list[range]:
             runs[-1] = range(runs[-1].start, index + 1)
         else:
             runs.append(range(index, index + 1))
-    return [run for run in runs if any(tokens[index].kind is Kind.PRICE for index in run)]
+    return [_trim_run(tokens, run) for run in runs if any(tokens[index].kind is Kind.PRICE for index in run)]
+
+
+def _trim_run(tokens: list[Token], run: range) -> range:
+    """Drop labels on lines after the last price, which are a header, and above a sole price, which describe it."""
+    prices = [tokens[index] for index in run if tokens[index].kind is Kind.PRICE]
+    first_line_index = prices[0].line_index if len(prices) == 1 else 0
+    name_line_index = tokens[run.start - 1].line_index
+    indices = [
+        index
+        for index in run
+        if first_line_index <= tokens[index].line_index <= prices[-1].line_index
+        or tokens[index].line_index == name_line_index
+    ]
+    return range(indices[0], indices[-1] + 1)
 
 
 def _leads_next_dish(tokens: list[Token], index: int) -> bool:

@@ -63,7 +63,10 @@ def _get_class_names(tag: Tag) -> str:
 
 
 def is_skipped(tag: Tag) -> bool:
-    return tag.name in _SKIPPED_TAGS or (tag.name in INLINE_TAGS and bool(_SKIPPED_CLASS.search(_get_class_names(tag))))
+    if tag.name in INLINE_TAGS:
+        return bool(_SKIPPED_CLASS.search(_get_class_names(tag)))
+    is_page_footer = tag.name == "footer" and tag.parent is not None and tag.parent.name == "body"
+    return is_page_footer or tag.name in _SKIPPED_TAGS
 
 
 def is_formatting_only(tag: Tag) -> bool:

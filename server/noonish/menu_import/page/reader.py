@@ -5,6 +5,7 @@ import warnings
 from bs4 import BeautifulSoup, Tag, UnicodeDammit, UnusualUsageWarning
 
 from noonish.errors import ApiError, ErrorCode
+from noonish.limits import MAX_MENU_ITEMS
 from noonish.menu_import.dishes import Dish, build_items
 from noonish.menu_import.page.cells import read_cells
 from noonish.menu_import.page.dishes import find_page_dishes
@@ -26,11 +27,12 @@ def read_page(content: bytes) -> ExtractionResult:
     document = _parse_html(content)
     cells = read_cells(document)
     dishes = _merge_dishes(list(find_page_dishes(tokenize_cells(cells))), find_structured_dishes(document))
+    items = build_items(dishes)
     text_length = sum(len(cell.text.strip()) for cell in cells)
     return ExtractionResult(
-        items=build_items(dishes),
+        items=items,
         menu_links=find_menu_links(document),
-        needs_javascript=not dishes and _is_script_shell(document, text_length),
+        needs_javascript=not items and _is_script_shell(document, text_length),
     )
 
 
@@ -45,8 +47,8 @@ def _parse_html(content: bytes) -> BeautifulSoup:
 
 
 def _merge_dishes(visible_dishes: list[Dish], structured_dishes: list[Dish]) -> list[Dish]:
-    """Add the dishes that only the structured data has. The visible price is the one that guests are promised."""
-    visible_names = {_get_comparable_name(dish) for dish in visible_dishes}
+    """Add the dishes that only the structured data has. It is outdated more often than the visible text."""
+    visible_names = "\n".join(dish.text for dish in visible_dishes[:MAX_MENU_ITEMS]).casefold()
     return visible_dishes + [
         dish
         for dish in structured_dishes

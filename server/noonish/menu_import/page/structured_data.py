@@ -7,9 +7,10 @@ from html import unescape
 
 from bs4 import Tag
 
-from noonish.menu_import.dishes import Dish, Variant
+from noonish.menu_import.dishes import Dish
 from noonish.menu_import.text.names import normalize_text
 from noonish.menu_import.text.prices import find_prices
+from noonish.menu_import.text.variants import Variant
 
 
 def find_structured_dishes(document: Tag) -> list[Dish]:

@@ -10,8 +10,10 @@ from noonish.menu_import.page.markup import Role
 from noonish.menu_import.text.names import normalize_text
 from noonish.menu_import.text.prices import Price, find_bare_price, find_prices, uses_bare_prices
 from noonish.menu_import.text.segments import Kind, classify_text, split_segments
-from noonish.menu_import.text.vocabulary import is_charge
+from noonish.menu_import.text.vocabulary import is_charge, starts_with_connector
 
+# Matches two cells, joined by a newline, of a price such as `<i>€</i><b>7</b><small>,50</small>`.
+_SPLIT_PRICE = re.compile(r"€\n\d.*|€?[\d.,]+\n€|€? ?\d+(?:\n[.,]|[.,]\n)[\d-]+ ?€?")
 _MIN_LABEL_REPEAT_COUNT = 3
 _MAX_LABEL_WORD_COUNT = 3
 _MAX_VARIANT_COUNT = 10
@@ -24,7 +26,7 @@ class Token(Cell):
 
 
 def tokenize_cells(raw_cells: list[Cell]) -> list[Token]:
-    cells = _join_split_prices([replace(cell, text=normalize_text(cell.text)) for cell in raw_cells])
+    cells = _join_split_cells([replace(cell, text=normalize_text(cell.text)) for cell in raw_cells])
     cell_prices = list(zip(cells, _find_cell_prices(cells), strict=True))
     is_inline = [_is_inline_price(cell, prices[0]) for cell, prices in cell_prices if prices]
     has_price_elements = sum(is_inline) < len(is_inline) / 3
@@ -43,19 +45,25 @@ def tokenize_cells(raw_cells: list[Cell]) -> list[Token]:
     return tokens
 
 
-def _join_split_prices(cells: list[Cell]) -> list[Cell]:
-    """Join the parts of a price such as `<i>€</i><b>7</b><small>,50</small>`."""
+def _join_split_cells(cells: list[Cell]) -> list[Cell]:
     joined_cells = cells[:1]
     for cell in cells[1:]:
         previous = joined_cells[-1]
-        is_split = re.fullmatch(
-            r"€\n\d.*|€?[\d.,]+\n€|€? ?\d+(?:\n[.,]|[.,]\n)[\d-]+ ?€?", f"{previous.text}\n{cell.text}"
-        )
-        if is_split and previous.line_index == cell.line_index:
+        is_same_line = previous.line_index == cell.line_index
+        if is_same_line and _SPLIT_PRICE.fullmatch(f"{previous.text}\n{cell.text}"):
             previous.text += cell.text
+        elif is_same_line and _continues_title(previous, cell):
+            previous.text += f" {cell.text}"
         else:
             joined_cells.append(cell)
     return joined_cells
+
+
+def _continues_title(title: Cell, cell: Cell) -> bool:
+    """Whether cell is only a typographic accent: `Curry <i>(vegan)</i>`, `<h2>Our <em>Classics</em></h2>`."""
+    if cell.markup.depth <= title.markup.depth or cell.markup.selector[-1] not in ("em.", "i.", "span."):
+        return False
+    return bool(re.fullmatch(r"\(\D+\)|[^\W\d]+" if title.markup.is_heading else r"\(\D+\)", cell.text))
 
 
 def _find_cell_prices(cells: list[Cell]) -> list[list[Price]]:
@@ -83,7 +91,7 @@ def _is_remark(cell: Cell, prices: list[Price], has_price_elements: bool) -> boo
 
 
 def _mark_variant_labels(tokens: list[Token]) -> None:
-    """Mark a short text before a price as a label if many dishes repeat it, or if it continues a list of labels."""
+    """Mark a short text before a price as a label if it recurs, reads like `with beef`, or follows other labels."""
     indices = [
         index
         for index, (token, following) in enumerate(pairwise(tokens))
@@ -95,7 +103,12 @@ def _mark_variant_labels(tokens: list[Token]) -> None:
     ]
     repeat_counts = Counter(tokens[index].text for index in indices)
     for index in indices:
-        if repeat_counts[tokens[index].text] >= _MIN_LABEL_REPEAT_COUNT or _continues_label_list(tokens, index):
+        text = tokens[index].text
+        if (
+            repeat_counts[text] >= _MIN_LABEL_REPEAT_COUNT
+            or starts_with_connector(text)
+            or _continues_label_list(tokens, index)
+        ):
             tokens[index].kind = Kind.LABEL
 
 

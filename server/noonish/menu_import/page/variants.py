@@ -2,10 +2,10 @@
 
 from dataclasses import dataclass, field
 
-from noonish.menu_import.dishes import Variant
 from noonish.menu_import.page.tokens import Token
-from noonish.menu_import.text.segments import Kind, list_price_labels
+from noonish.menu_import.text.segments import Kind
 from noonish.menu_import.text.sizes import find_size_labels, is_size
+from noonish.menu_import.text.variants import Variant, apply_header_labels, pair_variants
 
 
 @dataclass
@@ -27,16 +27,10 @@ class SizeHeader:
     def get_labels(self, prices: list[Token]) -> list[str]:
         column_labels = [self.label_by_column.get(price.markup.table_column, "") for price in prices]
         if len(prices) == 1:
-            return column_labels if is_size(column_labels[0]) else [""]
-        if len(set(column_labels)) == len(prices):
-            return column_labels
-        return self.labels if len(self.labels) == len(prices) else [""] * len(prices)
+            return column_labels if is_size(column_labels[0]) else []
+        return column_labels if len(set(column_labels)) == len(prices) else self.labels
 
 
 def read_variants(tokens: list[Token], header: SizeHeader) -> list[Variant]:
-    """Read a run of price and label tokens."""
-    prices = [token for token in tokens if token.kind is Kind.PRICE]
-    labels = list_price_labels((token.kind, token.text) for token in tokens)
-    if not any(labels):
-        labels = header.get_labels(prices)
-    return [Variant(price.cents, label) for price, label in zip(prices, labels, strict=True)]
+    variants = pair_variants([(token.kind, token.text, token.cents) for token in tokens])
+    return apply_header_labels(variants, header.get_labels([token for token in tokens if token.kind is Kind.PRICE]))

@@ -3,22 +3,26 @@
 import cv2
 import numpy as np
 from cv2.typing import MatLike
-from PIL import Image, ImageOps
+from PIL import Image, ImageDraw, ImageFont, ImageOps
 
 from noonish.menu_import.photo.ink import Glyph
-from noonish.menu_import.photo.lines import TextLine, merge_glyphs
+from noonish.menu_import.photo.lines import TextLine
+from noonish.menu_import.photo.superscripts import find_raised_cents
 
+_REFERENCE_WORD = "(Jpg)"
+_PADDING = 0.3
 _BORDER_WIDTH = 10
-_MAX_PRICE_GLYPH_COUNT = 6
 _MAX_CROP_WIDTH = 4000
 
 
 def render_line(line: TextLine, cap_height: int) -> Image.Image:
     bounds = line.bounds
-    padding = round(0.3 * line.cap_height)
+    padding = round(_PADDING * line.cap_height)
     top, left = max(bounds.top - padding, 0), max(bounds.left - padding, 0)
-    ink = line.layer[top : bounds.bottom + padding, left : bounds.right + padding]
-    if cents := _find_raised_cents(line):
+    ink = line.layer[top : bounds.bottom + padding, left : bounds.right + padding].copy()
+    # The right padding is for a trailing comma or period; above them it would show the start of a superscript.
+    ink[: max(round(line.baseline) - padding - top, 0), bounds.right - left + 1 :] = 0
+    if cents := find_raised_cents(line):
         ink = _lower_cents(line, cents)
     scale = min(cap_height / line.cap_height, _MAX_CROP_WIDTH / ink.shape[1])
     ink = cv2.resize(ink, None, fx=scale, fy=scale, interpolation=cv2.INTER_CUBIC if scale > 1 else cv2.INTER_AREA)
@@ -26,15 +30,16 @@ def render_line(line: TextLine, cap_height: int) -> Image.Image:
     return ImageOps.expand(Image.fromarray((255 * (1 - coverage)).astype(np.uint8)), _BORDER_WIDTH, fill=255)
 
 
-def _find_raised_cents(line: TextLine) -> Glyph | None:
-    """Find two adjacent glyphs above the baseline in a line as short as a price."""
-    if len(line.glyphs) > _MAX_PRICE_GLYPH_COUNT:
-        return None
-    first = line.glyphs[0]
-    indices = [index for index, glyph in enumerate(line.glyphs) if first.bottom - glyph.bottom > 0.22 * first.height]
-    if len(indices) != 2 or indices[1] != indices[0] + 1:
-        return None
-    return merge_glyphs([line.glyphs[index] for index in indices])
+def render_line_after_reference_word(line: TextLine, cap_height: int) -> Image.Image:
+    """Prefix a word with ascenders and descenders. Without them Tesseract misjudges the scale, and reads 5 as 9."""
+    crop = render_line(line, cap_height)
+    font = ImageFont.load_default(1.4 * cap_height)
+    image = ImageOps.expand(
+        crop, (round(font.getlength(_REFERENCE_WORD)) + 2 * _BORDER_WIDTH, 0, 0, _BORDER_WIDTH), 255
+    )
+    baseline = _BORDER_WIDTH + (_PADDING + (line.baseline - line.bounds.top) / line.cap_height) * cap_height
+    ImageDraw.Draw(image).text((_BORDER_WIDTH, baseline), _REFERENCE_WORD, fill=0, font=font, anchor="ls")
+    return image
 
 
 def _lower_cents(line: TextLine, cents: Glyph) -> MatLike:

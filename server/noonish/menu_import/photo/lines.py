@@ -42,6 +42,12 @@ class TextLine:
     def is_long(self) -> bool:
         return len(self.glyphs) >= 6 and self.bounds.right - self.bounds.left > 4 * self.cap_height
 
+    def count_tall_characters(self) -> int:
+        """Count tall glyphs, taking those with no blank pixel column between them as one broken character."""
+        blank_column_counts = np.cumsum(self.ink.max(axis=0) < 0.15 * self.ink.max())
+        tall_glyphs = (glyph for glyph in self.glyphs if glyph.height > 0.75 * self.cap_height)
+        return len({blank_column_counts[glyph.left - self.bounds.left] for glyph in tall_glyphs})
+
     def measure_stroke_width(self) -> float:
         """Divide the ink's area by half the length of its outline."""
         ink = np.pad(self.ink, 1).astype(np.float32)
@@ -62,11 +68,21 @@ def find_lines(gray: MatLike) -> list[TextLine]:
     """Find the lines in gray, longest first."""
     layers = compute_ink_layers(gray)
     lines = [
-        line for layer, glyphs in zip(layers, find_glyphs(layers), strict=True) for line in _link_glyphs(glyphs, layer)
+        line for layer, glyphs in zip(layers, find_glyphs(layers), strict=True) for line in _build_lines(glyphs, layer)
     ]
     text_height = median([line.cap_height for line in lines if line.is_long] or [0])
     lines = [line for line in lines if line.cap_height > 0.55 * text_height]
     return _remove_nested_lines(sorted(lines, key=lambda line: -len(line.glyphs))[:_MAX_LINE_COUNT], gray)
+
+
+def _build_lines(glyphs: list[Glyph], layer: MatLike) -> list[TextLine]:
+    """Link twice: the first pass shows which glyphs are far taller than their neighbors, as a paper edge is."""
+    heights = sorted(glyph.height for glyph in glyphs)
+    text_glyphs: list[Glyph] = []
+    for line in _link_glyphs(glyphs, layer):
+        max_height = max(2.2 * median(glyph.height for glyph in line.glyphs), 1.7 * heights[int(0.8 * len(heights))])
+        text_glyphs += [glyph for glyph in line.glyphs if glyph.height < max_height]
+    return _link_glyphs(text_glyphs, layer)
 
 
 def _link_glyphs(glyphs: list[Glyph], layer: MatLike) -> list[TextLine]:

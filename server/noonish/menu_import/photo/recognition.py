@@ -1,7 +1,6 @@
 """Positioned text in a photo."""
 
 import re
-from collections import Counter
 
 import cv2
 from PIL import Image
@@ -11,37 +10,33 @@ from noonish.menu_import.photo.crops import render_line
 from noonish.menu_import.photo.geometry import convert_to_gray, find_level_lines
 from noonish.menu_import.photo.language import detect_language
 from noonish.menu_import.photo.lines import TextLine
+from noonish.menu_import.photo.superscripts import split_at_superscripts
 from noonish.menu_import.photo.tesseract import Reading, recognize_lines
-from noonish.menu_import.text.prices import find_bare_price, find_prices
+from noonish.menu_import.photo.verification import find_confirmed_reading, reread_prices
+from noonish.menu_import.text.prices import find_prices
 
 _CAP_HEIGHT = 30
 _SAMPLE_LINE_COUNT = 10
 _MIN_UPRIGHT_CONFIDENCE = 60
 _MIN_TEXT_CONFIDENCE = 45
-# Models and sizes that differ from the first reading make different mistakes.
-_VERIFICATION_LANGUAGES = ("eng", "fra", "spa")
-_VERIFICATION_CAP_HEIGHTS = (22, 40)
+_MIN_CHARACTER_CONFIDENCE = 85
 
 
 def recognize_photo(image: Image.Image) -> list[TextBox]:
-    lines, sample = _find_upright_lines(image)
+    whole_lines, sample = _find_upright_lines(image)
+    lines = [part for line in whole_lines for part in split_at_superscripts(line)]
     language = detect_language(sample.text)
-    readings = {line: [reading] for line, reading in _read_lines(lines, language, _CAP_HEIGHT).items()}
-    other_languages = [other for other in _VERIFICATION_LANGUAGES if other != language]
-    for other_language, cap_height in zip(other_languages, _VERIFICATION_CAP_HEIGHTS, strict=False):
-        unconfirmed_lines = [line for line in lines if _needs_verification(readings[line])]
-        for line, reading in _read_lines(unconfirmed_lines, other_language, cap_height).items():
-            readings[line].append(reading)
+    readings = reread_prices(_read_lines(lines, language))
     return [box for line in lines if (box := _build_box(line, readings[line]))]
 
 
-def _read_lines(lines: list[TextLine], language: str, cap_height: int) -> dict[TextLine, Reading]:
-    return dict(zip(lines, recognize_lines([render_line(line, cap_height) for line in lines], language), strict=True))
+def _read_lines(lines: list[TextLine], language: str) -> dict[TextLine, Reading]:
+    return dict(zip(lines, recognize_lines([render_line(line, _CAP_HEIGHT) for line in lines], language), strict=True))
 
 
 def _read_sample(lines: list[TextLine]) -> Reading:
     sample = Reading()
-    for reading in _read_lines(lines[:_SAMPLE_LINE_COUNT], "eng", _CAP_HEIGHT).values():
+    for reading in _read_lines(lines[:_SAMPLE_LINE_COUNT], "eng").values():
         sample.words += reading.words
         sample.confidences += reading.confidences
     return sample
@@ -59,25 +54,12 @@ def _find_upright_lines(image: Image.Image) -> tuple[list[TextLine], Reading]:
     return (turned_lines, turned_sample) if turned_sample.confidence > sample.confidence else (lines, sample)
 
 
-def _list_amounts(reading: Reading) -> tuple[int | None, ...]:
-    return tuple(price.cents for price in find_prices(reading.text) or [find_bare_price(reading.text)] if price)
-
-
-def _find_confirmed_reading(readings: list[Reading]) -> Reading | None:
-    """Find the first reading whose prices another reading repeats."""
-    counts = Counter(amounts for reading in readings if (amounts := _list_amounts(reading)))
-    return next((reading for reading in readings if counts[_list_amounts(reading)] > 1), None)
-
-
-def _needs_verification(readings: list[Reading]) -> bool:
-    may_have_price = bool(_list_amounts(readings[0]) or re.search(r"[\d€].?$", readings[0].text))
-    return may_have_price and _find_confirmed_reading(readings) is None
-
-
 def _build_box(line: TextLine, readings: list[Reading]) -> TextBox | None:
-    confirmed_reading = _find_confirmed_reading(readings)
-    reading = confirmed_reading or next(filter(_list_amounts, readings), readings[0])
-    if reading.confidence < _MIN_TEXT_CONFIDENCE and not re.search(r"\d\d", reading.text):
+    confirmed_reading = find_confirmed_reading(line, readings)
+    reading = confirmed_reading or next((other for other in readings if find_prices(other.text)), readings[0])
+    is_plausible = confirmed_reading or re.search(r"\d\d|^[A-Z][a-zà-ÿ]{4}", reading.text)
+    min_confidence = _MIN_TEXT_CONFIDENCE if len(reading.text) > 2 else _MIN_CHARACTER_CONFIDENCE
+    if reading.confidence < min_confidence and not is_plausible:
         return None
     return TextBox(
         text=reading.text,

@@ -3,13 +3,24 @@
 import csv
 import io
 import os
+import re
 import subprocess
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass, field
+from itertools import chain, repeat
 from statistics import fmean
 
 from PIL import Image
 
-_RAW_LINE_MODE = "13"
+_LINE_MODE = "7"
+_BATCH_SIZE = 50
+_PROCESS_COUNT = 2
+_CORRECTIONS = {
+    r"^(?!Il |\d+ )[\dIl|\\/?%!{]{1,3} (?=[A-Z])": "",  # An illegible dish number
+    r"(?<![\w,.])[@©®09OQD] (?=\d\d ?cm)": "",  # A diameter sign
+    r"^(\d{1,2}) (\d\d ?€)$": r"\1,\2",  # Raised cents
+    "ı": "i",
+}
 
 
 @dataclass
@@ -21,21 +32,34 @@ class Reading:
 
     @property
     def text(self) -> str:
-        return " ".join(self.words)
+        text = " ".join(self.words)
+        for pattern, replacement in _CORRECTIONS.items():
+            text = re.sub(pattern, replacement, text)
+        return text
 
     @property
     def confidence(self) -> float:
         return fmean(self.confidences, [len(word) for word in self.words]) if self.words else 0
 
+    @property
+    def number_confidence(self) -> float:
+        """The lowest confidence among the words that contain a digit."""
+        pairs = zip(self.words, self.confidences, strict=True)
+        return min((confidence for word, confidence in pairs if any(map(str.isdigit, word))), default=0)
+
 
 def recognize_lines(images: list[Image.Image], language: str) -> list[Reading]:
+    batches = [images[start : start + _BATCH_SIZE] for start in range(0, len(images), _BATCH_SIZE)]
+    with ThreadPoolExecutor(_PROCESS_COUNT) as executor:
+        return list(chain.from_iterable(executor.map(_recognize_batch, batches, repeat(language))))
+
+
+def _recognize_batch(images: list[Image.Image], language: str) -> list[Reading]:
     """Read images as the pages of one TIFF file, so that the language model loads once."""
-    if not images:
-        return []
     tiff = io.BytesIO()
     images[0].save(tiff, "TIFF", save_all=True, append_images=images[1:])
     output = subprocess.run(
-        ["tesseract", "stdin", "stdout", "-l", language, "--psm", _RAW_LINE_MODE, "-c", "tessedit_do_invert=0", "tsv"],
+        ["tesseract", "stdin", "stdout", "-l", language, "--psm", _LINE_MODE, "-c", "tessedit_do_invert=0", "tsv"],
         input=tiff.getvalue(),
         capture_output=True,
         check=True,

@@ -18,7 +18,7 @@ _ALLERGEN_MARKS = re.compile(
     r"(?<=[a-zß]{3})\d{1,2}(?:, ?\w{1,2})*$|[⁰¹²³⁴-⁹ᵃ-ᶻ][⁰¹²³⁴-⁹ᵃ-ᶻ,˒⁾]*"
 )
 _TRAILING_PARENTHESES = re.compile(r" ?\(([^()]*)\)?$")
-_DECORATION = " .,:;…·•*_|/~=>»+-–—€"
+_DECORATION = " .,:;…·•*_|/~=>»+-–—€‘"
 _DROPPED_CATEGORIES = {"Cc", "Cf", "Cn", "Co", "Cs", "Mn", "So"}
 
 

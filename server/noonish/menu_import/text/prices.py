@@ -36,7 +36,7 @@ _MIN_BARE_PRICE_COUNT = 4
 
 @dataclass(frozen=True)
 class Price:
-    """A price at text[start:end]. cents is None when the menu states no usable amount."""
+    """A price at text[start:end]. cents is None when the menu states no amount."""
 
     cents: int | None
     start: int
@@ -50,8 +50,13 @@ def find_prices(text: str) -> list[Price]:
     return [
         Price(_parse_cents(match[0]), *match.span(), is_surcharge=text.endswith(("+", "+ "), 0, match.start()))
         for match in matches
-        if match is matches[-1] or not _VOLUME.fullmatch(match[0])
+        if match is matches[-1] or not is_bare_volume(match[0])
     ]
+
+
+def is_bare_volume(text: str) -> bool:
+    """Whether text, such as `0,33`, is a drink's size in liters when another price follows it."""
+    return bool(_VOLUME.fullmatch(text))
 
 
 def find_bare_price(text: str) -> Price | None:
@@ -73,4 +78,4 @@ def _parse_cents(price_text: str) -> int | None:
     if not re.search(r"\d", amount):
         return None
     euros, *fraction = re.findall(r"\d+", re.sub(r"\.(?=\d{3})", "", amount.upper().replace("O", "0")))
-    return int(euros) * 100 + int("".join(fraction).ljust(2, "0")) or None
+    return int(euros) * 100 + int("".join(fraction).ljust(2, "0"))

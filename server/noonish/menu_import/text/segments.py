@@ -1,6 +1,6 @@
 """Splitting of a line into prices, size labels, dish numbers and other text."""
 
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterator
 from dataclasses import dataclass
 from enum import Enum, auto
 
@@ -46,14 +46,3 @@ def classify_text(text: str) -> Kind | None:
     if parse_dish_number(text):
         return Kind.NUMBER
     return Kind.TEXT if has_word(text) and not is_filler(text) else None
-
-
-def list_price_labels(run: Iterable[tuple[Kind, str]]) -> list[str]:
-    """List a label, possibly empty, per price. Labels precede their prices unless only the run's end has one."""
-    gaps = [""]
-    for kind, text in run:
-        if kind is Kind.PRICE:
-            gaps.append("")
-        else:
-            gaps[-1] = f"{gaps[-1]} {text}".strip()
-    return gaps[1:] if gaps[-1] and not gaps[0] else gaps[:-1]

@@ -7,7 +7,7 @@ from noonish.menu_import.text.prices import UNIT
 _SIZE_WORDS = (
     r"small|medium|large|regular|half|whole|full|single|double|glass|bottle|pint|family|party|jumbo|mini|maxi|mega|"
     r"kleine?|mittel|gro(?:ß|ss)e?|normale?|familie|glas|flasche|karaffe|tasse|kännchen|kl\.|gr\.|"
-    r"petite?|moyen(?:ne)?|grande?|demie?|junior|s[eé]nior|méga|familiale|simple|seul|verre|bouteille|pichet|carafe|"
+    r"petite?|moyen(?:ne)?|grande?|demi(?:e|-\w+)?|junior|s[eé]nior|méga|familiale|simple|seul|verre|bouteille|pichet|carafe|"
     r"peque[ñn][oa]|median[oa]|familiar|tapa|medi[ao]|(?:1/2 |½ )?raci[oó]n|enter[oa]|copa|botella|jarra|"
     r"piccol[oa]|baby|calice|bicchiere|bottiglia|caraffa|"
     r"middel|groot|normaal|fles|karaf"
@@ -38,7 +38,7 @@ def split_trailing_size(text: str) -> tuple[str, str]:
 def find_size_labels(text: str) -> list[str]:
     """List the labels of a header such as `small 26 cm  large 32 cm` or `Slice | Large`."""
     labels = SIZE.findall(text)
-    parts = re.split(r" ?\| ?| / ", text)
+    parts = re.split(r" ?\| ?| / ", text.strip(" |/"))
     if 0 < len(labels) < len(parts) and all(len(part) <= _MAX_LABEL_LENGTH for part in parts):
         return parts
     return labels

@@ -20,6 +20,11 @@ _CHARGE = re.compile(
     r"bezorg\w+|minimale|toeslag|statiegeld|cadeaubon\w*|(?:sub)?totaal|tel|telefon|fax)\b",
     re.IGNORECASE,
 )
+_ORDER_TERMS = re.compile(
+    r"minimum (?:order|de commande)|delivery (?:areas?|fees?|charges?)|mindest\w*bestell|liefer(?:gebiet|kosten)|"
+    r"(?:zones?|frais) de livraison|pedido m[ií]nimo|zonas? de reparto|ordine minimo|bezorg(?:gebied|kosten)",
+    re.IGNORECASE,
+)
 _SET_MENU = re.compile(r"men[uúùü]|formule|combo|buffet", re.IGNORECASE)
 _MAX_NAME_WORD_COUNT = 9
 
@@ -34,12 +39,17 @@ def is_charge(text: str) -> bool:
     return bool(_CHARGE.search(text))
 
 
+def is_order_terms_heading(text: str) -> bool:
+    """Whether text heads a list of minimum order values or delivery fees."""
+    return bool(_ORDER_TERMS.search(text))
+
+
 def is_set_menu(text: str) -> bool:
     return bool(_SET_MENU.search(text))
 
 
 def starts_with_connector(text: str) -> bool:
-    return bool(re.match(rf"(?:{_CONNECTORS}) ", text))
+    return bool(re.match(rf"[-–•*· ]*(?:{_CONNECTORS}) ", text))
 
 
 def ends_mid_phrase(text: str) -> bool:
