@@ -19,25 +19,31 @@ def get_database_url() -> str:
     return os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
 
 
-def prepare_database(database_url: str) -> None:
-    """Create the database if it does not exist, and migrate it."""
+def create_missing_database(database_url: str) -> None:
     try:
         asyncio.run(_execute_statement(database_url, "SELECT 1"))
     except asyncpg.InvalidCatalogNameError:
         _execute_on_server(database_url, f'CREATE DATABASE "{make_url(database_url).database}"')
-    upgrade_database(database_url)
+
+
+@contextmanager
+def create_empty_database(name_prefix: str) -> Iterator[str]:
+    """Yield the URL of a new database without tables, and drop it afterwards."""
+    name = f"{name_prefix}_{secrets.token_hex(4)}"
+    database_url = _replace_database_name(get_database_url(), name)
+    _execute_on_server(database_url, f'CREATE DATABASE "{name}"')
+    try:
+        yield database_url
+    finally:
+        _execute_on_server(database_url, f'DROP DATABASE "{name}" WITH (FORCE)')
 
 
 @contextmanager
 def create_temporary_database(name_prefix: str) -> Iterator[str]:
     """Yield the URL of a new, migrated database, and drop it afterwards."""
-    name = f"{name_prefix}_{secrets.token_hex(4)}"
-    database_url = _replace_database_name(get_database_url(), name)
-    prepare_database(database_url)
-    try:
+    with create_empty_database(name_prefix) as database_url:
+        upgrade_database(database_url)
         yield database_url
-    finally:
-        _execute_on_server(database_url, f'DROP DATABASE "{name}" WITH (FORCE)')
 
 
 def _replace_database_name(database_url: str, name: str) -> str:
