@@ -7,7 +7,7 @@ import {startOverlays} from './navigation/native/nativeOverlays';
 import {registerComponents} from './navigation/native/registerComponents';
 import {startSystemLinks} from './navigation/native/systemLinks';
 import {closeDialog} from './navigation/overlays';
-import {subscribeToRootName} from './navigation/roots';
+import {subscribeToSelector} from './navigation/subscribeToSelector';
 import {startLinkHandling} from './navigation/startLinkHandling';
 import type {PlatformAdapters} from './platform/PlatformAdapters';
 import {type AppStore, createAppStore} from './store/createAppStore';
@@ -28,7 +28,7 @@ export function startApp(adapters: PlatformAdapters): AppStore {
     registerComponents({store, adapters});
     startVisibilityTracking();
     startOverlays();
-    subscribeToRootName(store, showRoot);
+    subscribeToSelector(store, selectRootName, showRoot);
     startLinkHandling(store, pendingLinkTarget.setValue);
     startSystemLinks();
 

@@ -3,15 +3,15 @@ import './page.css';
 
 import {createRoot} from 'react-dom/client';
 
-import {subscribeToRootName} from '../src/navigation/roots';
+import {subscribeToSelector} from '../src/navigation/subscribeToSelector';
 import {startLinkHandling} from '../src/navigation/startLinkHandling';
 import {AppProviders} from '../src/navigation/views/AppProviders';
 import {RootView} from '../src/navigation/views/RootView';
 import type {PlatformAdapters} from '../src/platform/PlatformAdapters';
 import {openLink} from '../src/services/links/openLink';
 import {createAppStore} from '../src/store/createAppStore';
-import {selectRootName} from '../src/store/selectors';
-import {showLinkTarget} from './navigation/browserCommands';
+import {selectGroupId, selectRootName} from '../src/store/selectors';
+import {closeAllDetails, showLinkTarget} from './navigation/browserCommands';
 import {showRoot, startHistory} from './navigation/browserHistory';
 import {BrowserShell} from './navigation/BrowserShell';
 import {pressControlOnSpace} from './pressControlOnSpace';
@@ -26,7 +26,9 @@ export function startBrowserApp(adapters: PlatformAdapters): void {
     document.addEventListener('keydown', pressControlOnSpace);
     startHistory();
     showRoot(selectRootName(store.getState()));
-    subscribeToRootName(store, showRoot);
+    // First, so that the group which arrives with the main root does not close the details restored after a reload.
+    subscribeToSelector(store, selectGroupId, closeAllDetails);
+    subscribeToSelector(store, selectRootName, showRoot);
     startLinkHandling(store, showLinkTarget);
     // After a reload the history entry holds the open screens, which say more than the URL.
     if (window.history.state === null) {

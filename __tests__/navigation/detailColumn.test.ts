@@ -15,7 +15,11 @@ function getVisibleScreenIds() {
     return visibleScreen.getAllByText(/ is visible$/).map(text => text.props.children.split(' ')[0]);
 }
 
-beforeEach(() => renderSampleApp({windowWidth: TABLET_WIDTH}));
+let app;
+
+beforeEach(async () => {
+    app = await renderSampleApp({windowWidth: TABLET_WIDTH});
+});
 
 test('a tab without a detail shows a placeholder', async () => {
     await pressTab('Ledger');
@@ -43,6 +47,11 @@ describe('with an open detail', () => {
         expect(getVisibleScreenIds()).toEqual(['today', 'second']);
         await press(visibleScreen.getByRole('button', {name: 'Back'}));
         expect(getVisibleScreenIds()).toEqual(['today', 'first']);
+    });
+
+    test('switching the group closes it', async () => {
+        await app.updateState({groupId: 'other'});
+        expect(getVisibleScreenIds()).toEqual(['today']);
     });
 
     test('Android Back pops the column', async () => {

@@ -17,10 +17,11 @@ jest.mock('../../src/hooks/useThemeName', () => ({useThemeName: mockSelectorHook
 jest.mock('../../src/hooks/useLedgerBadgeCount', () => ({useLedgerBadgeCount: mockSelectorHook('badgeCount')}));
 jest.mock('../../src/store/selectors', () => ({
     ...jest.requireActual('../../src/store/selectors'),
+    selectGroupId: () => mockState.groupId,
     selectRootName: () => mockState.rootName,
 }));
 
-/** Starts the phone app with sample screens, and with the root, theme and badge count under the test's control. */
+/** Starts the phone app with sample screens, and with root, group, theme and badge count under the test's control. */
 export async function renderSampleApp({rootName = 'main', windowWidth} = {}) {
     mockState = {rootName, themeName: 'light', badgeCount: 0};
     const adapters = createFakeAdapters();

@@ -1,7 +1,6 @@
 import type {TabName} from '../definitions/Route';
 import type {BarIconName} from '../definitions/TopBar';
-import type {AppStore} from '../store/createAppStore';
-import {selectRootName} from '../store/selectors';
+import type {selectRootName} from '../store/selectors';
 
 export type RootName = ReturnType<typeof selectRootName>;
 
@@ -20,14 +19,3 @@ export const TAB_ICONS: Record<TabName, BarIconName> = {
     Ledger: 'wallet',
     Profile: 'circle-user-round',
 };
-
-export function subscribeToRootName(store: AppStore, listener: (rootName: RootName) => void): void {
-    let previousRootName = selectRootName(store.getState());
-    store.subscribe(() => {
-        const rootName = selectRootName(store.getState());
-        if (rootName !== previousRootName) {
-            previousRootName = rootName;
-            listener(rootName);
-        }
-    });
-}

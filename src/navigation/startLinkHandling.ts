@@ -3,7 +3,7 @@ import type {AppStore} from '../store/createAppStore';
 import {selectRootName} from '../store/selectors';
 import {selectGroup, setPendingInvite} from '../store/settingsSlice';
 import {type LinkTarget, parseLink} from './links';
-import {subscribeToRootName} from './roots';
+import {subscribeToSelector} from './subscribeToSelector';
 import {confirmDiscard} from './unsavedChanges';
 
 /** Handles `openLink`. Calls `showTarget` once the main root is active and the link's group is selected. */
@@ -24,7 +24,7 @@ export function startLinkHandling(store: AppStore, showTarget: (target: LinkTarg
         });
     }
 
-    subscribeToRootName(store, openPendingLink);
+    subscribeToSelector(store, selectRootName, openPendingLink);
     setLinkHandler(link => {
         const parsedLink = parseLink(link);
         if (parsedLink?.type === 'invite') {

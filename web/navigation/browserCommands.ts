@@ -3,7 +3,7 @@ import {fillDetailColumn, isTwoColumnWidth} from '../../src/navigation/detailCol
 import type {LinkTarget} from '../../src/navigation/links';
 import {createSheetCommands, type Presentation, type StackCommands} from '../../src/navigation/StackCommands';
 import {createEntry, getEntriesBelow, type StackEntry, type UpdateEntries} from '../../src/navigation/stackEntries';
-import {navigationState} from './navigationState';
+import {createInitialState, navigationState} from './navigationState';
 
 const updateLayers: UpdateEntries = update =>
     navigationState.updateValue(state => ({...state, layers: update(state.layers)}));
@@ -18,6 +18,10 @@ export function createDetailsUpdater(tabName: TabName): UpdateEntries {
             ...state,
             detailsByTab: {...detailsByTab, [tabName]: update(detailsByTab[tabName])},
         }));
+}
+
+export function closeAllDetails(): void {
+    navigationState.updateValue(({rootName, tabName, layers}) => ({...createInitialState(rootName), tabName, layers}));
 }
 
 export function selectTab(tabName: TabName): void {

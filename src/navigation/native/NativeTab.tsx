@@ -1,14 +1,18 @@
 import {type ReactElement, useEffect, useState, useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Navigation, type NavigationProps} from 'react-native-navigation';
+import {useStore} from 'react-redux';
 
 import type {TabName} from '../../definitions/Route';
 import type {TopBar} from '../../definitions/TopBar';
 import {useLedgerBadgeCount} from '../../hooks/useLedgerBadgeCount';
+import {selectGroupId} from '../../store/selectors';
+import type {RootState} from '../../store/types';
 import {useAppTheme} from '../../styles/useAppTheme';
 import {ObservableValue} from '../ObservableValue';
 import {TAB_NAMES} from '../roots';
 import type {StackEntry} from '../stackEntries';
+import {subscribeToSelector} from '../subscribeToSelector';
 import {confirmDiscard} from '../unsavedChanges';
 import {StackScreen, type StackScreenProps} from '../views/StackScreen';
 import {TabColumns} from '../views/TabColumns';
@@ -37,6 +41,7 @@ function LedgerTabBadge(): null {
 export function NativeTab({componentId, tabName}: {tabName: TabName} & NavigationProps): ReactElement {
     const {t} = useTranslation('navigation');
     const theme = useAppTheme();
+    const store = useStore<RootState>();
     const label = t(`tabs.${tabName}`);
     const [details] = useState(() => new ObservableValue<StackEntry[]>([]));
     const [commands] = useState(() => createTabCommands(componentId, details));
@@ -46,6 +51,7 @@ export function NativeTab({componentId, tabName}: {tabName: TabName} & Navigatio
 
     useNativeTopBar(componentId, topBar);
     useLinkTarget(componentId, tabName, commands, details);
+    useEffect(() => subscribeToSelector(store, selectGroupId, () => details.setValue([])), [details, store]);
     useEffect(() => {
         const {bottomTab, bottomTabs} = getTabOptions(theme);
         Navigation.mergeOptions(getTabStackId(tabName), {bottomTabs, bottomTab: {...bottomTab, text: label}});
