@@ -48,5 +48,7 @@ module.exports = {
                 ['react-native-navigation'],
             ),
         })),
+        // Re-exports the generated types, and no code, to every layer.
+        {files: ['src/definitions/api.ts'], rules: restrictImports(sourceImports)},
     ],
 };

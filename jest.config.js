@@ -11,6 +11,9 @@ const untranspiledPackages = [
     'uuid',
 ];
 
+// Screens show times in the device's time zone.
+process.env.TZ = 'Europe/Berlin';
+
 module.exports = {
     preset: '@react-native/jest-preset',
     roots: ['<rootDir>/__tests__', '<rootDir>/src'],

@@ -1,18 +1,18 @@
-import {createFakeAdapters} from './fakeAdapters';
 import {mountApp} from './mountApp';
 import {followLink} from './navigation';
+import {type StartOptions, startStore} from './startStore';
 
-interface RenderAppOptions {
+interface RenderAppOptions extends StartOptions {
     /** A path to open after start-up, such as `/orders/ID`. */
     link?: string;
     windowWidth?: number;
 }
 
-export async function renderApp({link, windowWidth}: RenderAppOptions = {}) {
-    const adapters = createFakeAdapters();
-    const store = await mountApp(adapters, windowWidth);
+/** Starts the phone app against the in-memory server, signed in as Mia unless `user` says otherwise. */
+export async function renderApp({link, windowWidth, ...options}: RenderAppOptions = {}) {
+    const app = await startStore(options, adapters => mountApp(adapters, windowWidth));
     if (link) {
         await followLink(link);
     }
-    return {adapters, store};
+    return app;
 }

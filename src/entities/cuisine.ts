@@ -1,4 +1,6 @@
-export const cuisines = [
+import type {Cuisine} from '../definitions/api';
+
+export const cuisines: Cuisine[] = [
     'pizza',
     'burger',
     'sushi',
@@ -11,6 +13,4 @@ export const cuisines = [
     'pasta',
     'bakery',
     'other',
-] as const;
-
-export type Cuisine = (typeof cuisines)[number];
+];

@@ -1,4 +1,4 @@
-import type {Cuisine} from '../entities/cuisine';
+import type {Cuisine} from '../definitions/api';
 import type {ColorName} from './colors';
 import type {durationsMs, Radii, sizes, spacing} from './metrics';
 import type {Typography} from './typography';

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import type {Cuisine} from '../../entities/cuisine';
+import type {Cuisine} from '../../definitions/api';
 import {useAppTheme} from '../../styles/useAppTheme';
 import {Tile} from '../Tile';
 import {Illustration} from './Illustration';

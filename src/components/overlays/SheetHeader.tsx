@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
-import type {Cuisine} from '../../entities/cuisine';
+import type {Cuisine} from '../../definitions/api';
 import {makeStyles} from '../../styles/makeStyles';
 import {useAppTheme} from '../../styles/useAppTheme';
 import {AppText} from '../AppText';

@@ -1,0 +1,62 @@
+import type {AuthResult} from '../../definitions/api';
+import {getErrorCode} from '../../entities/RequestError';
+import {endSession, setAccessToken, setUser} from '../../store/actions';
+import {finishSessionRestore} from '../../store/connectionSlice';
+import {selectUser} from '../../store/selectors';
+import type {AppThunk} from '../../store/types';
+import {api} from '../api/api';
+import {getDeviceLocale} from './language';
+
+const {listGroups, refreshTokens, revokeSession, verifySignInCode} = api.endpoints;
+// The results contain tokens, which must not stay in the query cache.
+const UNTRACKED = {track: false};
+
+function startSession({accessToken, refreshToken, user}: AuthResult): AppThunk<Promise<void>> {
+    return async (dispatch, _getState, {adapters}) => {
+        if (refreshToken) {
+            await adapters.secureStorage.setRefreshToken(refreshToken);
+        }
+        dispatch(setAccessToken(accessToken));
+        // The groups decide the first screen, so they are loaded before the root changes.
+        await dispatch(listGroups.initiate(undefined, {subscribe: false, forceRefetch: true}));
+        dispatch(setUser(user));
+    };
+}
+
+/** Rejects with a RequestError. */
+export function signIn(email: string, code: string): AppThunk<Promise<void>> {
+    return async (dispatch, _getState, {adapters}) => {
+        const useCookie = adapters.configuration.refreshTokenTransport === 'cookie';
+        const signInVerification = {email, code, locale: getDeviceLocale(), useCookie};
+        await dispatch(
+            startSession(await dispatch(verifySignInCode.initiate({signInVerification}, UNTRACKED)).unwrap()),
+        );
+    };
+}
+
+/** A browser can evict its storage and keep the cookie, which is then enough to continue the session. */
+export function restoreSession(): AppThunk<Promise<void>> {
+    return async (dispatch, getState, {adapters}) => {
+        if (adapters.configuration.refreshTokenTransport === 'cookie' && !selectUser(getState())) {
+            const {data} = await dispatch(refreshTokens.initiate({refreshTokenInput: {}}, UNTRACKED));
+            if (data) {
+                await dispatch(startSession(data));
+            }
+        }
+        dispatch(finishSessionRestore());
+    };
+}
+
+/** In a browser this rejects with a RequestError while offline, because only the server can remove the cookie. */
+export function signOut(): AppThunk<Promise<void>> {
+    return (dispatch, _getState, {adapters, tokenMutex}) =>
+        tokenMutex.runExclusive(async () => {
+            const refreshTokenInput = {refreshToken: await adapters.secureStorage.getRefreshToken()};
+            const {error} = await dispatch(revokeSession.initiate({refreshTokenInput}, UNTRACKED));
+            const isRevoked = !error || getErrorCode(error) === 'unauthorized';
+            if (!isRevoked && adapters.configuration.refreshTokenTransport === 'cookie') {
+                throw error;
+            }
+            dispatch(endSession());
+        });
+}

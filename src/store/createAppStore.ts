@@ -1,0 +1,36 @@
+import {configureStore, createListenerMiddleware, type Store} from '@reduxjs/toolkit';
+import {Mutex} from 'async-mutex';
+import {persistStore} from 'redux-persist';
+
+import type {PlatformAdapters} from '../platform/PlatformAdapters';
+import {api} from '../services/api/api';
+import {addSyncListeners} from '../services/api/syncListeners';
+import {subscribeToDeviceEvents} from '../services/deviceEvents';
+import {addOutboxListeners} from '../services/outbox/outboxListeners';
+import {addLanguageListener} from '../services/session/language';
+import {addSessionListeners} from '../services/session/sessionListeners';
+import {createRootReducer} from './rootReducer';
+import type {AppDispatch, RootState, StoreDependencies} from './types';
+
+export type AppStore = Store<RootState> & {dispatch: AppDispatch};
+
+export function createAppStore(adapters: PlatformAdapters): AppStore {
+    const extra: StoreDependencies = {adapters, tokenMutex: new Mutex(), outboxMutex: new Mutex()};
+    const {middleware, startListening} = createListenerMiddleware<RootState, AppDispatch, StoreDependencies>({extra});
+    const store = configureStore({
+        reducer: createRootReducer(),
+        middleware: getDefaultMiddleware =>
+            // The two development checks traverse every menu on each action.
+            getDefaultMiddleware({thunk: {extraArgument: extra}, serializableCheck: false, immutableCheck: false})
+                .prepend(middleware)
+                .concat(api.middleware),
+    });
+
+    addSessionListeners(startListening);
+    addLanguageListener(startListening);
+    addSyncListeners(startListening);
+    addOutboxListeners(startListening);
+    subscribeToDeviceEvents(store.dispatch);
+    persistStore(store);
+    return store;
+}

@@ -1,0 +1,35 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {combineReducers, type Reducer} from '@reduxjs/toolkit';
+import {persistReducer} from 'redux-persist';
+
+import {api} from '../services/api/api';
+import {connectionSlice} from './connectionSlice';
+import {outboxSlice} from './outboxSlice';
+import {sessionSlice} from './sessionSlice';
+import {settingsSlice} from './settingsSlice';
+import {snapshotSlice} from './snapshotSlice';
+import type {Persisted, RootState} from './types';
+
+/** A change to the shape of a persisted slice needs a new version and a `migrate` function. */
+const STORAGE_VERSION = 1;
+
+/** Each slice has its own storage key, so a change to the outbox does not rewrite the menus. */
+function persistSlice<State>(slice: {name: string; reducer: Reducer<State>}): Reducer<Persisted<State>> {
+    // Without `timeout: 0`, a slow read is abandoned and the stored state overwritten.
+    return persistReducer(
+        {key: slice.name, storage: AsyncStorage, version: STORAGE_VERSION, timeout: 0},
+        slice.reducer,
+    );
+}
+
+/** A persisted reducer holds the state of its rehydration, so each store needs its own. */
+export function createRootReducer(): Reducer<RootState> {
+    return combineReducers({
+        api: api.reducer,
+        connection: connectionSlice.reducer,
+        session: persistSlice(sessionSlice),
+        settings: persistSlice(settingsSlice),
+        snapshot: persistSlice(snapshotSlice),
+        outbox: persistSlice(outboxSlice),
+    });
+}

@@ -1,0 +1,86 @@
+import {createSelector} from '@reduxjs/toolkit';
+
+import type {GroupSummary, Today, User} from '../definitions/api';
+import {applyOperation} from '../entities/applyOperation';
+import {filterByStatus} from '../entities/OutboxEntry';
+import type {RootState} from './types';
+
+export function selectIsRehydrated({session, settings, snapshot, outbox}: RootState): boolean {
+    // `_persist` is missing until `persistStore` has been called.
+    return [session, settings, snapshot, outbox].every(slice => slice._persist?.rehydrated);
+}
+
+/** Null while signed out, and until the stored state has been read. */
+export function selectUser(state: RootState): User | null {
+    return selectIsRehydrated(state) ? state.session.user : null;
+}
+
+export function selectUserId(state: RootState): string | undefined {
+    return selectUser(state)?.id;
+}
+
+export function selectIsOnline(state: RootState): boolean {
+    return state.connection.isOnline;
+}
+
+/** All memberships, including pending and declined ones. Null until they have been loaded once. */
+export function selectGroups(state: RootState): GroupSummary[] | null {
+    return selectUser(state) && state.snapshot.groups;
+}
+
+/** The groups that the tabs can show: the active ones, then former groups with open amounts. */
+export const selectAccessibleGroups = createSelector([selectGroups], groups => [
+    ...(groups ?? []).filter(group => group.status === 'active'),
+    ...(groups ?? []).filter(group => group.status !== 'active' && group.hasOpenAmounts),
+]);
+
+export function selectCurrentGroup(state: RootState): GroupSummary | undefined {
+    const groups = selectAccessibleGroups(state);
+    return groups.find(group => group.id === state.settings.selectedGroupId) ?? groups[0];
+}
+
+export function selectGroupId(state: RootState): string | undefined {
+    return selectCurrentGroup(state)?.id;
+}
+
+export function selectRootName(state: RootState): 'loading' | 'auth' | 'displayName' | 'join' | 'main' {
+    const user = selectUser(state);
+    if (!user) {
+        return selectIsRehydrated(state) && !state.connection.isRestoringSession ? 'auth' : 'loading';
+    }
+    if (!user.displayNameConfirmed) {
+        return 'displayName';
+    }
+    return selectCurrentGroup(state) ? 'main' : 'join';
+}
+
+export const selectOwnEntries = createSelector(
+    [(state: RootState) => state.outbox.entries, selectUserId],
+    (entries, userId) => entries.filter(entry => entry.userId === userId),
+);
+
+export const selectQueuedEntries = createSelector([selectOwnEntries], entries => filterByStatus(entries, 'queued'));
+
+/** The queued entries once sending is delayed. An entry that is only waiting for its first response is not among them. */
+export const selectUnsentEntries = createSelector([selectQueuedEntries, selectIsOnline], (entries, isOnline) => {
+    const isDelayed = !isOnline || entries.some(entry => entry.delivery.attemptCount > 0);
+    return isDelayed ? [...entries] : [];
+});
+
+export const selectRejectedEntries = createSelector([selectOwnEntries], entries => filterByStatus(entries, 'rejected'));
+
+/** The current group's Today as the server last sent it. */
+export function selectServerToday(state: RootState): Today | undefined {
+    const groupId = selectGroupId(state);
+    return groupId ? state.snapshot.todayByGroupId[groupId] : undefined;
+}
+
+/** The current group's Today with the outbox's operations applied. */
+export const selectToday = createSelector(
+    [selectServerToday, selectOwnEntries],
+    (today, entries) =>
+        today &&
+        entries
+            .filter(({op, delivery}) => op.groupId === today.groupId && delivery.status !== 'rejected')
+            .reduce(applyOperation, today),
+);

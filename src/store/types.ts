@@ -1,0 +1,33 @@
+import type {ThunkAction, ThunkDispatch, TypedStartListening, UnknownAction} from '@reduxjs/toolkit';
+import type {Mutex} from 'async-mutex';
+import type {PersistState} from 'redux-persist';
+
+import type {PlatformAdapters} from '../platform/PlatformAdapters';
+import type {api} from '../services/api/api';
+import type {ConnectionState} from './connectionSlice';
+import type {OutboxState} from './outboxSlice';
+import type {SessionState} from './sessionSlice';
+import type {SettingsState} from './settingsSlice';
+import type {SnapshotState} from './snapshotSlice';
+
+/** The extra argument of thunks, listeners and the base query. */
+export interface StoreDependencies {
+    adapters: PlatformAdapters;
+    tokenMutex: Mutex;
+    outboxMutex: Mutex;
+}
+
+export type Persisted<State> = State & {_persist: PersistState};
+
+export interface RootState {
+    api: ReturnType<typeof api.reducer>;
+    connection: ConnectionState;
+    session: Persisted<SessionState>;
+    settings: Persisted<SettingsState>;
+    snapshot: Persisted<SnapshotState>;
+    outbox: Persisted<OutboxState>;
+}
+
+export type AppDispatch = ThunkDispatch<RootState, StoreDependencies, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, StoreDependencies, UnknownAction>;
+export type StartListening = TypedStartListening<RootState, AppDispatch, StoreDependencies>;
