@@ -33,6 +33,10 @@ def read_cells(document: Tag) -> list[Cell]:
         if child is None:
             stack.pop()
             writer.write_boundary(tag, len(stack))
+        elif type(child) is NavigableString and tag.name == "pre":
+            for line in child.splitlines():
+                writer.write_text(line, markup, len(stack))
+                writer.write_boundary(tag, len(stack))
         elif type(child) is NavigableString:
             writer.write_text(child, markup, len(stack))
         elif isinstance(child, Tag) and child.name == "br":

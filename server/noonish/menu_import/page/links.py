@@ -30,5 +30,5 @@ def _score_link(tag: Tag, reference: str) -> int:
     path = re.sub(r"^(?:https?:)?//[^/]*", "", reference)
     if _OTHER_TOPIC.search(f"{label} {path}"):
         return 0
-    score = 4 * bool(_MENU_WORD.search(label)) + 3 * bool(_MENU_WORD.search(path))
+    score = 4 * bool(_MENU_WORD.search(label)) + 3 * bool(_MENU_WORD.search(path)) + 2 * (".pdf" in path.lower())
     return min(score, 1) if tag.name == "img" else score

@@ -24,6 +24,10 @@ class Token(Cell):
     kind: Kind
     cents: int | None
 
+    @property
+    def is_major_heading(self) -> bool:
+        return self.kind is Kind.TEXT and self.markup.is_emphasized and self.markup.heading_level <= 2
+
 
 def tokenize_cells(raw_cells: list[Cell]) -> list[Token]:
     cells = _join_split_cells([replace(cell, text=normalize_text(cell.text)) for cell in raw_cells])

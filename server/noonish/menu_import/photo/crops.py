@@ -50,6 +50,8 @@ def _lower_cents(line: TextLine, cents: Glyph) -> MatLike:
     space = np.zeros((height, height // 2), np.uint8)
     radius = max(height // 10, 1)
     point = cv2.circle(space.copy(), (height // 4, height - radius - 1), radius, (int(line.ink.max()),), cv2.FILLED)
-    euros_right = max((glyph.right for glyph in line.glyphs if glyph.left < cents.left), default=cents.left)
+    euros_right = max(
+        (glyph.right for glyph in line.glyphs if glyph.left + glyph.right < 2 * cents.left), default=cents.left
+    )
     euros, currency = line.ink[:, : euros_right - line.bounds.left], line.ink[:, cents.right - line.bounds.left :]
     return np.pad(np.hstack([euros, point, enlarged_cents, space, currency]), height // 4)

@@ -44,7 +44,7 @@ class TextLine:
 
     def count_tall_characters(self) -> int:
         """Count tall glyphs, taking those with no blank pixel column between them as one broken character."""
-        blank_column_counts = np.cumsum(self.ink.max(axis=0) < 0.15 * self.ink.max())
+        blank_column_counts = np.cumsum(self.ink.max(axis=0) < 0.3 * self.ink.max())
         tall_glyphs = (glyph for glyph in self.glyphs if glyph.height > 0.75 * self.cap_height)
         return len({blank_column_counts[glyph.left - self.bounds.left] for glyph in tall_glyphs})
 

@@ -12,7 +12,7 @@ from noonish.menu_import.text.vocabulary import has_word
 _CAP_HEIGHT_BY_LANGUAGE = {"ita": 30, "fra": 36, "eng": 24}
 _HIGH_CONFIDENCE = 85
 _MIN_VOTE_WEIGHT = 30
-_MIN_WINNING_RATIO = 1.25
+_MIN_MAJORITY_RATIO = 1.25
 
 
 def reread_prices(first_readings: dict[TextLine, Reading]) -> dict[TextLine, list[Reading]]:
@@ -33,11 +33,15 @@ def find_confirmed_reading(line: TextLine, readings: list[Reading]) -> Reading |
     for reading in readings:
         if (digits := re.sub(r"\D", "", _join_prices(reading))) and not _has_lost_digit(line, reading.text):
             groups[digits].append(reading)
-    winners, runners_up, *_ = [*sorted(groups.values(), key=_weigh_votes, reverse=True), [], []]
-    if len(winners) < 2 or _weigh_votes(winners) < _MIN_WINNING_RATIO * _weigh_votes(runners_up):
+    # Tesseract often reads "11" as "1", so one reading with both digits disqualifies those with one.
+    for digits in [digits for digits in groups if "11" in digits]:
+        groups.pop(digits.replace("11", "1", 1), None)
+    majority = max(groups.values(), key=_weigh_votes, default=[])
+    competing_weight = max((_weigh_votes(group) for group in groups.values() if group is not majority), default=0)
+    if len(majority) < 2 or _weigh_votes(majority) < _MIN_MAJORITY_RATIO * competing_weight:
         return None
     # Tesseract drops decimal separators, and rarely invents one.
-    reading = max(winners, key=lambda winner: len(re.findall(r"\d+", _join_prices(winner))))
+    reading = max(majority, key=lambda other: len(re.findall(r"\d+", _join_prices(other))))
     return None if re.search(r"\d{3}", _join_prices(reading)) else reading
 
 
@@ -60,5 +64,5 @@ def _is_settled(line: TextLine, readings: list[Reading]) -> bool:
 
 
 def _has_lost_digit(line: TextLine, text: str) -> bool:
-    """Whether a price has fewer characters than its line shows. Tesseract often reads `11` as `1`."""
+    """Whether a price has fewer characters than its line shows."""
     return "1" in text and not has_word(text) and len(re.sub(r"[ .,-]", "", text)) < line.count_tall_characters()

@@ -5,7 +5,7 @@ import unicodedata
 
 from noonish.menu_import.text.prices import UNIT
 from noonish.menu_import.text.sizes import SIZE, is_size
-from noonish.menu_import.text.vocabulary import has_word, is_description
+from noonish.menu_import.text.vocabulary import has_word, is_description, strip_price_prefix
 
 _NUMBER = r"(?:(?i:n[rlo°º])\.? ?|#)?([A-Z]{0,2}\d{1,3}[a-zA-Z]?)"
 _COUNTED_NOUN = r"(?i:fromages|formaggi|quesos|käse|kazen|cheeses?|stagioni|saisons|estaciones|jahreszeiten|x|up)\b"
@@ -52,7 +52,8 @@ def strip_decoration(text: str) -> str:
 
 def clean_name(text: str) -> str:
     """Remove allergen marks, an appended description and decoration."""
-    name = _remove_description(_remove_allergen_marks(strip_decoration(text)))
+    name = strip_decoration(strip_price_prefix(strip_decoration(text)))
+    name = _remove_description(_remove_allergen_marks(name))
     return strip_decoration(_remove_allergen_marks(name))
 
 

@@ -6,9 +6,10 @@ _CONNECTORS = (
     r"with|and|or|mit|und|oder|dazu|auf|avec|et|ou|aux?|à|de|du|con|y|e|o|di|al|alla|met|en|of|in|"
     r"without|ohne|sans|sin|senza|zonder"
 )
+_PRICE_PREFIX = r"prices?|preise?|prix|precios?|prezz[oi]|prijs|from|ab|[àa] partire? d[ea]|dès|desde|da|vanaf|only|nur"
 _FILLER = re.compile(
-    r"(?:prices?|preise?|prix|precios?|prezz[oi]|prijs|from|ab|[àa] partir de|dès|desde|(?:a partire )?da|vanaf|"
-    r"v\.a|only|nur|je|each|p\.p|eur|euros?|or|oder|ou|new|neu|nouveau|nuevo|novità|nieuw|"
+    rf"(?:{_PRICE_PREFIX}|"
+    r"v\.a|je|each|p\.p|eur|euros?|or|oder|ou|new|neu|nouveau|nuevo|novità|nieuw|"
     r"add(?: to \w+)?|order(?: now)?|(?:jetzt )?bestellen|in den warenkorb|commander|ajouter(?: au panier)?|"
     r"pedir|añadir(?: al carrito)?|ordina(?: ora)?|aggiungi(?: al carrello)?|bestel(?: nu)?|toevoegen)",
     re.IGNORECASE,
@@ -32,6 +33,11 @@ _MAX_NAME_WORD_COUNT = 9
 def is_filler(text: str) -> bool:
     """Whether text only accompanies a price: `Preis:`, `from`, `Add to cart`."""
     return bool(_FILLER.fullmatch(text.strip(" :.!€+()-–|/")))
+
+
+def strip_price_prefix(text: str) -> str:
+    """Remove the last word of `Pizza from`."""
+    return re.sub(rf" (?:{_PRICE_PREFIX}|Price|Preis|Prix|Precio|Prezzo|Prijs)$", "", text)
 
 
 def is_charge(text: str) -> bool:
