@@ -1,3 +1,6 @@
 export type LedgerScreenParams = {
     Ledger: undefined;
+    MemberProfile: {userId: string};
+    Pay: {userId: string};
+    PaymentDetails: undefined;
 };

@@ -1,1 +1,4 @@
-export type SettlementScreenParams = {};
+export type SettlementScreenParams = {
+    Settle: {orderId: string};
+    MyShare: {orderId: string};
+};

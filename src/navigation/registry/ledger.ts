@@ -1,7 +1,13 @@
 import type {LedgerScreenParams} from '../../definitions/screenParams/ledger';
 import {LedgerScreen} from '../../screens/Ledger/LedgerScreen';
+import {MemberProfileScreen} from '../../screens/Ledger/MemberProfile/MemberProfileScreen';
+import {PayScreen} from '../../screens/Ledger/Pay/PayScreen';
+import {PaymentDetailsScreen} from '../../screens/Ledger/PaymentDetails/PaymentDetailsScreen';
 import type {ScreenRegistry} from './ScreenRegistry';
 
 export const ledgerScreens: ScreenRegistry<LedgerScreenParams> = {
     Ledger: {getComponent: () => LedgerScreen, link: {path: '/ledger', tab: 'Ledger'}},
+    MemberProfile: {getComponent: () => MemberProfileScreen, link: {path: '/members/:userId', tab: 'Ledger'}},
+    Pay: {getComponent: () => PayScreen},
+    PaymentDetails: {getComponent: () => PaymentDetailsScreen},
 };
