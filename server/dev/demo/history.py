@@ -9,21 +9,24 @@ from dev.demo.data import ItemData, OfficeData, OrderData
 from dev.demo.orders import create_settled_order, load_restaurant
 
 ORDER_START_TIME = time(11, 0)
+PAID_ORDER_COUNT = 28
 SIDE_DISH_PROBABILITY = 0.25
 
 
 async def create_history(client: DemoClient, data: OfficeData, end_date: date) -> None:
-    """Create an order on each order weekday between the client's date and end_date, excluding both."""
+    """Create settled orders on order weekdays between the client's date and end_date, excluding both."""
     restaurants = {name: await load_restaurant(client, data.admin, name) for name in data.restaurants}
-    start_times = _list_start_times(data, client.now.date(), end_date)
-    paid_order_count = len(start_times) - len(data.unpaid_orders)
+    scheduled_times = _list_start_times(data, client.now.date(), end_date)
+    first_unpaid_index = len(scheduled_times) - len(data.unpaid_orders)
     random = Random(0)
-    orders = [_generate_order(data, random) for _ in range(paid_order_count)] + data.unpaid_orders
+    start_times = sorted(random.sample(scheduled_times[:first_unpaid_index], PAID_ORDER_COUNT))
+    start_times += scheduled_times[first_unpaid_index:]
+    orders = [_generate_order(data, random) for _ in range(PAID_ORDER_COUNT)] + data.unpaid_orders
 
     for order_number, (start_time, order) in enumerate(zip(start_times, orders, strict=True), start=1):
         client.now = start_time
         await create_settled_order(client, order, restaurants[order.restaurant])
-        if order_number in (paid_order_count // 2, paid_order_count):
+        if order_number in (PAID_ORDER_COUNT // 2, PAID_ORDER_COUNT):
             client.now += timedelta(hours=3)
             await _pay_all_debts(client, data)
     await _create_open_requests(client)

@@ -25,7 +25,7 @@ async def seed_database(settings: Settings, clock: Clock = get_system_time) -> N
         async with client.services.database.session_factory() as session:
             has_accounts = await session.scalar(select(exists(User)))
         if has_accounts:
-            await _load_demo_ids(client, data)
+            await load_demo_ids(client, data)
         else:
             print("Creating the demo data…", flush=True)
             await _create_demo_data(client, data)
@@ -56,7 +56,7 @@ async def _create_demo_data(client: DemoClient, data: OfficeData) -> None:
         await connection.execute(delete(Notification))
 
 
-async def _load_demo_ids(client: DemoClient, data: OfficeData) -> None:
+async def load_demo_ids(client: DemoClient, data: OfficeData) -> None:
     usernames = {user.email: username for username, user in data.users.items()}
     async with client.services.database.session_factory() as session:
         users = (await session.scalars(select(User).where(User.email.in_(usernames)))).all()
