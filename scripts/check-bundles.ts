@@ -1,0 +1,52 @@
+/** Builds the release bundles, and fails if one contains a development or test file. */
+import {execFileSync} from 'node:child_process';
+import {mkdirSync, readdirSync, readFileSync} from 'node:fs';
+import {join, relative, resolve} from 'node:path';
+
+const DEVELOPMENT_PATH_PATTERN = /^(dev|test|__tests__|e2e)\//;
+const ENTRY_POINTS = {ios: 'index.js', android: 'index.js', web: 'web/main.ts'};
+
+function buildBundle(platform: string, entryPoint: string, outputDirectory: string): void {
+    const bundlePath = join(outputDirectory, 'index.bundle');
+    const commandArguments =
+        platform === 'web'
+            ? ['run', 'build:web', '--', '--sourcemap=true', `--outDir=${outputDirectory}`]
+            : [
+                  'exec',
+                  '--',
+                  'react-native',
+                  'bundle',
+                  '--dev=false',
+                  `--platform=${platform}`,
+                  `--entry-file=${entryPoint}`,
+                  `--bundle-output=${bundlePath}`,
+                  `--sourcemap-output=${bundlePath}.map`,
+              ];
+    mkdirSync(outputDirectory, {recursive: true});
+    execFileSync('npm', commandArguments, {stdio: ['ignore', 'ignore', 'inherit']});
+}
+
+/** Returns the files that the source maps in `outputDirectory` name, relative to the repository root. */
+function listSourceFiles(outputDirectory: string): string[] {
+    return readdirSync(outputDirectory, {recursive: true, encoding: 'utf8'})
+        .filter(mapPath => mapPath.endsWith('.map'))
+        .flatMap(mapPath => {
+            const {sources}: {sources: string[]} = JSON.parse(readFileSync(join(outputDirectory, mapPath), 'utf8'));
+            return sources.map(source => relative('.', resolve(outputDirectory, mapPath, '..', source)));
+        });
+}
+
+for (const [platform, entryPoint] of Object.entries(ENTRY_POINTS)) {
+    const outputDirectory = resolve('dist/bundle-check', platform);
+    buildBundle(platform, entryPoint, outputDirectory);
+
+    const sourceFiles = listSourceFiles(outputDirectory);
+    if (!sourceFiles.includes(entryPoint)) {
+        throw new Error(`The ${platform} source map does not name ${entryPoint}, so its paths cannot be checked`);
+    }
+    const developmentFiles = sourceFiles.filter(path => DEVELOPMENT_PATH_PATTERN.test(path));
+    if (developmentFiles.length > 0) {
+        throw new Error(`The ${platform} release bundle contains ${developmentFiles.join(', ')}`);
+    }
+    console.log(`${platform}: ${sourceFiles.length} source files, none for development or tests`);
+}
