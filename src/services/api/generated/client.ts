@@ -1102,6 +1102,11 @@ export type RemoveVoteOperation = {
     type: 'remove_vote';
     optionId: string;
 };
+export type RestoreVolunteerOperation = {
+    groupId: string;
+    type: 'restore_volunteer';
+    optionId: string;
+};
 export type SetOptOutOperation = {
     groupId: string;
     type: 'set_opt_out';
@@ -1137,6 +1142,9 @@ export type OutboxRequest = {
         | ({
               type: 'remove_vote';
           } & RemoveVoteOperation)
+        | ({
+              type: 'restore_volunteer';
+          } & RestoreVolunteerOperation)
         | ({
               type: 'set_opt_out';
           } & SetOptOutOperation)
