@@ -1,7 +1,8 @@
 import {createNextState} from '@reduxjs/toolkit';
 
-import type {Order, Poll, SetOptOutOperation, Today} from '../definitions/api';
+import type {Order, PollOption, SetOptOutOperation, Today} from '../definitions/api';
 import type {OutboxEntry} from './OutboxEntry';
+import {findOpenPoll, listCollectingOrders} from './today';
 
 type UserOperation = Omit<OutboxEntry, 'delivery'>;
 
@@ -14,6 +15,8 @@ export function applyOperation(today: Today, userOperation: UserOperation): Toda
                 return addVote(draft, op.optionId, userId);
             case 'remove_vote':
                 return removeVote(draft, op.optionId, userId);
+            case 'restore_volunteer':
+                return restoreVolunteer(draft, op.optionId, userId);
             case 'set_opt_out':
                 return setOptOut(draft, op, userId);
             default:
@@ -30,12 +33,8 @@ function includeId(ids: string[], includedId: string): string[] {
     return [...excludeId(ids, includedId), includedId].sort();
 }
 
-function findOpenPoll(today: Today): Poll | undefined {
-    return today.poll?.status === 'open' ? today.poll : undefined;
-}
-
-function listCollectingOrders(today: Today): Order[] {
-    return today.orders.filter(order => order.status === 'collecting');
+function findOpenOption(today: Today, optionId: string): PollOption | undefined {
+    return findOpenPoll(today)?.options.find(({id}) => id === optionId);
 }
 
 function addVote(today: Today, optionId: string, userId: string): void {
@@ -54,9 +53,17 @@ function addVote(today: Today, optionId: string, userId: string): void {
 }
 
 function removeVote(today: Today, optionId: string, userId: string): void {
-    const option = findOpenPoll(today)?.options.find(({id}) => id === optionId);
+    const option = findOpenOption(today, optionId);
     if (option) {
         option.voterIds = excludeId(option.voterIds, userId);
+    }
+}
+
+function restoreVolunteer(today: Today, optionId: string, userId: string): void {
+    const option = findOpenOption(today, optionId);
+    if (option?.volunteerId === null) {
+        option.volunteerId = userId;
+        removeOptOuts(today, userId);
     }
 }
 

@@ -1,8 +1,8 @@
 import type {RestaurantSummary, Today} from '../definitions/api';
+import {findOpenPoll, listCollectingOrders} from './today';
 
 /** The restaurants that a member may order from today: those of the open poll and of the collecting orders. */
-export function listOpenRestaurants({poll, orders}: Today): RestaurantSummary[] {
-    const options = poll?.status === 'open' ? poll.options : [];
-    const collectingOrders = orders.filter(order => order.status === 'collecting');
-    return [...options, ...collectingOrders].map(({restaurant}) => restaurant);
+export function listOpenRestaurants(today: Today): RestaurantSummary[] {
+    const options = findOpenPoll(today)?.options ?? [];
+    return [...options, ...listCollectingOrders(today)].map(({restaurant}) => restaurant);
 }

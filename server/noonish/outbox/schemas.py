@@ -22,6 +22,13 @@ class RemoveVoteOperation(GroupOperation):
     option_id: UUID
 
 
+class RestoreVolunteerOperation(GroupOperation):
+    """Part of undoing an opt-out. It is queued so that it cannot reach the server before the opt-out does."""
+
+    type: Literal["restore_volunteer"]
+    option_id: UUID
+
+
 class SetOptOutOperation(GroupOperation):
     type: Literal["set_opt_out"]
     opted_out: StrictBool
@@ -49,6 +56,7 @@ class RemoveItemOperation(GroupOperation):
 Operation = Annotated[
     AddVoteOperation
     | RemoveVoteOperation
+    | RestoreVolunteerOperation
     | SetOptOutOperation
     | AddItemOperation
     | UpdateItemOperation

@@ -44,6 +44,8 @@ async def _apply_operation(context: MemberContext, client_id: UUID, operation: s
             await voting.add_vote(context, operation.option_id)
         case schemas.RemoveVoteOperation():
             await voting.remove_vote(context, operation.option_id)
+        case schemas.RestoreVolunteerOperation():
+            await voting.add_volunteer(context, operation.option_id)
         case schemas.SetOptOutOperation():
             await _set_opt_out(context, operation)
         case schemas.AddItemOperation():

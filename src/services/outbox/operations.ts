@@ -36,6 +36,10 @@ export function removeVote(groupId: string, optionId: string): AppThunk {
     return enqueueOperation({type: 'remove_vote', groupId, optionId});
 }
 
+export function restoreVolunteer(groupId: string, optionId: string): AppThunk {
+    return enqueueOperation({type: 'restore_volunteer', groupId, optionId});
+}
+
 export function setOptOut(fields: Omit<SetOptOutOperation, 'type'>): AppThunk {
     return enqueueOperation({type: 'set_opt_out', ...fields});
 }
