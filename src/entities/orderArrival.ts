@@ -1,0 +1,41 @@
+import type {Order, OrderItem} from '../definitions/api';
+import {listUserItems} from './order';
+
+export type ArrivalStatus = 'unchecked' | 'arrived' | 'partial' | 'missing';
+
+export function getArrivalStatus({arrivedQuantity, quantity}: OrderItem): ArrivalStatus {
+    switch (arrivedQuantity) {
+        case null:
+            return 'unchecked';
+        case 0:
+            return 'missing';
+        case quantity:
+            return 'arrived';
+        default:
+            return 'partial';
+    }
+}
+
+export function listUncheckedItems(items: OrderItem[]): OrderItem[] {
+    return items.filter(item => item.arrivedQuantity === null);
+}
+
+/** Between delivery and settlement, a member checks their own items, and the orderer all items. */
+export function listCheckableItems(order: Order, userId: string): OrderItem[] {
+    if (order.status !== 'delivered') {
+        return [];
+    }
+    return order.ordererId === userId ? order.items : listUserItems(order, userId);
+}
+
+/** The items with missing units, each with the number of those units as its `quantity`. */
+export function listMissingItems(items: OrderItem[]): OrderItem[] {
+    return items
+        .map(item => ({...item, quantity: item.quantity - (item.arrivedQuantity ?? item.quantity)}))
+        .filter(item => item.quantity > 0);
+}
+
+/** The price of the units that arrived or are still unchecked. */
+export function getChargedCents(items: OrderItem[]): number {
+    return items.reduce((total, item) => total + (item.arrivedQuantity ?? item.quantity) * item.unitPriceCents, 0);
+}

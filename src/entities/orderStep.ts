@@ -1,0 +1,40 @@
+import type {Order, OrderStatus} from '../definitions/api';
+import {listUserItems} from './order';
+import {listCheckableItems, listUncheckedItems} from './orderArrival';
+
+export type OrderStep =
+    | 'addItems'
+    | 'claim'
+    | 'review'
+    | 'place'
+    | 'markDelivered'
+    | 'confirmArrival'
+    | 'settle'
+    | 'viewShare'
+    | 'viewOrder';
+
+/** What `userId` most likely does next. `status` replaces the order's own, which lags behind the deadline. */
+export function getNextStep(order: Order, status: OrderStatus, userId: string): OrderStep {
+    const hasItems = listUserItems(order, userId).length > 0;
+    if (status === 'cancelled') {
+        return 'viewOrder';
+    }
+    if (status === 'collecting' && !hasItems) {
+        return 'addItems';
+    }
+    if (order.ordererId === null) {
+        return 'claim';
+    }
+    if (listUncheckedItems(listCheckableItems(order, userId)).length > 0) {
+        return 'confirmArrival';
+    }
+    if (order.ordererId === userId && status !== 'settled') {
+        return ORDERER_STEPS[status];
+    }
+    if (status === 'collecting') {
+        return 'addItems';
+    }
+    return hasItems ? 'viewShare' : 'viewOrder';
+}
+
+const ORDERER_STEPS = {collecting: 'review', locked: 'place', ordered: 'markDelivered', delivered: 'settle'} as const;

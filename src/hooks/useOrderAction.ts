@@ -1,0 +1,42 @@
+import {useTranslation} from 'react-i18next';
+
+import type {ButtonProps} from '../components/buttons/LabeledButton';
+import type {Order} from '../definitions/api';
+import {getNextStep, type OrderStep} from '../entities/orderStep';
+import {api} from '../services/api/api';
+import {useApiMutation} from './useApiMutation';
+import {useCurrentUser} from './useCurrentUser';
+import {useNavigator} from './useNavigator';
+import {useOrderStatus} from './useOrderStatus';
+
+/** The current user's next step in `order`, as the props of a `PrimaryButton`. */
+export function useOrderAction(order: Order): ButtonProps {
+    const {t} = useTranslation('order');
+    const navigator = useNavigator();
+    const step = getNextStep(order, useOrderStatus(order), useCurrentUser().id);
+    const [claimOrder, isClaiming] = useApiMutation(api.endpoints.claimOrder);
+    const [setStatus, isSettingStatus] = useApiMutation(api.endpoints.setOrderStatus);
+    const [confirmItems, isConfirming] = useApiMutation(api.endpoints.confirmUncheckedItems);
+    const orderId = order.id;
+    const openOrder = (): void => navigator.openDetail('Order', {orderId});
+
+    async function confirmArrival(): Promise<void> {
+        if (await confirmItems({orderId})) {
+            const action = {label: t('steps.changeArrival'), onPress: () => navigator.openDetail('Arrival', {orderId})};
+            navigator.showSnackbar({message: t('steps.arrivalConfirmed'), action});
+        }
+    }
+
+    const buttons: Record<OrderStep, Pick<ButtonProps, 'icon' | 'onPress'>> = {
+        addItems: {icon: 'plus', onPress: openOrder},
+        claim: {icon: 'hand', onPress: () => claimOrder({orderId})},
+        review: {icon: 'clipboard-list', onPress: openOrder},
+        place: {icon: 'phone', onPress: openOrder},
+        markDelivered: {icon: 'utensils', onPress: () => setStatus({orderId, orderStatusInput: {status: 'delivered'}})},
+        confirmArrival: {icon: 'check-check', onPress: confirmArrival},
+        settle: {icon: 'euro', onPress: () => navigator.openDetail('Settle', {orderId})},
+        viewShare: {icon: 'receipt-text', onPress: () => navigator.openDetail('MyShare', {orderId})},
+        viewOrder: {icon: 'clipboard-list', onPress: openOrder},
+    };
+    return {...buttons[step], title: t(`steps.${step}`), busy: isClaiming || isSettingStatus || isConfirming};
+}
