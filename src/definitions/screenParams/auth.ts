@@ -1,4 +1,5 @@
 export type AuthScreenParams = {
     SignIn: undefined;
+    SignInCode: {email: string};
     DisplayName: undefined;
 };

@@ -1,0 +1,40 @@
+import moment from 'moment';
+
+import type {RestaurantListItem} from '../definitions/api';
+
+export const restaurantFilters = ['all', 'favourites', 'topRated'] as const;
+
+export type RestaurantFilter = (typeof restaurantFilters)[number];
+
+function compareByRating(first: RestaurantListItem, second: RestaurantListItem): number {
+    return (second.averageRating ?? 0) - (first.averageRating ?? 0) || second.ratingCount - first.ratingCount;
+}
+
+export function filterRestaurants(restaurants: RestaurantListItem[], filter: RestaurantFilter): RestaurantListItem[] {
+    switch (filter) {
+        case 'all':
+            return restaurants;
+        case 'favourites':
+            return restaurants.filter(({favourite}) => favourite);
+        case 'topRated':
+            return restaurants.filter(({ratingCount}) => ratingCount > 0).sort(compareByRating);
+    }
+}
+
+/** `date` is the group's local date. */
+export function isClosedOn({closedWeekdays}: RestaurantListItem, date: string | undefined): boolean {
+    return date !== undefined && closedWeekdays.includes(moment(date).isoWeekday());
+}
+
+/** Favourites first, and the restaurants that are closed on `date` last. */
+export function sortRestaurantChoices(
+    restaurants: RestaurantListItem[],
+    date: string | undefined,
+): RestaurantListItem[] {
+    const closedRestaurants = restaurants.filter(restaurant => isClosedOn(restaurant, date));
+    const openRestaurants = restaurants.filter(restaurant => !isClosedOn(restaurant, date));
+    return [
+        ...openRestaurants.sort((first, second) => Number(second.favourite) - Number(first.favourite)),
+        ...closedRestaurants,
+    ];
+}
