@@ -38,4 +38,5 @@ CLIENT_LIMITS = {
     "accountHolderLength": MAX_ACCOUNT_HOLDER_LENGTH,
     "menuItemCount": MAX_MENU_ITEMS,
     "receiptCount": MAX_ORDER_RECEIPTS,
+    "skippedDateCount": MAX_SKIPPED_DATES,
 }

@@ -3,12 +3,14 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from noonish.auth.dependencies import LockedUser
+from noonish.auth.dependencies import CurrentUserId, LockedUser
 from noonish.config import Settings
 from noonish.dependencies import AppServices, Session
 from noonish.groups import schemas, service
 from noonish.groups.access import Authorizer
 from noonish.groups.models import Group, generate_invite_token
+from noonish.groups.timezones import list_timezone_options
+from noonish.localization import Locale
 from noonish.rate_limits import RateLimit
 
 router = APIRouter(tags=["groups"])
@@ -50,3 +52,9 @@ async def regenerate_invite_token(services: AppServices, authorizer: Authorizer,
     context.require_admin()
     context.group.invite_token = generate_invite_token()
     return serialize_group(context.group, services.settings)
+
+
+# Synchronous, so that the time zone files are read off the event loop.
+@router.get("/timezones")
+def list_timezones(services: AppServices, _caller_id: CurrentUserId, locale: Locale) -> list[schemas.TimezoneOption]:
+    return list_timezone_options(locale, services.clock())

@@ -70,3 +70,10 @@ class GroupSettings(ApiModel):
 
 class Group(GroupSettings):
     invite_url: str
+
+
+class TimezoneOption(ApiModel):
+    id: str = Field(description="The IANA name")
+    city: str
+    country: str
+    utc_offset: str = Field(description="The current offset in ISO 8601, such as +01:00")
