@@ -20,11 +20,9 @@ from noonish.polls.voting import withdraw_from_open_poll
 async def update_member(context: MemberContext, user_id: UUID, changes: MemberUpdate) -> None:
     context.require_admin()
     membership = await _get_membership(context, user_id)
-    if changes.status == "removed" and membership.status != MembershipStatus.REMOVED:
-        await require_active_member(context, user_id)
-        await end_membership(context, membership)
-        membership.removed_by_admin = user_id != context.actor_id
-    elif changes.status in ("active", "declined"):
+    if changes.status == "removed":
+        await _remove_member(context, membership)
+    elif changes.status:
         await decide_join_request(context, membership, MembershipStatus(changes.status))
     if changes.role:
         await require_active_member(context, user_id)
@@ -54,6 +52,14 @@ async def end_membership(context: GroupContext, membership: Membership) -> None:
     await remove_day_opt_out(context, membership.user_id)
     if not await get_active_user_ids(context):
         await _close_empty_group(context)
+
+
+async def _remove_member(context: MemberContext, membership: Membership) -> None:
+    """Removing a user who has already left succeeds, and also makes their return depend on an approval."""
+    if membership.status != MembershipStatus.REMOVED:
+        await require_active_member(context, membership.user_id)
+        await end_membership(context, membership)
+    membership.removed_by_admin = membership.user_id != context.actor_id
 
 
 async def _close_empty_group(context: GroupContext) -> None:
