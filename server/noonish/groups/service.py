@@ -47,7 +47,7 @@ async def _update_discovery(context: MemberContext, changes: GroupUpdate) -> Non
     if changes.domain_discovery is not None:
         group.domain_discovery = changes.domain_discovery
     is_domain_changed = changes.domain not in (None, group.domain)
-    if group.domain_discovery and (is_domain_changed or not was_enabled):
+    if is_domain_changed or (group.domain_discovery and not was_enabled):
         _set_discovery_domain(group, await context.session.get_one(User, context.actor_id), changes.domain)
 
 
