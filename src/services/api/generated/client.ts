@@ -347,6 +347,15 @@ const injectedRtkApi = api
                 }),
                 invalidatesTags: ['groups'],
             }),
+            listTimezones: build.query<ListTimezonesApiResponse, ListTimezonesApiArg>({
+                query: queryArg => ({
+                    url: `/timezones`,
+                    params: {
+                        locale: queryArg.locale,
+                    },
+                }),
+                providesTags: ['groups'],
+            }),
             previewSchedule: build.query<PreviewScheduleApiResponse, PreviewScheduleApiArg>({
                 query: queryArg => ({
                     url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/schedule/preview`,
@@ -731,6 +740,10 @@ export type UpdateGroupApiArg = {
 export type RegenerateInviteTokenApiResponse = /** status 200 Successful Response */ Group;
 export type RegenerateInviteTokenApiArg = {
     groupId: string;
+};
+export type ListTimezonesApiResponse = /** status 200 Successful Response */ TimezoneOption[];
+export type ListTimezonesApiArg = {
+    locale: Locale;
 };
 export type PreviewScheduleApiResponse = /** status 200 Successful Response */ SchedulePreview;
 export type PreviewScheduleApiArg = {
@@ -1428,6 +1441,15 @@ export type GroupUpdate = {
     fixedRestaurantId?: string | null;
     fixedWeekdays?: number[] | null;
 };
+export type TimezoneOption = {
+    /** The IANA name */
+    id: string;
+    city: string;
+    country: string;
+    /** The current offset in ISO 8601, such as +01:00 */
+    utcOffset: string;
+};
+export type Locale = 'en' | 'de' | 'fr' | 'es' | 'it' | 'nl';
 export type SchedulePreview = {
     nextOccurrence: Occurrence | null;
     /** The poll's options, or the fixed restaurant */
@@ -1528,7 +1550,6 @@ export type BodyImportMenu = {
     url?: string | null;
     photo?: string | null;
 };
-export type Locale = 'en' | 'de' | 'fr' | 'es' | 'it' | 'nl';
 export type SignInCodeRequest = {
     email: string;
     ageConfirmed: true;

@@ -8,4 +8,5 @@ export const limits = {
     accountHolderLength: 70,
     menuItemCount: 1000,
     receiptCount: 5,
+    skippedDateCount: 366,
 };
