@@ -2,6 +2,7 @@ import {Avatar as ElementsAvatar} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {getInitials} from '../entities/text';
+import {getAvatarTint} from '../styles/getAvatarTint';
 import {getTileStyle} from '../styles/getTileStyle';
 import {useAppTheme} from '../styles/useAppTheme';
 import {AppText} from './AppText';
@@ -19,14 +20,10 @@ interface AvatarProps {
     size?: keyof typeof TEXT_VARIANTS;
 }
 
-function getTintIndex(userId: string, tintCount: number): number {
-    return Array.from(userId).reduce((sum, character) => sum + character.charCodeAt(0), 0) % tintCount;
-}
-
 /** Decorative: the name is expected beside it. */
 export function Avatar({person, size = 'md'}: AvatarProps): ReactElement {
     const theme = useAppTheme();
-    const tint = theme.avatarTints[getTintIndex(person.id, theme.avatarTints.length)];
+    const tint = getAvatarTint(theme, person.id);
     const initials = getInitials(person.displayName ?? '?').slice(0, size === 'sm' ? 1 : 2);
     return (
         <View aria-hidden>

@@ -45,6 +45,8 @@ export interface AppNavigator {
     selectTab: (tabName: TabName) => void;
     /** Resolves to false if the user cancels or dismisses the dialog. */
     confirm: (options: ConfirmOptions) => Promise<boolean>;
+    /** Calls `closeScreens` at once, or after the user's confirmation if any screen has unsaved changes. */
+    confirmDiscard: (closeScreens: () => void) => void;
     showActions: (options: ActionsOptions) => void;
     showSnackbar: (options: SnackbarOptions) => void;
 }

@@ -35,6 +35,9 @@ export function createNavigator(screenId: string, getCommands: () => StackComman
             getCommands().selectTab(tabName);
         },
         confirm: options => showDialog({type: 'confirm', ...options}),
+        confirmDiscard: closeScreens => {
+            confirmDiscard('all', closeScreens);
+        },
         showActions: options => {
             showDialog({type: 'actions', ...options});
         },

@@ -4,6 +4,7 @@ import {persistReducer} from 'redux-persist';
 
 import {api} from '../services/api/api';
 import {connectionSlice} from './connectionSlice';
+import {groupDraftSlice} from './groupDraftSlice';
 import {outboxSlice} from './outboxSlice';
 import {sessionSlice} from './sessionSlice';
 import {settingsSlice} from './settingsSlice';
@@ -27,6 +28,7 @@ export function createRootReducer(): Reducer<RootState> {
     return combineReducers({
         api: api.reducer,
         connection: connectionSlice.reducer,
+        groupDraft: groupDraftSlice.reducer,
         session: persistSlice(sessionSlice),
         settings: persistSlice(settingsSlice),
         snapshot: persistSlice(snapshotSlice),

@@ -1,5 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
+import {api} from '../services/api/api';
 import {endSession, setClockOffset} from './actions';
 
 /** The Date header has a resolution of one second and includes the network's latency. */
@@ -35,6 +36,9 @@ export const settingsSlice = createSlice({
             })
             .addCase(endSession, state => {
                 state.selectedGroupId = null;
+            })
+            .addMatcher(api.endpoints.joinGroup.matchFulfilled, state => {
+                state.pendingInviteToken = null;
             }),
 });
 

@@ -2,6 +2,7 @@ import type {ThunkAction, ThunkDispatch, TypedStartListening, UnknownAction} fro
 import type {Mutex} from 'async-mutex';
 import type {PersistState} from 'redux-persist';
 
+import type {GroupDraft} from '../entities/groupDraft';
 import type {PlatformAdapters} from '../platform/PlatformAdapters';
 import type {api} from '../services/api/api';
 import type {ConnectionState} from './connectionSlice';
@@ -22,6 +23,7 @@ export type Persisted<State> = State & {_persist: PersistState};
 export interface RootState {
     api: ReturnType<typeof api.reducer>;
     connection: ConnectionState;
+    groupDraft: GroupDraft;
     session: Persisted<SessionState>;
     settings: Persisted<SettingsState>;
     snapshot: Persisted<SnapshotState>;

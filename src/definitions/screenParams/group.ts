@@ -1,1 +1,11 @@
-export type GroupScreenParams = {};
+export type GroupScreenParams = {
+    GroupSwitcher: undefined;
+    GroupSettings: undefined;
+    GroupEditor: undefined;
+    GroupInvite: undefined;
+    FixedRestaurant: {restaurantId: string | null};
+    OrderWindow: {orderWindowMinutes: number};
+    SkippedDates: {initialDates: string[]};
+    Timezone: {timezone: string};
+    Members: undefined;
+};

@@ -1,3 +1,7 @@
 export type JoinScreenParams = {
     Join: undefined;
+    AddGroup: undefined;
+    CreateGroup: undefined;
+    JoinRequest: {groupId: string};
+    InviteConfirmation: {inviteToken: string};
 };

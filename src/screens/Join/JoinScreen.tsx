@@ -1,6 +1,16 @@
-import {useTopBar} from '../../hooks/useTopBar';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 
-export function JoinScreen(): null {
-    useTopBar({title: 'Join'});
-    return null;
+import {usePendingInvite} from '../../hooks/usePendingInvite';
+import {useSignOut} from '../../hooks/useSignOut';
+import {useTopBar} from '../../hooks/useTopBar';
+import {JoinOptions} from './JoinOptions';
+
+/** The root screen of a user who has no group. */
+export function JoinScreen(): ReactElement {
+    const {t} = useTranslation('join');
+    const signOut = useSignOut();
+    useTopBar({title: t('title'), rightButtons: [{icon: 'log-out', label: t('signOut'), onPress: signOut}]});
+    usePendingInvite();
+    return <JoinOptions />;
 }

@@ -1,0 +1,93 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {AppText} from '../../components/AppText';
+import {CompactButton} from '../../components/buttons/CompactButton';
+import {Banner} from '../../components/feedback/Banner';
+import {SkeletonRows} from '../../components/feedback/SkeletonRows';
+import {GroupTile} from '../../components/group/GroupTile';
+import {JoinRequestRow} from '../../components/group/JoinRequestRow';
+import {ListCard} from '../../components/layout/ListCard';
+import {ListItem} from '../../components/layout/ListItem';
+import type {GroupSummary} from '../../definitions/api';
+import type {QueryState} from '../../definitions/QueryState';
+import {hasJoinRequest, listJoinableGroups} from '../../entities/membership';
+import {useApiMutation} from '../../hooks/useApiMutation';
+import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useNavigator} from '../../hooks/useNavigator';
+import {api} from '../../services/api/api';
+
+interface DomainGroupsProps {
+    discoveryQuery: QueryState<GroupSummary[]>;
+    ownGroups: GroupSummary[];
+}
+
+export function DomainGroups({discoveryQuery, ownGroups}: DomainGroupsProps): ReactElement {
+    const navigator = useNavigator();
+    const groups = listJoinableGroups(discoveryQuery.currentData ?? [], ownGroups);
+    return (
+        <>
+            <DiscoveryStatus {...discoveryQuery} />
+            {groups.length > 0 && (
+                <ListCard>
+                    {groups.map(group => {
+                        const openRequest = (): void => navigator.push('JoinRequest', {groupId: group.id});
+                        return hasJoinRequest(group) ? (
+                            <JoinRequestRow key={group.id} group={group} onPress={openRequest} />
+                        ) : (
+                            <DiscoverableGroupRow key={group.id} group={group} onRequestSent={openRequest} />
+                        );
+                    })}
+                </ListCard>
+            )}
+        </>
+    );
+}
+
+function DiscoveryStatus({currentData: groups, error, refetch}: QueryState<GroupSummary[]>): ReactElement {
+    const {t} = useTranslation(['join', 'common']);
+    const {companyDomain: domain} = useCurrentUser();
+    if (domain === null) {
+        return <AppText color="textSecondary">{t('discovery.publicDomain')}</AppText>;
+    }
+    if (groups) {
+        return (
+            <AppText color="textSecondary">
+                {t(groups.length > 0 ? 'discovery.found' : 'discovery.empty', {domain})}
+            </AppText>
+        );
+    }
+    if (error) {
+        const action = {label: t('common:actions.retry'), onPress: refetch};
+        return <Banner tone="error" message={t('discovery.failed', {domain})} action={action} />;
+    }
+    return <SkeletonRows count={2} leading="tile" />;
+}
+
+function DiscoverableGroupRow({group, onRequestSent}: {group: GroupSummary; onRequestSent: () => void}): ReactElement {
+    const {t} = useTranslation('join');
+    const [requestToJoin, isPending] = useApiMutation(api.endpoints.requestToJoin);
+
+    async function sendRequest(): Promise<void> {
+        if (await requestToJoin({groupId: group.id})) {
+            onRequestSent();
+        }
+    }
+
+    return (
+        <ListItem
+            leading={<GroupTile groupId={group.id} />}
+            title={group.name}
+            subtitle={t('memberCount', {count: group.memberCount})}
+            action={
+                <CompactButton
+                    tone="accent"
+                    title={t('request.send')}
+                    label={t('request.sendLabel', {name: group.name})}
+                    busy={isPending}
+                    onPress={sendRequest}
+                />
+            }
+        />
+    );
+}

@@ -1,0 +1,73 @@
+import {skipToken} from '@reduxjs/toolkit/query';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {AppText} from '../../components/AppText';
+import {SecondaryButton} from '../../components/buttons/SecondaryButton';
+import {ConnectionBanner} from '../../components/feedback/ConnectionBanner';
+import {QueryScreen} from '../../components/feedback/QueryScreen';
+import {SkeletonRows} from '../../components/feedback/SkeletonRows';
+import {Screen} from '../../components/layout/Screen';
+import type {GroupSummary} from '../../definitions/api';
+import {findInviteToken} from '../../entities/membership';
+import {useAppSelector} from '../../hooks/useAppSelector';
+import {useEnterGroup} from '../../hooks/useEnterGroup';
+import {useJoinApproval} from '../../hooks/useJoinApproval';
+import {useNavigator} from '../../hooks/useNavigator';
+import {api} from '../../services/api/api';
+import {selectGroups} from '../../store/selectors';
+import {DomainGroups} from './DomainGroups';
+import {InviteLinkField} from './InviteLinkField';
+import {JoinButton} from './JoinButton';
+
+/** The three ways into a group: a request to a group on the user's domain, an invite link, or a new group. */
+export function JoinOptions(): ReactElement {
+    const groups = useAppSelector(selectGroups);
+    const {error, refetch} = api.endpoints.listGroups.useQuery();
+    const enterGroup = useEnterGroup();
+    useJoinApproval(group => enterGroup(group.id));
+    return (
+        <QueryScreen
+            query={{currentData: groups ?? undefined, error, refetch}}
+            skeleton={<SkeletonRows leading="tile" />}>
+            {ownGroups => <JoinOptionsContent ownGroups={ownGroups} refetchOwnGroups={refetch} />}
+        </QueryScreen>
+    );
+}
+
+interface JoinOptionsContentProps {
+    ownGroups: GroupSummary[];
+    refetchOwnGroups: () => unknown;
+}
+
+function JoinOptionsContent({ownGroups, refetchOwnGroups}: JoinOptionsContentProps): ReactElement {
+    const {t} = useTranslation('join');
+    const navigator = useNavigator();
+    const [linkText, setLinkText] = useState('');
+    const inviteToken = findInviteToken(linkText);
+    const inviteQuery = api.endpoints.previewInvite.useQuery(inviteToken ? {inviteInput: {inviteToken}} : skipToken);
+    const discoveryQuery = api.endpoints.listDiscoverableGroups.useQuery(undefined, {refetchOnMountOrArgChange: true});
+
+    const footer = (
+        <>
+            <SecondaryButton icon="plus" title={t('create.action')} onPress={() => navigator.push('CreateGroup')} />
+            {inviteToken && inviteQuery.currentData ? (
+                <JoinButton inviteToken={inviteToken} group={inviteQuery.currentData} openScreen={navigator.push} />
+            ) : null}
+        </>
+    );
+    return (
+        <Screen footer={footer} onRefresh={() => Promise.all([refetchOwnGroups(), discoveryQuery.refetch()])}>
+            <ConnectionBanner />
+            <AppText role="heading" variant="display">
+                {t('heading')}
+            </AppText>
+            <DomainGroups discoveryQuery={discoveryQuery} ownGroups={ownGroups} />
+            <InviteLinkField
+                text={linkText}
+                onChangeText={setLinkText}
+                inviteQuery={inviteToken ? inviteQuery : undefined}
+            />
+        </Screen>
+    );
+}
