@@ -444,6 +444,13 @@ const injectedRtkApi = api
                 }),
                 invalidatesTags: ['restaurants'],
             }),
+            restoreRestaurant: build.mutation<RestoreRestaurantApiResponse, RestoreRestaurantApiArg>({
+                query: queryArg => ({
+                    url: `/restaurants/${encodeURIComponent(String(queryArg.restaurantId))}/restore`,
+                    method: 'POST',
+                }),
+                invalidatesTags: ['restaurants'],
+            }),
             rateRestaurant: build.mutation<RateRestaurantApiResponse, RateRestaurantApiArg>({
                 query: queryArg => ({
                     url: `/restaurants/${encodeURIComponent(String(queryArg.restaurantId))}/rating`,
@@ -797,6 +804,10 @@ export type UpdateRestaurantApiArg = {
 };
 export type ArchiveRestaurantApiResponse = unknown;
 export type ArchiveRestaurantApiArg = {
+    restaurantId: string;
+};
+export type RestoreRestaurantApiResponse = unknown;
+export type RestoreRestaurantApiArg = {
     restaurantId: string;
 };
 export type RateRestaurantApiResponse = unknown;
@@ -1511,6 +1522,8 @@ export type MenuItemInput = {
     dishNumber?: string | null;
 };
 export type RestaurantCreate = {
+    /** The restaurant's id. A repeated request updates it */
+    clientId?: string;
     name: string;
     cuisine?: Cuisine;
     phone?: string | null;
