@@ -5,6 +5,7 @@ import {endSession, setClockOffset} from './actions';
 
 /** The Date header has a resolution of one second and includes the network's latency. */
 const CLOCK_TOLERANCE_MS = 3000;
+const MAX_READ_MESSAGE_IDS = 200;
 
 export interface SettingsState {
     selectedGroupId: string | null;
@@ -12,9 +13,16 @@ export interface SettingsState {
     pendingInviteToken: string | null;
     /** Server time minus device time. */
     clockOffsetMs: number;
+    /** The messages that were the last of their order's thread while it was on screen, oldest first. */
+    readMessageIds: string[];
 }
 
-const initialState: SettingsState = {selectedGroupId: null, pendingInviteToken: null, clockOffsetMs: 0};
+const initialState: SettingsState = {
+    selectedGroupId: null,
+    pendingInviteToken: null,
+    clockOffsetMs: 0,
+    readMessageIds: [],
+};
 
 export const settingsSlice = createSlice({
     name: 'settings',
@@ -25,6 +33,9 @@ export const settingsSlice = createSlice({
         },
         setPendingInvite(state, {payload}: PayloadAction<string | null>) {
             state.pendingInviteToken = payload;
+        },
+        markMessageRead(state, {payload}: PayloadAction<string>) {
+            state.readMessageIds = [...state.readMessageIds, payload].slice(-MAX_READ_MESSAGE_IDS);
         },
     },
     extraReducers: builder =>
@@ -42,4 +53,4 @@ export const settingsSlice = createSlice({
             }),
 });
 
-export const {selectGroup, setPendingInvite} = settingsSlice.actions;
+export const {markMessageRead, selectGroup, setPendingInvite} = settingsSlice.actions;

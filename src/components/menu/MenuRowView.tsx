@@ -1,0 +1,48 @@
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {MenuItem} from '../../definitions/api';
+import type {MenuRow} from '../../entities/menuRows';
+import {useFormatters} from '../../hooks/useFormatters';
+import {makeStyles} from '../../styles/makeStyles';
+import {AppText} from '../AppText';
+import {CardRow} from '../layout/CardRow';
+import {ListItem} from '../layout/ListItem';
+
+interface MenuRowViewProps {
+    row: MenuRow;
+    index: number;
+    onPress?: (menuItem: MenuItem) => void;
+    renderAction?: (menuItem: MenuItem) => ReactNode;
+}
+
+/** One row of `useMenuRows` in a `ScreenList`. */
+export function MenuRowView({row, index, onPress, renderAction}: MenuRowViewProps): ReactElement {
+    const {t} = useTranslation('order');
+    const {formatAmount} = useFormatters();
+    const styles = useStyles();
+    if (row.type === 'category') {
+        return (
+            <AppText role="heading" variant="heading" style={[styles.heading, index > 0 && styles.belowCard]}>
+                {row.category ?? t('menu.otherCategory')}
+            </AppText>
+        );
+    }
+    const {menuItem, isFirst, isLast} = row;
+    const price = formatAmount(menuItem.priceCents);
+    return (
+        <CardRow isFirst={isFirst} isLast={isLast}>
+            <ListItem
+                title={menuItem.name}
+                subtitle={menuItem.dishNumber ? `${price} · ${t('dishNumber', {number: menuItem.dishNumber})}` : price}
+                action={renderAction?.(menuItem)}
+                onPress={onPress && (() => onPress(menuItem))}
+            />
+        </CardRow>
+    );
+}
+
+const useStyles = makeStyles(({spacing}) => ({
+    heading: {paddingBottom: spacing.sm},
+    belowCard: {paddingTop: spacing.lg},
+}));
