@@ -33,4 +33,4 @@ def build_dev_settings() -> Settings:
 
 
 def create_dev_app() -> FastAPI:
-    return create_app(build_dev_settings(), ConsoleMailer(), get_system_time)
+    return create_app(build_dev_settings(), ConsoleMailer(), push_sender=None, clock=get_system_time)

@@ -1,6 +1,7 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
+import httpx
 from fastapi import FastAPI
 
 from noonish import api, web_app
@@ -12,11 +13,12 @@ from noonish.error_handlers import register_error_handlers
 from noonish.mail.mailer import Mailer, SmtpMailer
 from noonish.menu_import.fetcher import MenuFetcher
 from noonish.menu_import.service import MenuImporter
+from noonish.notifications.push_sender import GorushPushSender, PushSender
 from noonish.scheduler import create_scheduler
 
 
-def create_app(settings: Settings, mailer: Mailer, clock: Clock) -> FastAPI:
-    services = Services(settings, Database(settings.database_url), mailer, clock)
+def create_app(settings: Settings, mailer: Mailer, push_sender: PushSender | None, clock: Clock) -> FastAPI:
+    services = Services(settings, Database(settings.database_url), mailer, push_sender, clock)
 
     @asynccontextmanager
     async def run_services(_app: FastAPI) -> AsyncIterator[None]:
@@ -39,4 +41,7 @@ def create_app(settings: Settings, mailer: Mailer, clock: Clock) -> FastAPI:
 
 def create_production_app() -> FastAPI:
     settings = Settings()
-    return create_app(settings, SmtpMailer(settings), get_system_time)
+    push_sender = None
+    if settings.push_relay_url:
+        push_sender = GorushPushSender(httpx.AsyncClient(base_url=str(settings.push_relay_url)), settings.ios_bundle_id)
+    return create_app(settings, SmtpMailer(settings), push_sender, get_system_time)

@@ -23,6 +23,7 @@ class Settings(DatabaseSettings):
     smtp_password: SecretStr = SecretStr("")
     mail_from: str
     push_relay_url: HttpUrl | None = None
+    ios_bundle_id: str = "app.noonish"
     web_build_directory: Path | None = None
 
     def build_public_url(self, path: str) -> str:

@@ -11,6 +11,7 @@ from noonish.clock import Clock
 from noonish.config import Settings
 from noonish.database import Database
 from noonish.mail.mailer import Mailer
+from noonish.notifications.push_sender import PushSender
 
 
 @dataclass(frozen=True)
@@ -18,6 +19,8 @@ class Services:
     settings: Settings
     database: Database
     mailer: Mailer
+    # None if no relay is configured.
+    push_sender: PushSender | None
     clock: Clock
 
 

@@ -84,6 +84,7 @@ class ErrorCode(StrEnum):
     AMOUNT_EXCEEDS_DEBT = "amount_exceeds_debt", 409
     PAYMENT_ALREADY_MARKED = "payment_already_marked", 409
     PAYMENT_CHANGED = "payment_changed", 409
+    REMINDER_NOT_NEEDED = "reminder_not_needed", 409
 
 
 class ApiError(Exception):

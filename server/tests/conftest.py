@@ -12,7 +12,7 @@ from noonish.config import Settings
 from noonish.database import Base
 from noonish.groups.models import Group
 from tests.support.api_client import ApiClient
-from tests.support.fakes import FakeClock, FakeMailer
+from tests.support.fakes import FakeClock, FakeMailer, FakePushSender
 from tests.support.office import create_office
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None)
@@ -34,7 +34,7 @@ async def shared_app(database_url):
         smtp_host="localhost",
         mail_from="Noonish <lunch@noonish.example>",
     )
-    app = create_app(settings, FakeMailer(), FakeClock())
+    app = create_app(settings, FakeMailer(), FakePushSender(), FakeClock())
     yield app
     await app.state.services.database.close()
 
@@ -42,7 +42,7 @@ async def shared_app(database_url):
 @pytest.fixture
 async def app(shared_app, monkeypatch):
     """The application with an empty database and new fakes. Its scheduler does not run: tests call the jobs."""
-    services = replace(shared_app.state.services, mailer=FakeMailer(), clock=FakeClock())
+    services = replace(shared_app.state.services, mailer=FakeMailer(), push_sender=FakePushSender(), clock=FakeClock())
     monkeypatch.setattr(shared_app.state, "services", services)
     monkeypatch.setattr("noonish.auth.codes._hasher", PasswordHasher.from_parameters(profiles.CHEAPEST))
     async with services.database.engine.begin() as connection:

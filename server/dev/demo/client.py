@@ -34,7 +34,7 @@ class DemoClient:
         self.user_ids: dict[str, str] = {}
         self.group_id = ""
         self._mailer = CodeRecorder()
-        app = create_app(settings, self._mailer, lambda: self.now)
+        app = create_app(settings, self._mailer, push_sender=None, clock=lambda: self.now)
         self.services: Services = app.state.services
         self._http_client = httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url=str(settings.public_url))
 

@@ -1,6 +1,8 @@
 import re
 from datetime import UTC, datetime, timedelta
 
+from noonish.notifications.push_sender import SendResult
+
 # Monday, 09:00 in Berlin.
 START_TIME = datetime(2027, 1, 11, 8, 0, tzinfo=UTC)
 
@@ -32,3 +34,13 @@ class FakeMailer:
     def get_last_code(self, email):
         subjects = [message["Subject"] for message in self.messages if message["To"] == email]
         return re.search(r"\d{6}", subjects[-1])[0]
+
+
+class FakePushSender:
+    def __init__(self):
+        self.messages = []
+        self.results_by_token = {}
+
+    async def send_messages(self, messages):
+        self.messages += messages
+        return [self.results_by_token.get(message.device_token, SendResult.SENT) for message in messages]

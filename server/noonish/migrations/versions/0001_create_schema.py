@@ -109,6 +109,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("group_id", "date", "user_id", name=op.f("pk_day_opt_outs")),
     )
     op.create_table(
+        "device_tokens",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_device_tokens_user_id")),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_device_tokens")),
+    )
+    op.create_index(op.f("ix_device_tokens_expires_at"), "device_tokens", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
+    op.create_table(
         "memberships",
         sa.Column("group_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -127,18 +137,30 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("group_id", sa.Uuid(), nullable=False),
         sa.Column("event", sa.String(length=32), nullable=False),
+        sa.Column("kind", sa.String(length=32), nullable=False),
         sa.Column("actor_id", sa.Uuid(), nullable=True),
         sa.Column("poll_id", sa.Uuid(), nullable=True),
+        sa.Column("option_id", sa.Uuid(), nullable=True),
         sa.Column("order_id", sa.Uuid(), nullable=True),
         sa.Column("message_id", sa.Uuid(), nullable=True),
         sa.Column("payment_request_id", sa.Uuid(), nullable=True),
         sa.Column("amount_cents", sa.BigInteger(), nullable=True),
+        sa.Column("is_dispatched", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id")),
         sa.ForeignKeyConstraint(["group_id"], ["groups.id"], name=op.f("fk_notifications_group_id")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
     )
+    op.create_index(
+        op.f("ix_notifications_created_at"),
+        "notifications",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_dispatched"),
+    )
+    op.create_index(op.f("ix_notifications_expires_at"), "notifications", ["expires_at"], unique=False)
     op.create_index(
         op.f("ix_notifications_user_id_created_at"), "notifications", ["user_id", "created_at"], unique=False
     )
@@ -195,6 +217,13 @@ def upgrade() -> None:
     op.create_index(op.f("ix_polls_group_id_sequence_number"), "polls", ["group_id", "sequence_number"], unique=False)
     op.create_index(op.f("ix_polls_status_deadline"), "polls", ["status", "deadline"], unique=False)
     op.create_table(
+        "reminded_deadlines",
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["group_id"], ["groups.id"], name=op.f("fk_reminded_deadlines_group_id")),
+        sa.PrimaryKeyConstraint("group_id", "expires_at", name=op.f("pk_reminded_deadlines")),
+    )
+    op.create_table(
         "restaurants",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("group_id", sa.Uuid(), nullable=False),
@@ -227,6 +256,40 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_menu_items")),
     )
     op.create_index(op.f("ix_menu_items_restaurant_id"), "menu_items", ["restaurant_id"], unique=False)
+    op.create_table(
+        "notification_deliveries",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("notification_id", sa.Uuid(), nullable=False),
+        sa.Column("channel", sa.String(length=32), nullable=False),
+        sa.Column("device_token", sa.Text(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_token"],
+            ["device_tokens.token"],
+            name=op.f("fk_notification_deliveries_device_token"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["notification_id"],
+            ["notifications.id"],
+            name=op.f("fk_notification_deliveries_notification_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notification_deliveries")),
+    )
+    op.create_index(
+        op.f("ix_notification_deliveries_channel_due_at"),
+        "notification_deliveries",
+        ["channel", "due_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notification_deliveries_device_token"), "notification_deliveries", ["device_token"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notification_deliveries_notification_id"), "notification_deliveries", ["notification_id"], unique=False
+    )
     op.create_table(
         "orders",
         sa.Column("id", sa.Uuid(), nullable=False),

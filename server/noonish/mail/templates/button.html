@@ -1,0 +1,1 @@
+{% set button_style = "display: inline-block; padding: 14px 24px; border: 0; border-radius: 16px; background: #CC3A14; color: #FFFFFF; font: inherit; font-weight: bold; text-decoration: none; cursor: pointer" %}
