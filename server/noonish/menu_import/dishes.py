@@ -13,6 +13,7 @@ from noonish.menu_import.text.vocabulary import has_word, is_charge, is_order_te
 
 _MAX_LABEL_LENGTH = 40
 _MAX_TEXT_LENGTH = 300
+_MAX_UNLABELED_PRICE_COUNT = 5
 
 
 @dataclass(frozen=True)
@@ -27,7 +28,7 @@ class Dish:
 
 def build_items(found_dishes: Iterable[Dish]) -> list[ImportedMenuItem]:
     """Build one item per dish and size, without duplicates."""
-    dishes = [dish for dish in found_dishes if len(dish.text) <= _MAX_TEXT_LENGTH]
+    dishes = [dish for dish in found_dishes if _is_plausible(dish)]
     leading_numbers = {split_dish_number(dish.text)[0] for dish in dishes} - {None}
     is_numbered = len(leading_numbers) > max(1, len(dishes) / 4)
     items = {
@@ -36,6 +37,12 @@ def build_items(found_dishes: Iterable[Dish]) -> list[ImportedMenuItem]:
         for item in _build_dish_items(dish if dish.number else _extract_number(dish, is_numbered))
     }
     return list(items.values())[:MAX_MENU_ITEMS]
+
+
+def _is_plausible(dish: Dish) -> bool:
+    """Reject paragraphs, and a column of prices that belongs to several dishes."""
+    unlabeled_count = sum(not variant.label for variant in dish.variants)
+    return len(dish.text) <= _MAX_TEXT_LENGTH and unlabeled_count <= _MAX_UNLABELED_PRICE_COUNT
 
 
 def _extract_number(dish: Dish, is_numbered: bool) -> Dish:

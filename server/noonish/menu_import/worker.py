@@ -2,6 +2,7 @@
 
 import asyncio
 import os
+import resource
 import signal
 import sys
 from contextlib import suppress
@@ -13,6 +14,7 @@ from noonish.menu_import.extraction import read_document
 from noonish.menu_import.results import ExtractionFailure, ExtractionResult
 
 _NICENESS = 10
+_MAX_MEMORY_BYTES = 1024**3
 _OUTPUT_ADAPTER = TypeAdapter[ExtractionResult | ExtractionFailure](ExtractionResult | ExtractionFailure)
 
 
@@ -41,9 +43,17 @@ async def _kill_worker(process: asyncio.subprocess.Process) -> None:
     await process.wait()
 
 
+def _limit_resources() -> None:
+    os.nice(_NICENESS)
+    os.environ.update(OPENBLAS_NUM_THREADS="1", OPENCV_FOR_THREADS_NUM="1")
+    if sys.platform == "linux":
+        # A compressed stream in a small PDF file can expand to gigabytes. Only Linux enforces this limit.
+        resource.setrlimit(resource.RLIMIT_DATA, (_MAX_MEMORY_BYTES, _MAX_MEMORY_BYTES))
+
+
 def _run_worker() -> None:
     os.setpgrp()
-    os.nice(_NICENESS)
+    _limit_resources()
     result: ExtractionResult | ExtractionFailure
     try:
         result = read_document(sys.stdin.buffer.read())

@@ -96,6 +96,24 @@ def test_price_in_a_heading_applies_to_each_dish():
     assert extract_prices(page) == {"Lentil": 500, "Onion": 500, "Curry": 900}
 
 
+def test_names_and_prices_in_parallel_blocks_are_paired():
+    page = "<table><tr><td>Falafel<br>Shawarma<br>Halloumi</td><td>6,50<br>8,50<br>7,50</td></tr></table>"
+
+    assert extract_prices(page) == {"Falafel": 650, "Shawarma": 850, "Halloumi": 750}
+
+
+def test_options_that_recur_under_each_dish_are_variants():
+    prices = extract_prices(render_page("<h3>{name}</h3><p>Wrap {euros} €</p><p>Plate 1{euros} €</p>"))
+
+    assert (prices["Shawarma (Wrap)"], prices["Shawarma (Plate)"], len(prices)) == (800, 1800, 6)
+
+
+def test_dish_that_recurs_on_a_weekly_menu_is_not_a_variant():
+    prices = extract_prices(render_page("<h3>Day</h3><ul><li>{name} {euros} €</li><li>Soup 4 €</li></ul>"))
+
+    assert prices == {"Falafel": 600, "Shawarma": 800, "Halloumi": 700, "Soup": 400}
+
+
 def test_prices_without_currency_or_cents():
     page = "<p>Oysters 18</p><p>Tartare 14.5</p><p>Turbot 32</p><p>Sorbet 7</p>"
 

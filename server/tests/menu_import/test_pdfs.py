@@ -87,6 +87,11 @@ def test_eleven_pages_are_refused():
         extract_items(build_pdf(TWO_COLUMN_TEXTS, page_count=11))
 
 
+def test_page_without_dimensions_is_refused():
+    with pytest.raises(ApiError, match="menu_unsupported_format"):
+        extract_items(build_pdf(TWO_COLUMN_TEXTS).replace(b"MediaBox", b"OtherBox"))
+
+
 def test_truncated_file_is_refused():
     with pytest.raises(ApiError, match="menu_unsupported_format"):
         extract_items(build_pdf(TWO_COLUMN_TEXTS)[:200])

@@ -25,6 +25,13 @@ def test_exif_orientation_is_applied():
     assert extract_prices(encode_image(photo, exif=exif)) == TWO_COLUMN_PRICES
 
 
+def test_long_screenshot_stays_legible():
+    screenshot = Image.new("RGB", (1200, 9000), "white")
+    screenshot.paste(draw_flyer(TWO_COLUMN_TEXTS))
+
+    assert extract_prices(encode_image(screenshot, "PNG")) == TWO_COLUMN_PRICES
+
+
 def extract_added_prices(*texts):
     prices = extract_prices(encode_image(draw_flyer([*TWO_COLUMN_TEXTS, *texts]), "PNG"))
     return {name: cents for name, cents in prices.items() if name not in TWO_COLUMN_PRICES}

@@ -5,13 +5,12 @@ from collections.abc import Iterator
 from dataclasses import dataclass, replace
 
 from noonish.menu_import.layout.boxes import TextBox
-from noonish.menu_import.text.names import normalize_text, parse_dish_number
+from noonish.menu_import.layout.joining import join_dish_numbers, join_spaced_words
+from noonish.menu_import.text.names import normalize_text
 from noonish.menu_import.text.prices import Price, find_bare_price, find_prices, uses_bare_prices
 from noonish.menu_import.text.segments import Kind, split_segments
 from noonish.menu_import.text.sizes import is_size
 from noonish.menu_import.text.vocabulary import has_word
-
-_MAX_NUMBER_GAP = 3
 
 
 @dataclass(frozen=True)
@@ -22,7 +21,7 @@ class Element:
 
 
 def split_elements(raw_boxes: list[TextBox]) -> list[Element]:
-    boxes = _join_dish_numbers([replace(box, text=normalize_text(box.text)) for box in raw_boxes])
+    boxes = join_dish_numbers(join_spaced_words([replace(box, text=normalize_text(box.text)) for box in raw_boxes]))
     prices_by_box = {box: find_prices(box.text) for box in boxes}
     price_boxes = [box for box, prices in prices_by_box.items() if prices and not has_word(box.text)]
     has_bare_prices = uses_bare_prices([box.text for box in boxes], sum(map(len, prices_by_box.values())))
@@ -32,26 +31,11 @@ def split_elements(raw_boxes: list[TextBox]) -> list[Element]:
     return [element for element in elements if element.kind is not Kind.NUMBER]
 
 
-def _join_dish_numbers(boxes: list[TextBox]) -> list[TextBox]:
-    """Prefix each name with the number in the box to its left."""
-    joined_boxes = {box: box for box in boxes}
-    names = sorted((box for box in boxes if has_word(box.text)), key=lambda box: box.left)
-    for box in list(joined_boxes):
-        if not (number := parse_dish_number(box.text)):
-            continue
-        for name in names:
-            if 0 <= name.left - box.right < _MAX_NUMBER_GAP * name.height and name.is_within_lines(box, 0.3):
-                joined_boxes[name] = replace(name, text=f"{number}. {name.text}", left=box.left)
-                del joined_boxes[box]
-                break
-    return list(joined_boxes.values())
-
-
 def _find_implied_prices(box: TextBox, price_boxes: list[TextBox], has_bare_prices: bool) -> list[Price]:
     """Accept a bare number on a menu of bare prices. Other digits in a column of prices are an unreadable price."""
     if has_bare_prices and (bare_price := find_bare_price(box.text)):
         return [bare_price]
-    if has_word(box.text) or is_size(box.text) or not re.search(r"\d", box.text):
+    if has_word(box.text) or is_size(box.text) or not re.match(r"[^(]*\d", box.text):
         return []
     column = [other for other in price_boxes if box.overlaps_horizontally(other) and box.is_within_lines(other, 8)]
     if not column:

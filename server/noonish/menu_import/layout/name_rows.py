@@ -81,14 +81,17 @@ def _is_remark(row: Row) -> bool:
 def _extend_upward(row: Row) -> list[Row]:
     rows = [row]
     for above in _list_unpriced_rows_above(row):
-        lead = rows[0].lead
-        is_continued = lead.text[0].islower() or _has_number(above)
-        if _has_number(rows[0]) or not (
-            ends_mid_phrase(above.lead.text) or (is_continued and above.lead.has_same_style(lead))
-        ):
+        if not _continues_name(above, rows[0]):
             break
         rows.insert(0, above)
     return rows
+
+
+def _continues_name(above: Row, row: Row) -> bool:
+    if _has_number(row) or row.lead.is_more_prominent(above.lead):
+        return False
+    starts_mid_name = row.lead.text[0].islower() or _has_number(above)
+    return ends_mid_phrase(above.lead.text) or (starts_mid_name and above.lead.has_same_style(row.lead))
 
 
 def _wraps_into(row: Row, below: Row, priced_row: Row) -> bool:

@@ -55,6 +55,8 @@ def build_rows(elements: list[Element]) -> list[Row]:
 
 def _remove_stray_prices(row: Row, all_prices: list[Element]) -> None:
     """Remove what precedes a row's last price without being in a price column, such as the allergen marks `2,17`."""
+    if row.has_text and row.elements[0].kind is row.elements[-1].kind is Kind.PRICE:
+        del row.elements[0]
     for price in row.prices[:-1]:
         box = price.box
         column_size = sum(
@@ -97,13 +99,15 @@ def _continues_row(row: Row, element: Element, elements: list[Element]) -> bool:
 
 
 def _is_description_cell(text: TextBox, name: TextBox, prices: list[TextBox]) -> bool:
-    """Whether text describes the name to its left. Prices between the two mark the end of a menu column."""
-    is_subordinate = name.is_more_prominent(text) or (
-        name.is_within_lines(text, 0.25) and not text.is_more_prominent(name)
-    )
-    return is_subordinate and not any(
-        name.left < price.center_x < text.left and price.is_within_lines(text, 12) for price in prices
-    )
+    """Whether text describes the name to its left. Stacked prices between the two mark the end of a menu column."""
+    is_level = name.is_within_lines(text, 0.25) and not text.is_more_prominent(name)
+    price_tops = [
+        price.top
+        for price in prices
+        if name.left - name.height < price.right and price.center_x < text.left and price.is_within_lines(text, 12)
+    ]
+    has_price_column = max(price_tops, default=0) - min(price_tops, default=0) > name.height / 2
+    return (is_level or name.is_more_prominent(text)) and not has_price_column
 
 
 def _stands_under(element: Element, text: TextBox) -> bool:

@@ -7,13 +7,17 @@ from noonish.menu_import.page.cards import Card, find_cards, find_category_indic
 from noonish.menu_import.page.markup import Role
 from noonish.menu_import.page.name_selector import NameSelector, is_column_title
 from noonish.menu_import.page.tokens import Token
-from noonish.menu_import.page.variants import SizeHeader, read_variants
+from noonish.menu_import.page.variants import SizeHeader, mark_variant_labels, read_variants
 from noonish.menu_import.text.names import parse_dish_number
 from noonish.menu_import.text.segments import Kind
+from noonish.menu_import.text.variants import Variant
 from noonish.menu_import.text.vocabulary import is_set_menu
+
+_MIN_PARALLEL_LINE_COUNT = 3
 
 
 def find_page_dishes(tokens: list[Token]) -> Iterator[Dish]:
+    mark_variant_labels(tokens)
     cards = find_cards(tokens)
     category_indices = find_category_indices(tokens, cards)
     selector = NameSelector(tokens, category_indices)
@@ -32,10 +36,24 @@ def find_page_dishes(tokens: list[Token]) -> Iterator[Dish]:
         name = tokens[name_index]
         following_tokens = tokens[max(card.price_indices.stop, name_index + 1) : stop]
         is_section = name_index in category_indices or name.is_major_heading
-        if section_names := _find_section_names(name, following_tokens, is_section):
+        if parallel_names := _find_parallel_names(tokens, card):
+            for text, variant in zip(parallel_names, variants, strict=False):
+                yield Dish(text, [Variant(variant.price_cents)], category)
+        elif section_names := _find_section_names(name, following_tokens, is_section):
             yield from (Dish(section_name, variants, name.text) for section_name in section_names)
         else:
             yield Dish(name.text, variants, category, _find_number(tokens, card, name_index))
+
+
+def _find_parallel_names(tokens: list[Token], card: Card) -> list[str]:
+    """List the lines of a block of names that is followed by a block with as many lines of prices."""
+    prices = tokens[card.price_indices.start : card.price_indices.stop]
+    names = tokens[max(card.price_indices.start - len(prices), 0) : card.price_indices.start]
+    for block, kind in ((names, Kind.TEXT), (prices, Kind.PRICE)):
+        line_count = len({token.line_index for token in block if token.kind is kind})
+        if line_count < max(len(prices), _MIN_PARALLEL_LINE_COUNT) or len({token.markup for token in block}) > 1:
+            return []
+    return [name.text for name in names] if names[0].cohesion < names[1].cohesion else []
 
 
 def _find_number(tokens: list[Token], card: Card, name_index: int) -> str | None:

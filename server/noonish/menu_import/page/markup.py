@@ -27,7 +27,8 @@ class Role(Enum):
 _ROLE_BY_CLASS = {
     re.compile(r"(?:price|preis|prix|precio|prezzo|prijs|amount|cost)\d?(?: |$)"): Role.PRICE,
     re.compile(
-        r"(?:desc[a-z]*|beschreibung|schrijving|ingredi[a-z]+|zutaten|sub|sub-?title|note|extra|tag|badge)(?: |$)"
+        r"(?:desc[a-z]*|beschreibung|schrijving|ingredi[a-z]+|zutaten|sub|sub-?title|note|extra|tag|badge|small)"
+        r"(?: |$)"
     ): Role.DETAIL,
     re.compile(r"(?:name|naam|nom|nome|nombre|title|titel|titre|titulo|titolo|heading)(?: |$)"): Role.TITLE,
     re.compile(r"bold"): Role.BOLD,

@@ -1,5 +1,6 @@
 """Reading of an HTML page."""
 
+import re
 import warnings
 
 from bs4 import BeautifulSoup, Tag, UnicodeDammit, UnusualUsageWarning
@@ -48,7 +49,7 @@ def _parse_html(content: bytes) -> BeautifulSoup:
 
 def _merge_dishes(visible_dishes: list[Dish], structured_dishes: list[Dish]) -> list[Dish]:
     """Add the dishes that only the structured data has. It is outdated more often than the visible text."""
-    visible_names = "\n".join(dish.text for dish in visible_dishes[:MAX_MENU_ITEMS]).casefold()
+    visible_names = "\n".join(_fold_text(dish.text) for dish in visible_dishes[:MAX_MENU_ITEMS])
     return visible_dishes + [
         dish
         for dish in structured_dishes
@@ -57,7 +58,11 @@ def _merge_dishes(visible_dishes: list[Dish], structured_dishes: list[Dish]) -> 
 
 
 def _get_comparable_name(dish: Dish) -> str:
-    return clean_name(split_dish_number(dish.text.partition("(")[0])[1]).casefold()
+    return _fold_text(clean_name(split_dish_number(dish.text.partition("(")[0])[1]))
+
+
+def _fold_text(text: str) -> str:
+    return re.sub(r"\W", "", text).casefold()
 
 
 def _is_script_shell(document: Tag, text_length: int) -> bool:

@@ -1,22 +1,17 @@
 """Splitting of a page's cells into prices, size labels, dish numbers and other text."""
 
 import re
-from collections import Counter
 from dataclasses import dataclass, replace
-from itertools import pairwise
 
 from noonish.menu_import.page.cells import Cell
 from noonish.menu_import.page.markup import Role
 from noonish.menu_import.text.names import normalize_text
 from noonish.menu_import.text.prices import Price, find_bare_price, find_prices, uses_bare_prices
 from noonish.menu_import.text.segments import Kind, classify_text, split_segments
-from noonish.menu_import.text.vocabulary import is_charge, starts_with_connector
+from noonish.menu_import.text.vocabulary import is_charge
 
 # Matches two cells, joined by a newline, of a price such as `<i>€</i><b>7</b><small>,50</small>`.
 _SPLIT_PRICE = re.compile(r"€\n\d.*|€?[\d.,]+\n€|€? ?\d+(?:\n[.,]|[.,]\n)[\d-]+ ?€?")
-_MIN_LABEL_REPEAT_COUNT = 3
-_MAX_LABEL_WORD_COUNT = 3
-_MAX_VARIANT_COUNT = 10
 
 
 @dataclass
@@ -45,7 +40,6 @@ def tokenize_cells(raw_cells: list[Cell]) -> list[Token]:
             cohesion = min(cohesions, default=(cell.markup.depth, 0))
             tokens.append(Token(segment.text, cell.markup, cell.line_index, cohesion, segment.kind, segment.cents))
             cohesions.clear()
-    _mark_variant_labels(tokens)
     return tokens
 
 
@@ -92,37 +86,3 @@ def _is_remark(cell: Cell, prices: list[Price], has_price_elements: bool) -> boo
         return not cell.markup.is_emphasized
     is_detail = has_price_elements and cell.markup.role is Role.DETAIL and _is_inline_price(cell, prices[0])
     return is_detail or is_charge(cell.text[: prices[0].start].partition("(")[0])
-
-
-def _mark_variant_labels(tokens: list[Token]) -> None:
-    """Mark a short text before a price as a label if it recurs, reads like `with beef`, or follows other labels."""
-    indices = [
-        index
-        for index, (token, following) in enumerate(pairwise(tokens))
-        if token.kind is Kind.TEXT
-        and following.kind is Kind.PRICE
-        and token.line_index == following.line_index != tokens[index - 1].line_index
-        and token.markup.role is not Role.TITLE
-        and len(token.text.split()) <= _MAX_LABEL_WORD_COUNT
-    ]
-    repeat_counts = Counter(tokens[index].text for index in indices)
-    for index in indices:
-        text = tokens[index].text
-        if (
-            repeat_counts[text] >= _MIN_LABEL_REPEAT_COUNT
-            or starts_with_connector(text)
-            or _continues_label_list(tokens, index)
-        ):
-            tokens[index].kind = Kind.LABEL
-
-
-def _continues_label_list(tokens: list[Token], index: int) -> bool:
-    """Whether tokens[index] is in a list of labels and prices whose first element is a label."""
-    token = tokens[index]
-    for previous_index in range(index - 2, max(index - 2 * _MAX_VARIANT_COUNT, -1), -2):
-        previous = tokens[previous_index]
-        if previous.kind is not Kind.LABEL or previous.markup.selector != token.markup.selector:
-            return False
-        if previous.cohesion[0] < token.cohesion[0]:
-            return True
-    return False

@@ -21,10 +21,17 @@ _POINTS_PER_INCH = 72
 
 def read_pdf(content: bytes) -> ExtractionResult:
     try:
-        with pdfplumber.open(io.BytesIO(content)) as document:
-            return ExtractionResult(items=build_items(_find_dishes(document.pages)))
+        return ExtractionResult(items=build_items(_find_dishes(_list_pages(content))))
     except (MalformedPDFException, PdfminerException) as error:
         raise ApiError(ErrorCode.MENU_UNSUPPORTED_FORMAT, "the PDF file is malformed or encrypted") from error
+
+
+def _list_pages(content: bytes) -> list[Page]:
+    try:
+        return pdfplumber.open(io.BytesIO(content)).pages
+    except TypeError as error:
+        # pdfplumber raises TypeError for a page without a MediaBox.
+        raise MalformedPDFException from error
 
 
 def _find_dishes(pages: list[Page]) -> list[Dish]:

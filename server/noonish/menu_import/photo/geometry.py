@@ -1,5 +1,7 @@
 """Correction of a photo's size, rotation and perspective."""
 
+import math
+
 import cv2
 import numpy as np
 from cv2.typing import MatLike
@@ -8,15 +10,23 @@ from PIL import Image
 from noonish.menu_import.photo.lines import TextLine, find_lines
 
 WORKING_SIZE = 2400
+_WORKING_PIXEL_COUNT = 4_100_000
+_MAX_SIDE_LENGTH = 8000
 _MIN_SIDE_LENGTH = 16
 _MIN_SLOPE = 0.002
 _MIN_FIT_LINE_COUNT = 10
 
 
+def compute_working_size(image: Image.Image) -> int:
+    """Return the longer side's length for recognition. It exceeds WORKING_SIZE for a long screenshot."""
+    length = math.isqrt(_WORKING_PIXEL_COUNT * max(image.size) // min(image.size))
+    return WORKING_SIZE if length < 1.2 * WORKING_SIZE else min(length, _MAX_SIDE_LENGTH)
+
+
 def convert_to_gray(image: Image.Image) -> MatLike:
-    """Return image in gray levels, scaled to WORKING_SIZE on its longer side."""
+    """Return image in gray levels, scaled to its working size."""
     gray = image.convert("L")
-    scale = WORKING_SIZE / max(gray.size)
+    scale = compute_working_size(image) / max(gray.size)
     width, height = (max(round(length * scale), _MIN_SIDE_LENGTH) for length in gray.size)
     return np.asarray(gray.resize((width, height), Image.Resampling.BICUBIC))
 

@@ -42,6 +42,13 @@ class TextLine:
     def is_long(self) -> bool:
         return len(self.glyphs) >= 6 and self.bounds.right - self.bounds.left > 4 * self.cap_height
 
+    def estimate_font_size(self, text: str) -> float:
+        """Scale the height of the glyphs that text shows to be tall. A line such as `con carne` has none."""
+        heights = sorted((glyph.height for glyph in self.glyphs), reverse=True)
+        tall_count = sum(character.isupper() or character in "0123456789bdfghklpqyß" for character in text)
+        index = tall_count * len(heights) // (2 * max(len(text), 1))
+        return 1.4 * heights[index] if tall_count else 1.9 * median(heights)
+
     def count_tall_characters(self) -> int:
         """Count tall glyphs, taking those with no blank pixel column between them as one broken character."""
         blank_column_counts = np.cumsum(self.ink.max(axis=0) < 0.3 * self.ink.max())

@@ -3,11 +3,13 @@
 from noonish.images import decode_image
 from noonish.menu_import.dishes import build_items
 from noonish.menu_import.layout.dishes import find_layout_dishes
-from noonish.menu_import.photo.geometry import WORKING_SIZE
+from noonish.menu_import.photo.geometry import WORKING_SIZE, compute_working_size
 from noonish.menu_import.photo.recognition import recognize_photo
 from noonish.menu_import.results import ExtractionResult
 
 
 def read_photo(content: bytes) -> ExtractionResult:
-    boxes = recognize_photo(decode_image(content, WORKING_SIZE))
-    return ExtractionResult(items=build_items(find_layout_dishes(boxes)))
+    image = decode_image(content, WORKING_SIZE)
+    if (working_size := compute_working_size(image)) > WORKING_SIZE:
+        image = decode_image(content, working_size)
+    return ExtractionResult(items=build_items(find_layout_dishes(recognize_photo(image))))

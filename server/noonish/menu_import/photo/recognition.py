@@ -61,12 +61,13 @@ def _build_box(line: TextLine, readings: list[Reading]) -> TextBox | None:
     min_confidence = _MIN_TEXT_CONFIDENCE if len(reading.text) > 2 else _MIN_CHARACTER_CONFIDENCE
     if reading.confidence < min_confidence and not is_plausible:
         return None
+    font_size = line.estimate_font_size(reading.text)
     return TextBox(
         text=reading.text,
         left=line.bounds.left,
-        top=line.baseline - 1.1 * line.cap_height,
+        top=line.baseline - 0.8 * font_size,
         right=line.bounds.right,
-        bottom=line.baseline + 0.3 * line.cap_height,
+        bottom=line.baseline + 0.2 * font_size,
         stroke_width=line.measure_stroke_width(),
         is_price_certain=confirmed_reading is not None,
     )

@@ -16,7 +16,7 @@ _LINE_MODE = "7"
 _BATCH_SIZE = 50
 _PROCESS_COUNT = 2
 _CORRECTIONS = {
-    r"^(?!Il |\d+ )[\dIl|\\/?%!{]{1,3} (?=[A-Z])": "",  # An illegible dish number
+    r"^(?!Il |\d+ )[\dIl|\\?%!{]{1,3} (?=[A-Z])": "",  # An illegible dish number
     r"(?<![\w,.])[@©®09OQD] (?=\d\d ?cm)": "",  # A diameter sign
     r"^(\d{1,2}) (\d\d ?€)$": r"\1,\2",  # Raised cents
     "ı": "i",

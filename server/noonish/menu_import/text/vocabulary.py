@@ -18,7 +18,7 @@ _CHARGE = re.compile(
     r"\b(?:minimum|delivery|cover charge|service charge|surcharge|vouchers?|gift cards?|(?:sub)?total[e]?|"
     r"mindest\w+|liefer\w+|\w*aufpreis|\w*aufschlag|\w*zuschlag|pfand|zzgl|\w*gutschein\w*|\w*summe|bestellwert|"
     r"livraison|cadeaux?|m[ií]nimo|domicilio|env[ií]o|coperto|servizio|consegna|"
-    r"bezorg\w+|minimale|toeslag|statiegeld|cadeaubon\w*|(?:sub)?totaal|tel|telefon|fax)\b",
+    r"bezorg\w+|minimale|toeslag|meerprijs|statiegeld|cadeaubon\w*|(?:sub)?totaal|tel|telefon|fax)\b",
     re.IGNORECASE,
 )
 _ORDER_TERMS = re.compile(
