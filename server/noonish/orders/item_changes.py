@@ -30,12 +30,12 @@ def remove_member_item(context: OrderContext, item_id: UUID) -> None:
 
 def set_item_prices(context: OrderContext, values: ItemPriceInput) -> None:
     _require_editable(context)
-    items = [context.get_item(item_id) for item_id in set(values.item_ids)]
+    items = [context.get_item(item_id) for item_id in dict.fromkeys(values.item_ids)]
     changed_items = [item for item in items if item.unit_price_cents != values.unit_price_cents]
     _record_changes(context, ItemChangeKind.PRICE_CHANGED, changed_items)
     for item in changed_items:
         item.unit_price_cents = values.unit_price_cents
-    context.order.items_version += 1
+        context.order.items_version += 1
 
 
 def _require_editable(context: OrderContext) -> None:

@@ -10,7 +10,7 @@ from noonish.orders.schemas import MessageInput
 
 
 async def add_message(context: OrderContext, values: MessageInput) -> None:
-    """Append a message to the order's thread. Only the orderer's messages cause a notification."""
+    """Append a message. The orderer's message notifies the order's members, and any other message the orderer."""
     order = context.order
     message_ids = (await context.session.scalars(select(OrderMessage.id).filter_by(order_id=order.id))).all()
     if values.client_id in message_ids:
@@ -20,7 +20,7 @@ async def add_message(context: OrderContext, values: MessageInput) -> None:
         id=values.client_id, order_id=order.id, user_id=context.actor_id, text=values.text, created_at=context.now
     )
     context.session.add(message)
-    if context.is_orderer:
-        enqueue_notification(
-            context, NotificationEvent.ORDER_MESSAGE, order.member_ids, order_id=order.id, message_id=message.id
-        )
+    recipient_ids = order.member_ids if context.is_orderer else order.member_ids & {order.orderer_id}
+    enqueue_notification(
+        context, NotificationEvent.ORDER_MESSAGE, recipient_ids, order_id=order.id, message_id=message.id
+    )

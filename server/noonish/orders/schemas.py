@@ -13,6 +13,7 @@ from noonish.users.schemas import UserSummary
 
 
 class OrderCreate(ApiModel):
+    client_id: UUID | None = Field(None, description="The id of the order. A repeated request returns that order")
     restaurant_id: UUID
     deadline: AwareDatetime
     mode: OrderMode
@@ -34,7 +35,7 @@ class OrderUpdate(PatchModel):
 
 class OrderStatusInput(ApiModel):
     status: OrderStatus
-    deadline: AwareDatetime | None = Field(None, description="Required to reopen a locked order")
+    deadline: AwareDatetime | None = Field(None, description="Required for collecting, which extends or reopens")
 
 
 class ItemInput(ApiModel):

@@ -1,7 +1,7 @@
 """Creating an order, and the transitions of its status up to delivered."""
 
 import datetime as dt
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import func, select
 
@@ -27,9 +27,11 @@ async def create_order(
     deadline: dt.datetime,
     mode: OrderMode = OrderMode.DELIVERY,
     poll_id: UUID | None = None,
+    order_id: UUID | None = None,
 ) -> Order:
     group = context.group
     order = Order(
+        id=order_id or uuid4(),
         group_id=group.id,
         sequence_number=group.order_count,
         poll_id=poll_id,
@@ -50,12 +52,20 @@ async def create_order(
 
 async def start_order(context: MemberContext, values: OrderCreate) -> Order:
     """Create an order without a poll, with the caller as its orderer."""
+    repeat_query = select(Order).filter_by(id=values.client_id, group_id=context.group.id)
+    if existing_order := await context.session.scalar(repeat_query):
+        return existing_order
     validate_deadline(values.deadline, context.now)
     restaurant = await get_available_restaurant(context, values.restaurant_id)
     count_query = select(func.count()).where(Order.group_id == context.group.id, Order.date == context.local_date)
     require_within_limit((await context.session.scalars(count_query)).one() + 1, MAX_ORDERS_PER_DAY, "daily order")
     order = await create_order(
-        context, restaurant_id=restaurant.id, orderer_id=context.actor_id, deadline=values.deadline, mode=values.mode
+        context,
+        restaurant_id=restaurant.id,
+        orderer_id=context.actor_id,
+        deadline=values.deadline,
+        mode=values.mode,
+        order_id=values.client_id,
     )
     order.pickup_time = values.pickup_time
     await remove_day_opt_out(context, context.actor_id)
@@ -94,21 +104,20 @@ async def claim_order(context: OrderContext) -> None:
 
 def set_order_status(context: OrderContext, values: OrderStatusInput) -> None:
     order = context.order
-    if not (
-        values.status == OrderStatus.CANCELLED and order.status in UNPLACED_STATUSES and context.membership.is_admin
-    ):
+    is_open_to_admins = values.status == OrderStatus.CANCELLED and order.status in UNPLACED_STATUSES
+    if not (is_open_to_admins and context.membership.is_admin):
         context.require_orderer()
+    if values.status == OrderStatus.COLLECTING:
+        _open_order(context, values.deadline)
+        return
     lock_order_if_due(context, order)
     match values.status:
         case order.status:
             pass  # A repeated request succeeds.
-        case OrderStatus.COLLECTING:
-            _reopen_order(context, values.deadline)
         case OrderStatus.LOCKED:
             _lock_order(context, order)
         case OrderStatus.ORDERED:
-            require_status(order, [OrderStatus.LOCKED])
-            order.status = OrderStatus.ORDERED
+            _place_order(order)
         case OrderStatus.DELIVERED:
             _deliver_order(context, order)
         case OrderStatus.CANCELLED:
@@ -134,16 +143,21 @@ def cancel_order(context: GroupContext, order: Order) -> None:
     enqueue_notification(context, NotificationEvent.ORDER_CANCELLED, order.member_ids, order_id=order.id)
 
 
-def _lock_order(context: GroupContext, order: Order) -> None:
-    require_status(order, [OrderStatus.COLLECTING])
+def _require_items(order: Order) -> None:
     if not order.items:
         raise ApiError(ErrorCode.ORDER_EMPTY, f"order {order.id} has no items")
+
+
+def _lock_order(context: GroupContext, order: Order) -> None:
+    require_status(order, [OrderStatus.COLLECTING])
+    _require_items(order)
     order.status = OrderStatus.LOCKED
     enqueue_notification(context, NotificationEvent.ORDER_LOCKED, order.member_ids, order_id=order.id)
 
 
-def _reopen_order(context: OrderContext, deadline: dt.datetime | None) -> None:
-    require_status(context.order, [OrderStatus.LOCKED])
+def _open_order(context: OrderContext, deadline: dt.datetime | None) -> None:
+    """Extend a collecting order, or reopen a locked one."""
+    require_status(context.order, UNPLACED_STATUSES)
     if deadline is None:
         raise ApiError(ErrorCode.DEADLINE_INVALID, "status collecting requires a deadline")
     validate_deadline(deadline, context.now)
@@ -151,8 +165,17 @@ def _reopen_order(context: OrderContext, deadline: dt.datetime | None) -> None:
     context.order.deadline = deadline
 
 
+def _place_order(order: Order) -> None:
+    require_status(order, [OrderStatus.LOCKED])
+    _require_items(order)
+    order.status = OrderStatus.ORDERED
+    # An earlier offer does not say whether the orderer has paid, so accepting it could leave them unreimbursed.
+    order.handover = None
+
+
 def _deliver_order(context: GroupContext, order: Order) -> None:
-    require_status(order, [OrderStatus.LOCKED, OrderStatus.ORDERED])
+    if order.status != OrderStatus.ORDERED:
+        _place_order(order)
     order.status = OrderStatus.DELIVERED
     order.delivered_at = context.now
     enqueue_notification(context, NotificationEvent.ORDER_DELIVERED, order.member_ids, order_id=order.id)
