@@ -20,6 +20,7 @@ function buildBundle(platform: string, entryPoint: string, outputDirectory: stri
                   `--platform=${platform}`,
                   `--entry-file=${entryPoint}`,
                   `--bundle-output=${bundlePath}`,
+                  `--assets-dest=${outputDirectory}`,
                   `--sourcemap-output=${bundlePath}.map`,
               ];
     mkdirSync(outputDirectory, {recursive: true});
