@@ -1089,7 +1089,8 @@ export type ErrorCode =
     | 'no_debt'
     | 'amount_exceeds_debt'
     | 'payment_already_marked'
-    | 'payment_changed';
+    | 'payment_changed'
+    | 'reminder_not_needed';
 export type Problem = {
     title: string;
     status: number;
@@ -1252,6 +1253,8 @@ export type OrderHistoryPage = {
     nextCursor: number | null;
 };
 export type OrderCreate = {
+    /** The id of the order. A repeated request returns that order */
+    clientId?: string | null;
     restaurantId: string;
     deadline: string;
     mode: OrderMode;
@@ -1277,7 +1280,7 @@ export type OrderUpdate = {
 };
 export type OrderStatusInput = {
     status: OrderStatus;
-    /** Required to reopen a locked order */
+    /** Required for collecting, which extends or reopens */
     deadline?: string | null;
 };
 export type MemberItemInput = {
