@@ -44,6 +44,12 @@ async def archive_restaurant(authorizer: Authorizer, restaurant_id: UUID) -> Non
     await service.archive_restaurant(context, restaurant_id)
 
 
+@router.post("/restaurants/{restaurant_id}/restore", status_code=204)
+async def restore_restaurant(authorizer: Authorizer, restaurant_id: UUID) -> None:
+    context = await authorizer.authorize_write(select_restaurant_group_id(restaurant_id))
+    await service.restore_restaurant(context, restaurant_id)
+
+
 @router.put("/restaurants/{restaurant_id}/rating", status_code=204)
 async def rate_restaurant(authorizer: Authorizer, restaurant_id: UUID, body: schemas.RatingInput) -> None:
     context = await authorizer.authorize_write(select_restaurant_group_id(restaurant_id))

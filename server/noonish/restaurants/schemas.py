@@ -30,6 +30,7 @@ class MenuItemInput(ApiModel):
 
 
 class RestaurantCreate(ApiModel):
+    client_id: UUID = Field(default_factory=uuid4, description="The restaurant's id. A repeated request updates it")
     name: Name
     cuisine: Cuisine = Cuisine.OTHER
     phone: OptionalName = None

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from uuid import UUID, uuid4
 
 from pydantic import HttpUrl, ValidationError
-from sqlalchemy import func, select
+from sqlalchemy import func, or_, select
 
 from noonish import limits
 from noonish.errors import ApiError, ErrorCode, require_within_limit
@@ -27,9 +27,17 @@ async def count_restaurants(context: GroupContext) -> int:
 
 
 async def create_restaurant(context: GroupContext, values: RestaurantCreate) -> Restaurant:
+    """Create the restaurant with the id values.client_id, or update it if an earlier request created it."""
     session = context.session
-    require_within_limit(await count_restaurants(context) + 1, limits.MAX_RESTAURANTS, "restaurant")
-    restaurant = Restaurant(group_id=context.group.id, **values.model_dump(exclude={"menu_items"}))
+    if restaurant := await session.get(Restaurant, values.client_id):
+        changes = RestaurantUpdate.model_validate(values)
+        stored_ids = {item.id for item in await list_menu_items(session, restaurant.id)}
+        changes.removed_menu_item_ids = list(stored_ids - {item.id for item in values.menu_items})
+        await update_restaurant(context, restaurant.id, changes)
+        return restaurant
+    await _require_capacity(context)
+    fields = values.model_dump(exclude={"client_id", "menu_items"})
+    restaurant = Restaurant(id=values.client_id, group_id=context.group.id, **fields)
     restaurant.website = _normalize_website(restaurant.website)
     session.add(restaurant)
     await session.flush()
@@ -54,20 +62,29 @@ async def archive_restaurant(context: GroupContext, restaurant_id: UUID) -> None
         context.group.fixed_weekdays = []
 
 
+async def restore_restaurant(context: GroupContext, restaurant_id: UUID) -> None:
+    restaurant = await context.session.get_one(Restaurant, restaurant_id)
+    if restaurant.archived:
+        await _require_capacity(context)
+        restaurant.archived = False
+
+
 async def rate_restaurant(context: MemberContext, restaurant_id: UUID, stars: int) -> None:
     await context.session.merge(Rating(restaurant_id=restaurant_id, user_id=context.actor_id, stars=stars))
 
 
 async def copy_restaurant(target_context: GroupContext, source: Restaurant) -> Restaurant:
-    """Copy source and its menu to the group of target_context, or return the copy that the group already has."""
+    """Copy source and its menu to the group of target_context, or return that group's copy or original of source."""
     session = target_context.session
     if source.group_id == target_context.group.id:
         raise ApiError(ErrorCode.INVALID_REQUEST, "targetGroupId is the restaurant's own group")
-    existing_copy = await session.scalar(
-        select(Restaurant).filter_by(group_id=target_context.group.id, shared_from_id=source.id, archived=False)
+    existing_restaurant = await session.scalar(
+        select(Restaurant)
+        .filter_by(group_id=target_context.group.id, archived=False)
+        .where(or_(Restaurant.shared_from_id == source.id, Restaurant.id == source.shared_from_id))
     )
-    if existing_copy:
-        return existing_copy
+    if existing_restaurant:
+        return existing_restaurant
     values = RestaurantCreate.model_validate(source)
     values.favourite = False
     values.menu_items = [
@@ -77,6 +94,10 @@ async def copy_restaurant(target_context: GroupContext, source: Restaurant) -> R
     copy = await create_restaurant(target_context, values)
     copy.shared_from_id = source.id
     return copy
+
+
+async def _require_capacity(context: GroupContext) -> None:
+    require_within_limit(await count_restaurants(context) + 1, limits.MAX_RESTAURANTS, "restaurant")
 
 
 async def _update_menu(
@@ -110,4 +131,6 @@ def _normalize_website(text: str | None) -> str | None:
         raise ApiError(ErrorCode.WEBSITE_INVALID, "website is not an http or https URL") from error
     if url.username or "." not in (url.host or ""):
         raise ApiError(ErrorCode.WEBSITE_INVALID, "website has a user name or no domain name")
+    if len(str(url)) > limits.MAX_URL_LENGTH:
+        raise ApiError(ErrorCode.WEBSITE_INVALID, f"website exceeds {limits.MAX_URL_LENGTH} characters when encoded")
     return str(url)
