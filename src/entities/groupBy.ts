@@ -1,6 +1,8 @@
+export type NonEmptyArray<Value> = [Value, ...Value[]];
+
 /** Groups `values` by key, in the order in which the keys first occur. */
-export function groupBy<Value, Key>(values: Value[], getKey: (value: Value) => Key): [Value, ...Value[]][] {
-    const groups = new Map<Key, [Value, ...Value[]]>();
+export function groupBy<Value, Key>(values: Value[], getKey: (value: Value) => Key): NonEmptyArray<Value>[] {
+    const groups = new Map<Key, NonEmptyArray<Value>>();
     for (const value of values) {
         const group = groups.get(getKey(value));
         if (group) {

@@ -1,4 +1,5 @@
-import type {Order, OrderItem, OrderStatus, Share} from '../definitions/api';
+import type {Order, OrderItem, OrderStatus, Share, Today, TodayMember} from '../definitions/api';
+import {groupBy, type NonEmptyArray} from './groupBy';
 
 type PricedItem = Pick<OrderItem, 'quantity' | 'unitPriceCents'>;
 
@@ -22,6 +23,21 @@ export function listUserItems({items}: Pick<Order, 'items'>, userId: string): Or
 /** The owners of `items`, in the order of their first item. */
 export function listOwnerIds(items: OrderItem[]): string[] {
     return [...new Set(items.map(item => item.userId))];
+}
+
+/** The items of each member, starting with those of `firstUserId`. */
+export function groupByOwner(items: OrderItem[], firstUserId: string): NonEmptyArray<OrderItem>[] {
+    const otherItems = items.filter(item => item.userId !== firstUserId);
+    return groupBy([...listUserItems({items}, firstUserId), ...otherItems], item => item.userId);
+}
+
+/** The members, other than the orderer, with neither an opt-out nor an item in an order of the same date. */
+export function listUndecidedMembers(today: Today, order: Order): TodayMember[] {
+    const items = today.orders
+        .filter(({date, status}) => date === order.date && status !== 'cancelled')
+        .flatMap(other => other.items);
+    const decidedIds = [order.ordererId, ...listOwnerIds(items), ...order.optedOutUserIds, ...today.optedOutUserIds];
+    return today.members.filter(({id}) => !decidedIds.includes(id));
 }
 
 /** The price of all ordered units, whether or not they arrived. */

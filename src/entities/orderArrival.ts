@@ -1,4 +1,4 @@
-import type {Order, OrderItem} from '../definitions/api';
+import type {ItemArrival, Order, OrderItem} from '../definitions/api';
 import {listUserItems} from './order';
 
 export type ArrivalStatus = 'unchecked' | 'arrived' | 'partial' | 'missing';
@@ -38,4 +38,10 @@ export function listMissingItems(items: OrderItem[]): OrderItem[] {
 /** The price of the units that arrived or are still unchecked. */
 export function getChargedCents(items: OrderItem[]): number {
     return items.reduce((total, item) => total + (item.arrivedQuantity ?? item.quantity) * item.unitPriceCents, 0);
+}
+
+/** Of several arrivals for one item, the last applies. */
+export function applyArrivals(order: Order, arrivals: ItemArrival[]): Order {
+    const changesById = new Map(arrivals.map(({itemId, arrivedQuantity}) => [itemId, {arrivedQuantity}]));
+    return {...order, items: order.items.map(item => ({...item, ...changesById.get(item.id)}))};
 }

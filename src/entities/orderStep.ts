@@ -13,6 +13,14 @@ export type OrderStep =
     | 'viewShare'
     | 'viewOrder';
 
+const ORDERER_STEPS = {
+    collecting: 'review',
+    locked: 'place',
+    ordered: 'markDelivered',
+    delivered: 'settle',
+    settled: 'viewShare',
+} as const;
+
 /** What `userId` most likely does next. `status` replaces the order's own, which lags behind the deadline. */
 export function getNextStep(order: Order, status: OrderStatus, userId: string): OrderStep {
     const hasItems = listUserItems(order, userId).length > 0;
@@ -28,7 +36,7 @@ export function getNextStep(order: Order, status: OrderStatus, userId: string): 
     if (listUncheckedItems(listCheckableItems(order, userId)).length > 0) {
         return 'confirmArrival';
     }
-    if (order.ordererId === userId && status !== 'settled') {
+    if (order.ordererId === userId) {
         return ORDERER_STEPS[status];
     }
     if (status === 'collecting') {
@@ -36,5 +44,3 @@ export function getNextStep(order: Order, status: OrderStatus, userId: string): 
     }
     return hasItems ? 'viewShare' : 'viewOrder';
 }
-
-const ORDERER_STEPS = {collecting: 'review', locked: 'place', ordered: 'markDelivered', delivered: 'settle'} as const;

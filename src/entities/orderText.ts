@@ -1,7 +1,7 @@
 import type {TFunction} from 'i18next';
 
 import type {Order, OrderItem} from '../definitions/api';
-import {groupBy} from './groupBy';
+import {groupBy, type NonEmptyArray} from './groupBy';
 import {countUnits, formatQuantityAndName} from './order';
 
 interface Customer {
@@ -18,7 +18,7 @@ function getDishKey({dishNumber, name}: OrderItem): string {
 }
 
 /** The items of each dish. A dish that was added at two prices gives two groups. */
-export function groupByDish(items: OrderItem[]): [OrderItem, ...OrderItem[]][] {
+export function groupByDish(items: OrderItem[]): NonEmptyArray<OrderItem>[] {
     return groupBy(items, item => `${getDishKey(item)}${item.unitPriceCents}`);
 }
 

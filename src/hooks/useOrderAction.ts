@@ -19,6 +19,7 @@ export function useOrderAction(order: Order): ButtonProps {
     const [confirmItems, isConfirming] = useApiMutation(api.endpoints.confirmUncheckedItems);
     const orderId = order.id;
     const openOrder = (): void => navigator.openDetail('Order', {orderId});
+    const openDishes = (): void => navigator.openDetail('Order', {orderId, initialTab: 'dishes'});
 
     async function confirmArrival(): Promise<void> {
         if (await confirmItems({orderId})) {
@@ -30,8 +31,8 @@ export function useOrderAction(order: Order): ButtonProps {
     const buttons: Record<OrderStep, Pick<ButtonProps, 'icon' | 'onPress'>> = {
         addItems: {icon: 'plus', onPress: openOrder},
         claim: {icon: 'hand', onPress: () => claimOrder({orderId})},
-        review: {icon: 'clipboard-list', onPress: openOrder},
-        place: {icon: 'phone', onPress: openOrder},
+        review: {icon: 'clipboard-list', onPress: openDishes},
+        place: {icon: 'phone', onPress: openDishes},
         markDelivered: {icon: 'utensils', onPress: () => setStatus({orderId, orderStatusInput: {status: 'delivered'}})},
         confirmArrival: {icon: 'check-check', onPress: confirmArrival},
         settle: {icon: 'euro', onPress: () => navigator.openDetail('Settle', {orderId})},

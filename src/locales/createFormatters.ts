@@ -34,6 +34,8 @@ export interface Formatters {
     formatTimeOfDay: (time: string) => string;
     /** "Tuesday, 12 January" */
     formatLongDate: (date: DateInput) => string;
+    /** "January 2027" */
+    formatMonthAndYear: (date: DateInput) => string;
     /** "12 Jan", with the year if it is not the year of `today`. */
     formatShortDate: (date: DateInput, today?: DateInput) => string;
     /** "Today", "Tomorrow", "Yesterday", the weekday within six days of `today`, otherwise the short date. */
@@ -102,6 +104,7 @@ export function createFormatters(t: TFunction, language: string): Formatters {
         formatTime: instant => parseDate(instant).format('LT'),
         formatTimeOfDay: time => moment.utc(time, 'HH:mm').locale(locale).format('LT'),
         formatLongDate: date => parseDate(date).format(t('dateFormats.long')),
+        formatMonthAndYear: date => parseDate(date).format('MMMM YYYY'),
         formatShortDate,
         formatRelativeDay,
         formatWeekday: (isoWeekday, width = 'long') =>

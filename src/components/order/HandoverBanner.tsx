@@ -54,6 +54,8 @@ function IncomingHandover({
     const {getName, getUser} = useUserNames(order.users);
     const [acceptHandover, isAccepting] = useApiMutation(api.endpoints.acceptHandover);
     const [declineHandover, isDeclining] = useApiMutation(api.endpoints.cancelHandover);
+    const userId = useCurrentUser().id;
+    const payerId = order.paidById ?? (handover.alreadyPaid ? ordererId : null);
     const isOwnOffer = handover.offeredById === handover.recipientId;
     return (
         <Card selected>
@@ -70,8 +72,8 @@ function IncomingHandover({
                     </AppText>
                 </Stack>
             </Row>
-            {handover.alreadyPaid && (
-                <AppText variant="secondary">{t('handover.incomingPaid', {name: getName(ordererId)})}</AppText>
+            {payerId !== null && payerId !== userId && (
+                <AppText variant="secondary">{t('handover.incomingPaid', {name: getName(payerId)})}</AppText>
             )}
             <Row wrap>
                 <CompactButton

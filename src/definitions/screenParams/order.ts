@@ -1,17 +1,22 @@
 type OrderParams = {orderId: string};
 
+export type OrderTab = 'menu' | 'members' | 'dishes';
+
+/** A menu item, or else a custom item with a suggested name. */
+export type DishChoice = {menuItemId?: string; customName?: string};
+
 export type OrderScreenParams = {
-    Order: OrderParams;
+    Order: OrderParams & {initialTab?: OrderTab};
     StartOrder: {restaurantId?: string};
     Arrival: OrderParams;
     OrderMessages: OrderParams;
     OrderHistory: undefined;
-    /** Without `menuItemId` the item is a custom one. With `userId` the orderer adds it for that member. */
-    AddOrderItem: OrderParams & {menuItemId?: string; customName?: string; userId?: string};
+    AddOrderItem: OrderParams & DishChoice;
     EditOrderItem: OrderParams & {itemId: string};
-    AddMemberItem: OrderParams;
+    MemberItemMenu: OrderParams & {restaurantId: string};
+    AddMemberItem: OrderParams & DishChoice;
     OrderItemPrice: OrderParams & {itemIds: string[]};
     OrderDeadline: OrderParams;
-    OrderPickupTime: OrderParams;
+    OrderPickupTime: OrderParams & {pickupTime: string | null};
     OrderHandover: OrderParams;
 };

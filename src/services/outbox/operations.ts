@@ -24,7 +24,7 @@ function getDish({menuItemId, name, dishNumber, unitPriceCents}: PreviousItem): 
 }
 
 /** The server takes a menu item's name and price from the menu. */
-function getItemFields({menuItemId, name, unitPriceCents, quantity, note}: PreviousItem): ItemFields {
+export function getItemFields({menuItemId, name, unitPriceCents, quantity, note}: PreviousItem): ItemFields {
     return menuItemId ? {quantity, note} : {quantity, note, customName: name, unitPriceCents};
 }
 

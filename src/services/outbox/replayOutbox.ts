@@ -20,8 +20,8 @@ async function sendEntry(
     return {status: 'queued', attemptCount: delivery.attemptCount + 1};
 }
 
-/** Sends the queued entries in order, and stops at the first one that has to be retried. */
-export function replayOutbox(): AppThunk<Promise<void>> {
+/** Sends the queued entries in order. At the first one that has to be retried, it stops and resolves to false. */
+export function replayOutbox(): AppThunk<Promise<boolean>> {
     return (dispatch, getState, {outboxMutex}) =>
         outboxMutex.runExclusive(async () => {
             let [entry] = selectQueuedEntries(getState());
@@ -29,10 +29,11 @@ export function replayOutbox(): AppThunk<Promise<void>> {
                 const delivery = await sendEntry(dispatch, entry);
                 dispatch(setEntryDelivery({clientId: entry.clientId, delivery}));
                 if (delivery.status === 'queued') {
-                    return;
+                    return false;
                 }
                 dispatch(api.util.invalidateTags(['today']));
                 [entry] = selectQueuedEntries(getState());
             }
+            return true;
         });
 }

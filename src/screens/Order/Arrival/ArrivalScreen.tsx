@@ -1,0 +1,101 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {PrimaryButton} from '../../../components/buttons/PrimaryButton';
+import {ConnectionBanner} from '../../../components/feedback/ConnectionBanner';
+import {EmptyState} from '../../../components/feedback/EmptyState';
+import {QueryScreen} from '../../../components/feedback/QueryScreen';
+import {SkeletonCards} from '../../../components/feedback/SkeletonCards';
+import {SkeletonRows} from '../../../components/feedback/SkeletonRows';
+import {CardRow} from '../../../components/layout/CardRow';
+import {Screen} from '../../../components/layout/Screen';
+import {ScreenList} from '../../../components/layout/ScreenList';
+import type {Order} from '../../../definitions/api';
+import type {QueryState} from '../../../definitions/QueryState';
+import type {ScreenParams} from '../../../definitions/screenParams';
+import {groupByOwner} from '../../../entities/order';
+import {listCheckableItems} from '../../../entities/orderArrival';
+import {useCurrentUser} from '../../../hooks/useCurrentUser';
+import {useNavigator} from '../../../hooks/useNavigator';
+import {useOrderQuery} from '../../../hooks/useOrderQuery';
+import {useTopBar} from '../../../hooks/useTopBar';
+import {useUserNames} from '../../../hooks/useUserNames';
+import {ArrivalProgressCard} from './ArrivalProgressCard';
+import {ArrivalRow} from './ArrivalRow';
+import {ArrivalSummary} from './ArrivalSummary';
+import {useArrivalCheck} from './useArrivalCheck';
+import {useArrivalFooter} from './useArrivalFooter';
+
+export function ArrivalScreen({orderId}: ScreenParams['Arrival']): ReactElement {
+    const {t} = useTranslation('arrival');
+    const query = useOrderQuery(orderId);
+    useTopBar({title: t('title'), subtitle: query.currentData?.restaurant.name});
+    const skeleton = (
+        <>
+            <SkeletonCards count={1} />
+            <SkeletonRows leading="avatar" />
+        </>
+    );
+    return (
+        <QueryScreen query={query} skeleton={skeleton}>
+            {order =>
+                order.status === 'delivered' || order.status === 'settled' ? (
+                    <ArrivalList serverOrder={order} query={query} />
+                ) : (
+                    <UndeliveredNotice order={order} />
+                )
+            }
+        </QueryScreen>
+    );
+}
+
+function ArrivalList({serverOrder, query}: {serverOrder: Order; query: QueryState<Order>}): ReactElement {
+    const userId = useCurrentUser().id;
+    const {order, isSaving, setArrival, confirmUncheckedItems} = useArrivalCheck(serverOrder);
+    const footerProps = useArrivalFooter(order, isSaving, confirmUncheckedItems);
+    const userNames = useUserNames(order.users);
+    const items = groupByOwner(order.items, userId).flat();
+    const checkableItems = listCheckableItems(order, userId);
+    return (
+        <Screen scroll={false} {...footerProps}>
+            <ScreenList
+                data={items}
+                keyExtractor={({id}) => id}
+                onRefresh={query.refetch}
+                ListHeaderComponent={
+                    <>
+                        <ConnectionBanner error={query.error} />
+                        <ArrivalProgressCard order={order} />
+                    </>
+                }
+                ListFooterComponent={<ArrivalSummary items={items} checkableItems={checkableItems} />}
+                renderItem={({item, index}) => (
+                    <CardRow isFirst={index === 0} isLast={index === items.length - 1}>
+                        <ArrivalRow
+                            item={item}
+                            userNames={userNames}
+                            onChange={checkableItems.includes(item) ? setArrival : undefined}
+                        />
+                    </CardRow>
+                )}
+            />
+        </Screen>
+    );
+}
+
+function UndeliveredNotice({order}: {order: Order}): ReactElement {
+    const {t} = useTranslation(['arrival', 'order']);
+    const navigator = useNavigator();
+    const key = order.status === 'cancelled' ? 'order:summary.cancelled' : 'notDelivered';
+    return (
+        <Screen
+            footer={
+                <PrimaryButton
+                    title={t('order:steps.viewOrder')}
+                    onPress={() => navigator.replace('Order', {orderId: order.id})}
+                />
+            }>
+            <EmptyState illustration="noLunch" title={t(`${key}.title`)} message={t(`${key}.message`)} />
+        </Screen>
+    );
+}

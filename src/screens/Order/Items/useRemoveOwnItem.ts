@@ -1,0 +1,20 @@
+import {useTranslation} from 'react-i18next';
+
+import type {Order, OrderItem} from '../../../definitions/api';
+import {useAppDispatch} from '../../../hooks/useAppDispatch';
+import {useNavigator} from '../../../hooks/useNavigator';
+import {addItem, removeItem} from '../../../services/outbox/operations';
+
+/** Returns a function that removes one of the user's items and offers Undo, which also restores its note. */
+export function useRemoveOwnItem(order: Order): (item: OrderItem) => void {
+    const {t} = useTranslation(['order', 'common']);
+    const dispatch = useAppDispatch();
+    const navigator = useNavigator();
+    return item => {
+        dispatch(removeItem(order, item));
+        navigator.showSnackbar({
+            message: t('item.removed', {dish: item.name}),
+            action: {label: t('common:actions.undo'), onPress: () => dispatch(addItem(order, item))},
+        });
+    };
+}

@@ -1,0 +1,84 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {AppText} from '../../../components/AppText';
+import {PrimaryButton} from '../../../components/buttons/PrimaryButton';
+import type {Order} from '../../../definitions/api';
+import {countUnits, getTotalCents, listUserItems} from '../../../entities/order';
+import {useAppDispatch} from '../../../hooks/useAppDispatch';
+import {useCurrentUser} from '../../../hooks/useCurrentUser';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useHasTabBar} from '../../../hooks/useHasTabBar';
+import {useIsUnsent} from '../../../hooks/useIsUnsent';
+import {useNavigator} from '../../../hooks/useNavigator';
+import {replayOutbox} from '../../../services/outbox/replayOutbox';
+
+interface MenuFooterProps {
+    order: Order;
+    /** Shows the orderer the whole order. */
+    onReview: () => void;
+}
+
+export function MenuFooter({order, onReview}: MenuFooterProps): ReactElement {
+    const {t} = useTranslation('order');
+    const {formatAmount} = useFormatters();
+    const navigator = useNavigator();
+    const userId = useCurrentUser().id;
+    const isDetailColumn = useHasTabBar();
+    const hasUnsentEntry = useIsUnsent(({op}) => 'orderId' in op && op.orderId === order.id);
+    const ownItems = listUserItems(order, userId);
+    if (hasUnsentEntry) {
+        return <SendNowButton />;
+    }
+    if (order.ordererId === userId) {
+        return (
+            <PrimaryButton
+                title={t('steps.review')}
+                amount={formatAmount(getTotalCents(order.items))}
+                onPress={onReview}
+            />
+        );
+    }
+    if (ownItems.length === 0) {
+        return (
+            <AppText variant="secondary" color="textSecondary" align="center">
+                {t('footer.addHint')}
+            </AppText>
+        );
+    }
+    // Beside Today there is no screen to return to.
+    if (isDetailColumn) {
+        return (
+            <PrimaryButton
+                icon="receipt-text"
+                title={t('steps.viewShare')}
+                onPress={() => navigator.push('MyShare', {orderId: order.id})}
+            />
+        );
+    }
+    return (
+        <PrimaryButton
+            title={t('footer.done', {count: countUnits(ownItems)})}
+            amount={formatAmount(getTotalCents(ownItems))}
+            onPress={navigator.close}
+        />
+    );
+}
+
+function SendNowButton(): ReactElement {
+    const {t} = useTranslation(['order', 'outbox']);
+    const navigator = useNavigator();
+    const dispatch = useAppDispatch();
+    const [isSending, setIsSending] = useState(false);
+
+    async function sendEntries(): Promise<void> {
+        setIsSending(true);
+        const isSent = await dispatch(replayOutbox());
+        setIsSending(false);
+        if (!isSent) {
+            navigator.showSnackbar({message: t('footer.sendFailed')});
+        }
+    }
+
+    return <PrimaryButton icon="refresh-cw" title={t('outbox:sendNow')} busy={isSending} onPress={sendEntries} />;
+}

@@ -1,0 +1,98 @@
+import {type ReactElement, type ReactNode, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {CompactButton} from '../../../components/buttons/CompactButton';
+import {FilterChips} from '../../../components/controls/FilterChips';
+import {SearchField} from '../../../components/forms/SearchField';
+import {Row} from '../../../components/layout/Row';
+import {ScreenList} from '../../../components/layout/ScreenList';
+import {Stack} from '../../../components/layout/Stack';
+import type {RefreshHandler} from '../../../components/layout/useRefreshControl';
+import {MenuRowView} from '../../../components/menu/MenuRowView';
+import type {MenuItem} from '../../../definitions/api';
+import type {DishChoice} from '../../../definitions/screenParams/order';
+import {listCategories, type MenuRow} from '../../../entities/menuRows';
+import {useMenuQuery} from '../../../hooks/useMenuQuery';
+import {useMenuRows} from '../../../hooks/useMenuRows';
+import {MenuPlaceholder} from './MenuPlaceholder';
+import {useHeaderAnchor} from './useHeaderAnchor';
+
+const MIN_SEARCH_WIDTH = 150;
+
+interface MenuListProps {
+    restaurantId: string;
+    notices?: ReactNode;
+    /** Hidden during a search, so that the matches fit above the keyboard. */
+    header?: ReactNode;
+    footer?: ReactNode;
+    /** An action calls `anchorRows` before a change that resizes `header`. */
+    renderAction?: (menuItem: MenuItem, anchorRows: () => void) => ReactNode;
+    onSelect: (choice: DishChoice) => void;
+    onRefresh?: RefreshHandler;
+}
+
+/** A restaurant's menu with its search, its categories and the way to a custom item. */
+export function MenuList({
+    restaurantId,
+    notices,
+    header,
+    footer,
+    renderAction,
+    onSelect,
+    onRefresh,
+}: MenuListProps): ReactElement {
+    const {t} = useTranslation('order');
+    const query = useMenuQuery(restaurantId);
+    const [searchText, setSearchText] = useState('');
+    const [selectedCategory, setSelectedCategory] = useState<string | null>(null);
+    const {listRef, onHeaderLayout, anchorRows} = useHeaderAnchor<MenuRow>();
+    const categories = useMemo(() => listCategories(query.currentData ?? []), [query.currentData]);
+    const category = categories.find(name => name === selectedCategory) ?? null;
+    const rows = useMenuRows(query.currentData, searchText, category);
+    const pattern = searchText.trim();
+    const isSearching = pattern !== '';
+    const selectCustomItem = (): void => onSelect({customName: pattern});
+    const categoryOptions = [
+        {value: null, label: t('menu.allCategories')},
+        ...categories.map(name => ({value: name, label: name})),
+    ];
+    return (
+        <ScreenList
+            ref={listRef}
+            data={rows}
+            keyExtractor={row => row.key}
+            getItemType={row => row.type}
+            onRefresh={onRefresh}
+            ListHeaderComponent={
+                <Stack onLayout={onHeaderLayout}>
+                    {notices}
+                    {!isSearching && header}
+                    <Row wrap>
+                        <Stack grow minWidth={MIN_SEARCH_WIDTH}>
+                            <SearchField label={t('menu.search')} value={searchText} onChangeText={setSearchText} />
+                        </Stack>
+                        <CompactButton icon="pencil-line" title={t('menu.customItem')} onPress={selectCustomItem} />
+                    </Row>
+                    {!isSearching && categories.length > 1 && (
+                        <FilterChips
+                            label={t('menu.categories')}
+                            options={categoryOptions}
+                            value={category}
+                            onChange={setSelectedCategory}
+                        />
+                    )}
+                </Stack>
+            }
+            ListEmptyComponent={<MenuPlaceholder query={query} searchText={pattern} onCustomItem={selectCustomItem} />}
+            ListFooterComponent={<>{!isSearching && footer}</>}
+            renderItem={({item, index}) => (
+                <MenuRowView
+                    row={item}
+                    index={index}
+                    onPress={({id}) => onSelect({menuItemId: id})}
+                    renderAction={menuItem => renderAction?.(menuItem, () => !isSearching && anchorRows())}
+                />
+            )}
+        />
+    );
+}

@@ -1,0 +1,7 @@
+import {useAppSelector} from '../../hooks/useAppSelector';
+import {selectUnsentEntries} from '../../store/selectors';
+
+/** The ids of the items whose addition or change is delayed in the outbox. */
+export function useUnsentItemIds(): string[] {
+    return useAppSelector(selectUnsentEntries).map(({op, clientId}) => ('itemId' in op ? op.itemId : clientId));
+}
