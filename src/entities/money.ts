@@ -75,3 +75,12 @@ export function formatAmount(cents: number, locale: string): string {
     // Intl prints a sign for negative zero.
     return format.format(cents === 0 ? 0 : cents / 100);
 }
+
+export function sumAmounts(records: {amountCents: number}[]): number {
+    return records.reduce((totalCents, {amountCents}) => totalCents + amountCents, 0);
+}
+
+/** "1234,50": without a currency or grouping, as the amount field of a banking app expects it. */
+export function formatPlainAmount(cents: number, locale: string): string {
+    return (cents / 100).toLocaleString(locale, {useGrouping: false, minimumFractionDigits: 2});
+}

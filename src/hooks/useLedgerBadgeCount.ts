@@ -1,5 +1,6 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 
+import {listRequestsAwaitingUser} from '../entities/ledger';
 import {api} from '../services/api/api';
 import {selectGroupId, selectUserId} from '../store/selectors';
 import {useAppSelector} from './useAppSelector';
@@ -11,7 +12,5 @@ export function useLedgerBadgeCount(): number {
     const {requests} = api.endpoints.getBalances.useQuery(groupId ? {groupId} : skipToken, {
         selectFromResult: ({currentData}) => ({requests: currentData?.paymentRequests}),
     });
-    return (requests ?? []).filter(
-        ({status, debtorId, creditorId}) => (status === 'requested' ? debtorId : creditorId) === userId,
-    ).length;
+    return requests && userId ? listRequestsAwaitingUser(requests, userId).length : 0;
 }

@@ -42,6 +42,8 @@ export interface Formatters {
     formatRelativeDay: (date: DateInput, today: DateInput) => string;
     /** "Monday", "Mon" or "Mo", from an ISO weekday. */
     formatWeekday: (isoWeekday: number, width?: keyof typeof WEEKDAY_FORMATS) => string;
+    /** "January 2027" or "Jan", from `YYYY-MM`. */
+    formatMonth: (month: string, width?: keyof typeof MONTH_FORMATS) => string;
     /** "18 min", "2 h 5 min" */
     formatDuration: (totalMinutes: number) => string;
     /** "Tom and Daan". With more than `maxCount` names: "Tom, Daan and 3 others". */
@@ -49,6 +51,7 @@ export interface Formatters {
 }
 
 const WEEKDAY_FORMATS = {long: 'dddd', short: 'ddd', narrow: 'dd'};
+const MONTH_FORMATS = {long: 'MMMM YYYY', short: 'MMM'};
 const ADJACENT_DAY_KEYS = ['days.yesterday', 'days.today', 'days.tomorrow'] as const;
 
 /** The BCP 47 tag for dates and numbers. English uses the 24-hour clock and puts the day first. */
@@ -109,6 +112,7 @@ export function createFormatters(t: TFunction, language: string): Formatters {
         formatRelativeDay,
         formatWeekday: (isoWeekday, width = 'long') =>
             moment().locale(locale).isoWeekday(isoWeekday).format(WEEKDAY_FORMATS[width]),
+        formatMonth: (month, width = 'long') => parseDate(month).format(MONTH_FORMATS[width]),
         formatDuration: totalMinutes => formatDuration(t, totalMinutes),
         formatList: (names, maxCount = Infinity) => formatList(t, names, maxCount),
     };

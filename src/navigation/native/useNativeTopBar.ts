@@ -5,7 +5,7 @@ import {Navigation, type OptionsTopBarButton} from 'react-native-navigation';
 import type {TopBar, TopBarButton} from '../../definitions/TopBar';
 import type {AppTheme} from '../../styles/AppTheme';
 import {useAppTheme} from '../../styles/useAppTheme';
-import {useHasBeenTrue} from '../useHasBeenTrue';
+import {useHasBeenTrue} from '../../hooks/useHasBeenTrue';
 import {barIcons} from './barIcons';
 import {BACK_BUTTON_ID, getScreenOptions, setDefaultTheme} from './themeOptions';
 

@@ -7,7 +7,7 @@ import {makeStyles} from '../../styles/makeStyles';
 import {createDetailCommands, useIsTwoColumn} from '../detailColumn';
 import type {StackCommands} from '../StackCommands';
 import {createEntry, type StackEntry, type UpdateEntries} from '../stackEntries';
-import {useHasBeenTrue} from '../useHasBeenTrue';
+import {useHasBeenTrue} from '../../hooks/useHasBeenTrue';
 import {EmptyDetail} from './EmptyDetail';
 import {ScreenHost} from './ScreenHost';
 import type {StackScreenProps} from './StackScreen';

@@ -36,6 +36,10 @@ export const api = generatedApi
         endpoints: {
             listGroups: {providesTags: ['members', 'groups']},
             getMemberProfile: {providesTags: ['members', 'ledger']},
+            getBalances: {providesTags: ['ledger', 'settlement']},
+            // A photo never changes, and a preview's arguments include the version of its items.
+            getReceipt: {providesTags: []},
+            previewSettlement: {providesTags: []},
             getOrder: {providesTags: ['orders', 'settlement']},
             listPreviousItems: {providesTags: ['restaurants']},
             previewSchedule: {providesTags: ['groups', 'restaurants']},

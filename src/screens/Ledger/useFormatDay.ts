@@ -1,0 +1,9 @@
+import {useFormatters} from '../../hooks/useFormatters';
+import {useServerClock} from '../../hooks/useServerClock';
+
+/** Returns a function that formats an instant as "Today", "Friday" or "12 Jan". */
+export function useFormatDay(): (instant: string) => string {
+    const {formatRelativeDay} = useFormatters();
+    const getServerTime = useServerClock();
+    return instant => formatRelativeDay(instant, getServerTime());
+}

@@ -1,0 +1,32 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Banner} from '../../../components/feedback/Banner';
+import type {Order} from '../../../definitions/api';
+import {listOwnerIds} from '../../../entities/order';
+import {listUncheckedItems} from '../../../entities/orderArrival';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useNavigator} from '../../../hooks/useNavigator';
+import {useUserNames} from '../../../hooks/useUserNames';
+
+const MAX_NAME_COUNT = 6;
+
+export function UncheckedItemsBanner({order}: {order: Order}): ReactElement | null {
+    const {t} = useTranslation('settlement');
+    const {formatList} = useFormatters();
+    const {getName} = useUserNames(order.users);
+    const navigator = useNavigator();
+    const ownerIds = listOwnerIds(listUncheckedItems(order.items));
+    if (ownerIds.length === 0) {
+        return null;
+    }
+    return (
+        <Banner
+            tone="warning"
+            icon="list-checks"
+            title={t('unchecked.title', {names: formatList(ownerIds.map(getName), MAX_NAME_COUNT)})}
+            message={t('unchecked.message')}
+            action={{label: t('unchecked.action'), onPress: () => navigator.push('Arrival', {orderId: order.id})}}
+        />
+    );
+}
