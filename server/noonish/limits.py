@@ -36,6 +36,7 @@ CLIENT_LIMITS = {
     "messageLength": MAX_MESSAGE_LENGTH,
     "dishNumberLength": MAX_DISH_NUMBER_LENGTH,
     "accountHolderLength": MAX_ACCOUNT_HOLDER_LENGTH,
+    "urlLength": MAX_URL_LENGTH,
     "menuItemCount": MAX_MENU_ITEMS,
     "receiptCount": MAX_ORDER_RECEIPTS,
     "skippedDateCount": MAX_SKIPPED_DATES,
