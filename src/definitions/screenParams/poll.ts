@@ -1,1 +1,6 @@
-export type PollScreenParams = {};
+export type PollScreenParams = {
+    Poll: undefined;
+    StartPoll: undefined;
+    ExtendPoll: {pollId: string; currentDeadline: string};
+    AddPollOption: {pollId: string};
+};

@@ -1,0 +1,39 @@
+import type {ReactElement, ReactNode} from 'react';
+
+import {AppText} from '../../components/AppText';
+import {AvatarStack} from '../../components/AvatarStack';
+import {UnsentLabel} from '../../components/feedback/UnsentLabel';
+import {CuisineTile} from '../../components/illustrations/CuisineTile';
+import {CardSection} from '../../components/layout/CardSection';
+import {Row} from '../../components/layout/Row';
+import {Stack} from '../../components/layout/Stack';
+import type {RestaurantSummary} from '../../definitions/api';
+import type {Voters} from '../../components/poll/useVoters';
+
+interface OptionHeaderProps {
+    restaurant: RestaurantSummary;
+    voters: Voters;
+    isUnsent?: boolean;
+    trailing?: ReactNode;
+}
+
+export function OptionHeader({restaurant, voters, isUnsent, trailing}: OptionHeaderProps): ReactElement {
+    return (
+        <CardSection>
+            <Row gap="md">
+                <CuisineTile cuisine={restaurant.cuisine} />
+                <Stack grow gap="xs">
+                    <AppText variant="heading">{restaurant.name}</AppText>
+                    <Row wrap>
+                        <AvatarStack people={voters.users} />
+                        <AppText variant="secondary" color="textSecondary">
+                            {voters.text}
+                        </AppText>
+                    </Row>
+                    {isUnsent && <UnsentLabel />}
+                </Stack>
+                {trailing}
+            </Row>
+        </CardSection>
+    );
+}

@@ -1,0 +1,55 @@
+import type {ReactElement} from 'react';
+
+import {OutboxBanners} from '../../components/feedback/OutboxBanners';
+import {Screen} from '../../components/layout/Screen';
+import type {Today} from '../../definitions/api';
+import type {QueryState} from '../../definitions/QueryState';
+import {isPoll} from '../../entities/lunch';
+import {listOpenDeadlines} from '../../entities/today';
+import {getTodayAction} from '../../entities/todayAction';
+import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {NoLunchSection} from './empty/NoLunchSection';
+import {SetupGuide} from './empty/SetupGuide';
+import {LunchSwitcher} from './LunchSwitcher';
+import {EarlierOrders} from './order/EarlierOrders';
+import {OrderSection} from './order/OrderSection';
+import {PendingMembersCard} from './PendingMembersCard';
+import {PollSection} from './poll/PollSection';
+import {SecondaryActions} from './SecondaryActions';
+import {TodayFooter} from './TodayFooter';
+import {useLunchSelection} from './useLunchSelection';
+
+interface TodayContentProps {
+    today: Today;
+    query: QueryState<Today>;
+}
+
+export function TodayContent({today, query}: TodayContentProps): ReactElement {
+    const {lunches, lunch, isInDetailColumn, selectLunch} = useLunchSelection(today);
+    const action = getTodayAction(today, lunch, useCurrentUser().id);
+    // The detail column has its own pinned button.
+    const pinnedAction = isInDetailColumn ? undefined : action;
+
+    function renderSection(): ReactElement {
+        if (!lunch) {
+            return action.type === 'setup' ? <SetupGuide today={today} /> : <NoLunchSection today={today} />;
+        }
+        if (isPoll(lunch)) {
+            return <PollSection today={today} poll={lunch} />;
+        }
+        return <OrderSection key={lunch.id} today={today} order={lunch} isInDetailColumn={isInDetailColumn} />;
+    }
+
+    return (
+        <Screen footer={pinnedAction && <TodayFooter today={today} action={pinnedAction} />} onRefresh={query.refetch}>
+            <OutboxBanners deadline={listOpenDeadlines(today)[0]} error={query.error} />
+            <PendingMembersCard today={today} />
+            {lunch && lunches.length > 1 && (
+                <LunchSwitcher lunches={lunches} selectedId={lunch.id} onSelect={selectLunch} />
+            )}
+            {renderSection()}
+            <EarlierOrders today={today} />
+            <SecondaryActions today={today} pinnedAction={pinnedAction} />
+        </Screen>
+    );
+}

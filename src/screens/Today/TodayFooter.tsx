@@ -1,0 +1,28 @@
+import type {ReactElement} from 'react';
+
+import {PrimaryButton} from '../../components/buttons/PrimaryButton';
+import {OptInFooter} from '../../components/optOut/OptInFooter';
+import type {Today} from '../../definitions/api';
+import type {TodayAction} from '../../entities/todayAction';
+import {useSetupActions} from './empty/useSetupActions';
+import {OrderFooter} from './order/OrderFooter';
+import {PollFooter} from './poll/PollFooter';
+import {useStartActions} from './useStartActions';
+
+export function TodayFooter({today, action}: {today: Today; action: TodayAction}): ReactElement {
+    const startActions = useStartActions();
+    const setupActions = useSetupActions();
+    switch (action.type) {
+        case 'poll':
+            return <PollFooter today={today} poll={action.poll} />;
+        case 'order':
+            return <OrderFooter key={action.order.id} order={action.order} />;
+        case 'optIn':
+            return <OptInFooter today={today} />;
+        case 'setup':
+            return <PrimaryButton {...setupActions[action.stepName]} />;
+        case 'startOrder':
+        case 'startPoll':
+            return <PrimaryButton {...startActions[action.type]} />;
+    }
+}

@@ -1,0 +1,52 @@
+import {useState} from 'react';
+
+import type {Today} from '../../definitions/api';
+import type {Route} from '../../definitions/Route';
+import {findDefaultLunch, hasIncomingHandover, isPoll, listLunches, type Lunch} from '../../entities/lunch';
+import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useDefaultDetail} from '../../hooks/useDefaultDetail';
+import {useNavigator} from '../../hooks/useNavigator';
+
+interface LunchSelection {
+    lunches: Lunch[];
+    lunch: Lunch | undefined;
+    /** True while a second column shows `lunch`. */
+    isInDetailColumn: boolean;
+    selectLunch: (lunchId: string) => void;
+}
+
+function getRoute(lunch: Lunch): Route {
+    return isPoll(lunch) ? {name: 'Poll'} : {name: 'Order', params: {orderId: lunch.id}};
+}
+
+/**
+ * The selection returns to the default only when a lunch or a hand-over offer appears or disappears. Other changes,
+ * such as an opt-out, must not replace the lunch that the user is looking at.
+ */
+export function useLunchSelection(today: Today): LunchSelection {
+    const navigator = useNavigator();
+    const userId = useCurrentUser().id;
+    const lunches = listLunches(today, userId);
+    const offeredOrders = today.orders.filter(order => hasIncomingHandover(order, userId));
+    const resetKey = [...lunches, ...offeredOrders].map(({id}) => id).join();
+    const defaultSelection = {resetKey, lunchId: findDefaultLunch(today, userId)?.id};
+    const [selection, setSelection] = useState(defaultSelection);
+    if (selection.resetKey !== resetKey) {
+        setSelection(defaultSelection);
+    }
+    const lunch = lunches.find(({id}) => id === selection.lunchId);
+    const route = lunch && getRoute(lunch);
+    const detailRoute = useDefaultDetail(route);
+
+    function selectLunch(lunchId: string): void {
+        setSelection({resetKey, lunchId});
+        if (detailRoute && lunchId === today.poll?.id) {
+            navigator.openDetail('Poll');
+        } else if (detailRoute) {
+            navigator.openDetail('Order', {orderId: lunchId});
+        }
+    }
+
+    const isInDetailColumn = route !== undefined && JSON.stringify(route) === JSON.stringify(detailRoute);
+    return {lunches, lunch, isInDetailColumn, selectLunch};
+}
