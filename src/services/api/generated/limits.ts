@@ -6,6 +6,7 @@ export const limits = {
     messageLength: 500,
     dishNumberLength: 10,
     accountHolderLength: 70,
+    urlLength: 2000,
     menuItemCount: 1000,
     receiptCount: 5,
     skippedDateCount: 366,
