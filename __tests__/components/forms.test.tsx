@@ -102,7 +102,7 @@ test('SearchField clears its text', () => {
 test.each([
     ['drops separators from a pasted code', '', ' 012 345\n', '012345'],
     ['replaces earlier digits with a pasted code', '99', '99012345', '012345'],
-    ['ignores a seventh digit', '012345', '0123456', '012345'],
+    ['starts a new code with a seventh digit', '012345', '0123456', '6'],
 ])('CodeInput %s', (_description, value, text, expectedCode) => {
     const onChangeText = jest.fn();
     render(<CodeInput label="Code" length={6} value={value} onChangeText={onChangeText} />);

@@ -17,11 +17,12 @@ interface CodeInputProps extends Pick<
     length: number;
 }
 
-/** A complete code that is pasted after `previousCode` replaces it. */
+/** A complete code that is pasted after `previousCode` replaces it, as does a digit typed after a complete code. */
 function extractCode(text: string, previousCode: string, length: number): string {
     const digits = text.replace(/\D/g, '');
     const appendedDigits = digits.startsWith(previousCode) ? digits.slice(previousCode.length) : '';
-    return (appendedDigits.length >= length ? appendedDigits : digits).slice(0, length);
+    const isReplacement = appendedDigits.length >= (previousCode.length === length ? 1 : length);
+    return (isReplacement ? appendedDigits : digits).slice(0, length);
 }
 
 /** One invisible input over the cells, so that pasting and one-time-code autofill work. */
