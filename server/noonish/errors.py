@@ -80,6 +80,8 @@ class ErrorCode(StrEnum):
     ITEMS_CHANGED = "items_changed", 409
     TOTAL_NEGATIVE = "total_negative", 422
     DIFFERENCE_NOTE_REQUIRED = "difference_note_required", 422
+    ITEM_ALREADY_REFUNDED = "item_already_refunded", 409
+    ENTRY_ALREADY_RECORDED = "entry_already_recorded", 409
     NO_DEBT = "no_debt", 409
     AMOUNT_EXCEEDS_DEBT = "amount_exceeds_debt", 409
     PAYMENT_ALREADY_MARKED = "payment_already_marked", 409

@@ -4,9 +4,10 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import and_, exists, select
+from sqlalchemy import and_, select
 from sqlalchemy.dialects.postgresql import insert
 
+from noonish.errors import ApiError, ErrorCode
 from noonish.groups.access import GroupContext
 from noonish.ledger.models import EntryKind, LedgerEntry, PairBalance, PaymentRequest, PaymentRequestStatus
 
@@ -40,9 +41,14 @@ def mark_ledger_changed(context: GroupContext) -> None:
     context.group.ledger_revision = context.group.revision
 
 
-async def is_entry_recorded(context: GroupContext, client_id: UUID) -> bool:
-    condition = exists().where(LedgerEntry.group_id == context.group.id, LedgerEntry.client_id == client_id)
-    return bool(await context.session.scalar(select(condition)))
+async def is_entry_recorded(context: GroupContext, entry: LedgerEntry) -> bool:
+    """Detect a repeated request by entry.client_id, and reject a repetition whose parties or amount were edited."""
+    statement = select(LedgerEntry.debtor_id, LedgerEntry.creditor_id, LedgerEntry.amount_cents)
+    result = await context.session.execute(statement.filter_by(group_id=context.group.id, client_id=entry.client_id))
+    recorded_values = result.first()
+    if recorded_values and tuple(recorded_values) != (entry.debtor_id, entry.creditor_id, entry.amount_cents):
+        raise ApiError(ErrorCode.ENTRY_ALREADY_RECORDED, f"clientId {entry.client_id} was recorded with other values")
+    return recorded_values is not None
 
 
 async def get_debt_cents(context: GroupContext, *, debtor_id: UUID, creditor_id: UUID) -> int:

@@ -71,7 +71,9 @@ async def set_request_status(context: MemberContext, request_id: UUID, values: P
 
 async def reduce_debt(context: MemberContext, kind: EntryKind, values: DebtReductionInput) -> None:
     """Record the caller's cash receipt or write-off, and close the open request so that nothing counts twice."""
-    if await is_entry_recorded(context, values.client_id):
+    entry = build_entry(kind, values.debtor_id, context.actor_id, -values.amount_cents)
+    entry.client_id = values.client_id
+    if await is_entry_recorded(context, entry):
         return
     debt_cents = await get_debt_cents(context, debtor_id=values.debtor_id, creditor_id=context.actor_id)
     if values.amount_cents > debt_cents:
@@ -80,8 +82,6 @@ async def reduce_debt(context: MemberContext, kind: EntryKind, values: DebtReduc
         )
     if request := (await _get_open_requests_by_debtor(context, creditor_id=context.actor_id)).get(values.debtor_id):
         _set_status(context, request, PaymentRequestStatus.CLOSED)
-    entry = build_entry(kind, values.debtor_id, context.actor_id, -values.amount_cents)
-    entry.client_id = values.client_id
     await append_entries(context, [entry])
 
 

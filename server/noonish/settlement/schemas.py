@@ -49,7 +49,7 @@ class CorrectionInput(ApiModel):
     user_id: UUID
     amount_cents: SignedCents = Field(description="Positive: the member owes more")
     note: Note
-    item_id: UUID | None = Field(None, description="The item that the correction refunds")
+    item_id: UUID | None = Field(None, description="The item of which the correction refunds one unit")
 
 
 class Correction(ApiModel):

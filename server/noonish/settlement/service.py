@@ -1,4 +1,6 @@
-from sqlalchemy import insert
+from uuid import UUID
+
+from sqlalchemy import func, insert, select
 
 from noonish.errors import ApiError, ErrorCode
 from noonish.groups.memberships import require_active_member
@@ -7,7 +9,7 @@ from noonish.ledger.models import EntryKind, LedgerEntry
 from noonish.notifications.kinds import NotificationEvent
 from noonish.notifications.queue import enqueue_notification
 from noonish.orders.access import OrderContext, require_status
-from noonish.orders.models import UNSETTLED_STATUSES, DiffMode, Order, OrderStatus
+from noonish.orders.models import UNSETTLED_STATUSES, DiffMode, Order, OrderItem, OrderStatus
 from noonish.settlement.calculation import calculate_settlement
 from noonish.settlement.models import OrderShare
 from noonish.settlement.schemas import CorrectionInput, Settlement, SettlementInput, SettlementTerms
@@ -39,11 +41,11 @@ async def add_correction(context: OrderContext, values: CorrectionInput) -> None
     order = context.order
     context.require_orderer()
     require_status(order, [OrderStatus.SETTLED])
-    if await is_entry_recorded(context, values.client_id):
-        return
-    await _validate_correction(context, values)
     entry = build_entry(EntryKind.CORRECTION, values.user_id, context.actor_id, values.amount_cents, order.id)
     entry.client_id, entry.note, entry.item_id = values.client_id, values.note, values.item_id
+    if await is_entry_recorded(context, entry):
+        return
+    await _validate_correction(context, values)
     await append_entries(context, [entry])
     debt_cents = await get_debt_cents(context, debtor_id=values.user_id, creditor_id=context.actor_id)
     enqueue_notification(
@@ -80,9 +82,19 @@ def _build_settlement_entries(context: OrderContext, settlement: Settlement) -> 
 async def _validate_correction(context: OrderContext, values: CorrectionInput) -> None:
     if values.amount_cents == 0 or values.user_id == context.actor_id:
         raise ApiError(ErrorCode.INVALID_REQUEST, "amountCents is 0, or userId is the orderer")
-    if values.item_id and context.get_item(values.item_id).user_id != values.user_id:
-        raise ApiError(ErrorCode.INVALID_REQUEST, f"item {values.item_id} does not belong to userId")
+    if values.item_id:
+        await _validate_refund(context, context.get_item(values.item_id), values.user_id)
     if values.user_id in context.order.member_ids:
         await require_existing_account(context.session, values.user_id)
     else:
         await require_active_member(context, values.user_id)
+
+
+async def _validate_refund(context: OrderContext, item: OrderItem, user_id: UUID) -> None:
+    """A correction with an itemId refunds one unit, so an item has at most one for each arrived unit."""
+    if item.user_id != user_id:
+        raise ApiError(ErrorCode.INVALID_REQUEST, f"item {item.id} does not belong to userId {user_id}")
+    count_query = select(func.count()).where(LedgerEntry.order_id == context.order.id, LedgerEntry.item_id == item.id)
+    if await context.session.scalar(count_query) == item.arrived_quantity:
+        detail = f"all {item.arrived_quantity} arrived units of item {item.id} are refunded"
+        raise ApiError(ErrorCode.ITEM_ALREADY_REFUNDED, detail)
