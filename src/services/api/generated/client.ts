@@ -1086,6 +1086,8 @@ export type ErrorCode =
     | 'items_changed'
     | 'total_negative'
     | 'difference_note_required'
+    | 'item_already_refunded'
+    | 'entry_already_recorded'
     | 'no_debt'
     | 'amount_exceeds_debt'
     | 'payment_already_marked'
@@ -1360,7 +1362,7 @@ export type CorrectionInput = {
     /** Positive: the member owes more */
     amountCents: number;
     note: string;
-    /** The item that the correction refunds */
+    /** The item of which the correction refunds one unit */
     itemId?: string | null;
 };
 export type MonthlySpending = {
