@@ -6,6 +6,7 @@ It stops when standard input closes, so a test run that is killed leaves no proc
 import os
 import subprocess
 import sys
+from contextlib import suppress
 from pathlib import Path
 
 from dev.database import create_empty_database
@@ -25,4 +26,5 @@ def serve_until_input_closes(serve_arguments: list[str]) -> None:
 
 
 if __name__ == "__main__":
-    serve_until_input_closes(sys.argv[1:])
+    with suppress(KeyboardInterrupt):
+        serve_until_input_closes(sys.argv[1:])
