@@ -48,6 +48,11 @@ def update_next_open_at(group: Group, now: dt.datetime) -> None:
     group.next_open_at = occurrence.opens_at if occurrence else None
 
 
+def mark_occurrence_opened(group: Group, occurrence: Occurrence, now: dt.datetime) -> None:
+    group.last_opened_date = occurrence.date
+    update_next_open_at(group, now)
+
+
 def get_fixed_weekdays(group: Group) -> set[int]:
     return set(group.fixed_weekdays or group.order_weekdays) if group.fixed_restaurant_id else set()
 

@@ -6,7 +6,7 @@ from sqlalchemy.orm import joinedload
 
 from noonish.groups.access import GroupContext
 from noonish.orders.models import PLACED_STATUSES, Order
-from noonish.polls.models import Poll, PollOption
+from noonish.polls.models import Poll, PollOption, PollStatus
 from noonish.restaurants.models import Restaurant
 from noonish.restaurants.queries import select_average_rating
 
@@ -24,6 +24,12 @@ async def find_latest_poll(context: GroupContext) -> Poll | None:
         .execution_options(populate_existing=True)
     )
     return (await context.session.scalars(statement)).unique().one_or_none()
+
+
+async def find_open_poll(context: GroupContext) -> Poll | None:
+    """Return the poll with status open. Its deadline may have passed since the last run of the closing job."""
+    poll = await find_latest_poll(context)
+    return poll if poll and poll.status == PollStatus.OPEN else None
 
 
 async def list_prefilled_restaurants(context: GroupContext, poll_date: date) -> Sequence[Restaurant]:

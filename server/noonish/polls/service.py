@@ -7,13 +7,13 @@ from noonish.errors import ApiError, ErrorCode, require_within_limit
 from noonish.groups.access import GroupContext, MemberContext
 from noonish.groups.models import get_local_date
 from noonish.groups.opt_outs import get_participating_user_ids
-from noonish.groups.schedule import validate_deadline
+from noonish.groups.schedule import get_next_occurrence, mark_occurrence_opened, validate_deadline
 from noonish.limits import MAX_POLL_OPTIONS
 from noonish.notifications.kinds import NotificationEvent
 from noonish.notifications.queue import enqueue_notification
 from noonish.orders.service import create_order
 from noonish.polls.models import Poll, PollOption, PollStatus
-from noonish.polls.queries import find_latest_poll, list_prefilled_restaurants
+from noonish.polls.queries import find_open_poll, list_prefilled_restaurants
 from noonish.restaurants.service import get_available_restaurant
 
 
@@ -38,18 +38,20 @@ async def open_poll(context: GroupContext, deadline: datetime) -> Poll:
 
 
 async def start_poll(context: MemberContext, deadline: datetime) -> Poll:
-    """Open a poll outside the schedule."""
+    """Open a poll outside the schedule. It replaces an occurrence that is scheduled for later on the same date."""
     context.require_admin()
     validate_deadline(deadline, context.now)
-    if latest_poll := await find_latest_poll(context):
-        await close_poll_if_due(context, latest_poll)
-        if latest_poll.status == PollStatus.OPEN:
-            raise ApiError(ErrorCode.POLL_ALREADY_OPEN, f"poll {latest_poll.id} is still open")
+    await close_due_poll(context)
+    if poll := await find_open_poll(context):
+        raise ApiError(ErrorCode.POLL_ALREADY_OPEN, f"poll {poll.id} is still open")
+    occurrence = get_next_occurrence(context.group, context.now)
+    if occurrence and occurrence.date == context.local_date:
+        mark_occurrence_opened(context.group, occurrence, context.now)
     return await open_poll(context, deadline)
 
 
 async def get_open_poll(context: GroupContext, poll_id: UUID) -> Poll:
-    poll = await find_latest_poll(context)
+    poll = await find_open_poll(context)
     if poll is None or poll.id != poll_id or not poll.is_open(context.now):
         raise ApiError(ErrorCode.POLL_CLOSED, f"poll {poll_id} is closed")
     return poll
@@ -75,8 +77,9 @@ async def add_poll_option(context: GroupContext, poll_id: UUID, restaurant_id: U
     return option
 
 
-async def close_poll_if_due(context: GroupContext, poll: Poll) -> None:
-    if poll.status == PollStatus.OPEN and poll.deadline <= context.now:
+async def close_due_poll(context: GroupContext) -> None:
+    poll = await find_open_poll(context)
+    if poll and poll.deadline <= context.now:
         await close_poll(context, poll)
 
 
@@ -86,30 +89,40 @@ async def close_poll(context: GroupContext, poll: Poll) -> None:
     if get_local_date(poll.deadline, context.group.timezone) < context.local_date:
         return  # The server was down until after the day of that lunch.
     recipient_ids = await get_participating_user_ids(context)
-    if options := [option for option in poll.options if option.volunteer_id]:
-        await _create_orders(context, options, recipient_ids)
+    if options := _list_volunteered_options(poll):
+        options_by_user_id = {user_id: find_notified_option(poll, user_id) for user_id in recipient_ids}
+        for option in options:
+            user_ids = [user_id for user_id in recipient_ids if options_by_user_id[user_id] is option]
+            await _open_option_order(context, option, user_ids)
     else:
         enqueue_notification(context, NotificationEvent.NO_ORDER, recipient_ids, poll_id=poll.id)
 
 
-async def _create_orders(context: GroupContext, options: list[PollOption], recipient_ids: set[UUID]) -> None:
-    """Each recipient is notified of one order: one that they chose, or else the one with the most votes."""
-    options = sorted(options, key=lambda option: len(option.votes), reverse=True)
-    choices = {user_id: _find_chosen_option(options, user_id) or options[0] for user_id in recipient_ids}
-    deadline = context.now.replace(second=0, microsecond=0) + timedelta(minutes=context.group.order_window_minutes)
-    for option in options:
-        order = await create_order(
-            context,
-            restaurant_id=option.restaurant_id,
-            orderer_id=option.volunteer_id,
-            deadline=deadline,
-            poll_id=option.poll_id,
-        )
-        user_ids = [user_id for user_id, choice in choices.items() if choice is option]
-        enqueue_notification(context, NotificationEvent.ORDER_OPENED, user_ids, order_id=order.id)
+def get_order_deadline(group: Group, closed_at: datetime) -> datetime:
+    """Return the deadline of the orders that a poll creates when it closes at closed_at."""
+    return closed_at.replace(second=0, microsecond=0) + timedelta(minutes=group.order_window_minutes)
 
 
-def _find_chosen_option(options: list[PollOption], user_id: UUID) -> PollOption | None:
+def find_notified_option(poll: Poll, user_id: UUID) -> PollOption | None:
+    """Return the option whose order user_id is notified of: one that they chose, or else the one with most votes."""
+    options = _list_volunteered_options(poll)
     volunteered = [option for option in options if option.volunteer_id == user_id]
     voted = [option for option in options if any(vote.user_id == user_id for vote in option.votes)]
-    return next(iter(volunteered + voted), None)
+    return next(iter(volunteered + voted + options), None)
+
+
+def _list_volunteered_options(poll: Poll) -> list[PollOption]:
+    """Return the options that have a volunteer, by descending vote count."""
+    options = [option for option in poll.options if option.volunteer_id]
+    return sorted(options, key=lambda option: len(option.votes), reverse=True)
+
+
+async def _open_option_order(context: GroupContext, option: PollOption, recipient_ids: list[UUID]) -> None:
+    order = await create_order(
+        context,
+        restaurant_id=option.restaurant_id,
+        orderer_id=option.volunteer_id,
+        deadline=get_order_deadline(context.group, context.now),
+        poll_id=option.poll_id,
+    )
+    enqueue_notification(context, NotificationEvent.ORDER_OPENED, recipient_ids, order_id=order.id)

@@ -9,8 +9,8 @@ from noonish.errors import ApiError, ErrorCode
 from noonish.groups.access import GroupContext, MemberContext, build_not_found_error
 from noonish.groups.models import VoteMode
 from noonish.groups.opt_outs import remove_day_opt_out
-from noonish.polls.models import Poll, PollOption, PollStatus, Vote
-from noonish.polls.queries import find_latest_poll
+from noonish.polls.models import Poll, PollOption, Vote
+from noonish.polls.queries import find_open_poll
 
 
 async def add_vote(context: MemberContext, option_id: UUID) -> None:
@@ -49,8 +49,8 @@ async def remove_volunteer(context: MemberContext, option_id: UUID) -> None:
 
 async def withdraw_from_open_poll(context: GroupContext, user_id: UUID) -> None:
     """Remove the member's votes and volunteering, so that closing the poll does not make them an orderer."""
-    poll = await find_latest_poll(context)
-    if poll is None or poll.status != PollStatus.OPEN:
+    poll = await find_open_poll(context)
+    if poll is None:
         return
     for option in poll.options:
         option.votes = [vote for vote in option.votes if vote.user_id != user_id]

@@ -3,11 +3,11 @@ from sqlalchemy import func, or_, select
 from noonish.groups.access import GroupContext
 from noonish.groups.models import Membership, MembershipStatus
 from noonish.groups.opt_outs import get_opted_out_user_ids
-from noonish.groups.schedule import get_next_occurrence
 from noonish.orders.documents import list_order_documents
 from noonish.orders.models import UNSETTLED_STATUSES, Order
 from noonish.polls import schemas as poll_schemas
 from noonish.polls.models import PollStatus
+from noonish.polls.occurrences import find_next_occurrence
 from noonish.polls.queries import find_latest_poll
 from noonish.restaurants.service import count_restaurants
 from noonish.today.schemas import Today, TodayMember
@@ -17,7 +17,7 @@ from noonish.users.models import User
 async def build_today(context: GroupContext) -> Today:
     group = context.group
     members, pending_member_count = await _get_members(context)
-    occurrence = get_next_occurrence(group, context.now)
+    occurrence = await find_next_occurrence(context)
     is_current_order = or_(Order.date == context.local_date, Order.status.in_(UNSETTLED_STATUSES))
     return Today(
         group_id=group.id,
