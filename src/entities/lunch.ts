@@ -1,5 +1,6 @@
 import type {Order, Poll, Today} from '../definitions/api';
 import {isUnsettled, listUserItems} from './order';
+import {hasIncomingHandover, isOrderMember} from './orderMember';
 import {findOptionOrder, listVotedOptions} from './poll';
 import {findOpenPoll} from './today';
 
@@ -8,20 +9,6 @@ export type Lunch = Poll | Order;
 
 export function isPoll(lunch: Lunch): lunch is Poll {
     return 'options' in lunch;
-}
-
-export function isOrderMember(order: Order, userId: string): boolean {
-    return order.ordererId === userId || listUserItems(order, userId).length > 0;
-}
-
-export function hasIncomingHandover({handover}: Order, userId: string): boolean {
-    return handover?.recipientId === userId;
-}
-
-/** False if the user is not part of `order` and can no longer join it, or if it is cancelled. */
-export function isOrderActionable(order: Order, userId: string): boolean {
-    const isJoinable = order.status === 'collecting' || order.ordererId === null || hasIncomingHandover(order, userId);
-    return order.status !== 'cancelled' && (isJoinable || isOrderMember(order, userId));
 }
 
 /** The open poll and the current orders. Beside another lunch, only its members see a cancelled order. */

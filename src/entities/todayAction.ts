@@ -1,6 +1,7 @@
 import type {Order, Poll, Today} from '../definitions/api';
 import {findNextSetupStep, type SetupStepName} from './groupSetup';
-import {isOrderActionable, isOrderMember, isPoll, type Lunch} from './lunch';
+import {isPoll, type Lunch} from './lunch';
+import {hasOptedOut, isOrderActionable, isOrderMember} from './orderMember';
 import {isAdmin} from './today';
 
 /** The source of Today's pinned button. */
@@ -14,7 +15,7 @@ export function getTodayAction(today: Today, lunch: Lunch | undefined, userId: s
     if (!lunch) {
         return isAdmin(today, userId) ? getAdminActionWithoutLunch(today) : {type: 'startOrder'};
     }
-    const isOptedOut = today.optedOutUserIds.includes(userId);
+    const isOptedOut = hasOptedOut(today, userId);
     if (isPoll(lunch)) {
         return isOptedOut ? {type: 'optIn'} : {type: 'poll', poll: lunch};
     }

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Order, Today} from '../../definitions/api';
+import {hasOptedOut} from '../../entities/orderMember';
 import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useIsUnsent} from '../../hooks/useIsUnsent';
@@ -24,7 +25,7 @@ export function OptOutRow({today, order}: OptOutRowProps): ReactElement {
     const navigator = useNavigator();
     const {id: userId} = useCurrentUser();
     const {groupId, date} = today;
-    const isOptedOut = [...today.optedOutUserIds, ...(order?.optedOutUserIds ?? [])].includes(userId);
+    const isOptedOut = hasOptedOut(today, userId, order);
     const isUnsent = useIsUnsent(
         ({op}) => op.type === 'set_opt_out' && op.groupId === groupId && op.orderId === order?.id,
     );

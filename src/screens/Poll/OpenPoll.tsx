@@ -18,6 +18,7 @@ import type {PollProps} from '../../components/poll/PollProps';
 import {usePollAction} from '../../components/poll/usePollAction';
 import type {Today} from '../../definitions/api';
 import type {QueryState} from '../../definitions/QueryState';
+import {hasOptedOut} from '../../entities/orderMember';
 import {getPollStep} from '../../entities/poll';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useHasPassed} from '../../hooks/useDeadline';
@@ -42,7 +43,7 @@ function useFooterProps({today, poll}: PollProps): FooterProps {
     const userId = useCurrentUser().id;
     const step = getPollStep(today, poll, userId);
     const action = usePollAction({today, poll}, step);
-    if (today.optedOutUserIds.includes(userId)) {
+    if (hasOptedOut(today, userId)) {
         return {footer: <OptInFooter today={today} />};
     }
     return step.type === 'vote' ? {footerHint: t(`hint.${poll.voteMode}`)} : {footer: <PrimaryButton {...action} />};

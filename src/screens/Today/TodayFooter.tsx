@@ -4,9 +4,9 @@ import {PrimaryButton} from '../../components/buttons/PrimaryButton';
 import {OptInFooter} from '../../components/optOut/OptInFooter';
 import type {Today} from '../../definitions/api';
 import type {TodayAction} from '../../entities/todayAction';
-import {useSetupActions} from './empty/useSetupActions';
-import {OrderFooter} from './order/OrderFooter';
-import {PollFooter} from './poll/PollFooter';
+import {useSetupActions} from './NoLunch/useSetupActions';
+import {OrderFooter} from './Order/OrderFooter';
+import {PollFooter} from './Poll/PollFooter';
 import {useStartActions} from './useStartActions';
 
 export function TodayFooter({today, action}: {today: Today; action: TodayAction}): ReactElement {

@@ -2,7 +2,8 @@ import {useState} from 'react';
 
 import type {Today} from '../../definitions/api';
 import type {Route} from '../../definitions/Route';
-import {findDefaultLunch, hasIncomingHandover, isPoll, listLunches, type Lunch} from '../../entities/lunch';
+import {findDefaultLunch, isPoll, listLunches, type Lunch} from '../../entities/lunch';
+import {hasIncomingHandover} from '../../entities/orderMember';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useDefaultDetail} from '../../hooks/useDefaultDetail';
 import {useNavigator} from '../../hooks/useNavigator';

@@ -2,16 +2,16 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
-import {Icon, type IconName} from '../../../components/Icon';
-import {Row} from '../../../components/layout/Row';
-import {Stack} from '../../../components/layout/Stack';
-import {Tile} from '../../../components/Tile';
-import type {OrderMode} from '../../../definitions/api';
-import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
-import {softColors, solidColors} from '../../../styles/colors';
-import {makeStyles} from '../../../styles/makeStyles';
-import {useAppTheme} from '../../../styles/useAppTheme';
+import {AppText} from '../AppText';
+import {Icon, type IconName} from '../Icon';
+import {Row} from '../layout/Row';
+import {Stack} from '../layout/Stack';
+import {Tile} from '../Tile';
+import type {OrderMode} from '../../definitions/api';
+import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
+import {softColors, solidColors} from '../../styles/colors';
+import {makeStyles} from '../../styles/makeStyles';
+import {useAppTheme} from '../../styles/useAppTheme';
 
 const NODE_SIZE = 28;
 const STATUSES = ['collecting', 'locked', 'ordered', 'delivered', 'settled'] as const;

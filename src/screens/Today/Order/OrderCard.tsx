@@ -12,6 +12,7 @@ import {Divider} from '../../../components/layout/Divider';
 import {Row} from '../../../components/layout/Row';
 import {Stack} from '../../../components/layout/Stack';
 import {MinimumOrderProgress} from '../../../components/order/MinimumOrderProgress';
+import {StatusStepper} from '../../../components/order/StatusStepper';
 import type {Order, OrderStatus} from '../../../definitions/api';
 import {isUnplaced, listOwnerIds} from '../../../entities/order';
 import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
@@ -19,7 +20,6 @@ import {useNavigator} from '../../../hooks/useNavigator';
 import {useUserNames} from '../../../hooks/useUserNames';
 import {makeStyles} from '../../../styles/makeStyles';
 import {useAppTheme} from '../../../styles/useAppTheme';
-import {StatusStepper} from './StatusStepper';
 import {useOrderHeadline} from './useOrderHeadline';
 
 const ILLUSTRATION_WIDTH = 96;

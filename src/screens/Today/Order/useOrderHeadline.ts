@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import type {Order, OrderStatus} from '../../../definitions/api';
-import {isOrderMember} from '../../../entities/lunch';
+import {isOrderMember} from '../../../entities/orderMember';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useUserNames} from '../../../hooks/useUserNames';

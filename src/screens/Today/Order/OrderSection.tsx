@@ -4,12 +4,13 @@ import {OptOutRow} from '../../../components/optOut/OptOutRow';
 import {HandoverBanner} from '../../../components/order/HandoverBanner';
 import {ItemChangeNotices} from '../../../components/order/ItemChangeNotices';
 import {PreviousItemsCard} from '../../../components/order/PreviousItemsCard';
+import {UnreadMessageCard} from '../../../components/order/UnreadMessageCard';
 import type {Order, Today} from '../../../definitions/api';
 import {listUserItems} from '../../../entities/order';
+import {hasOptedOut} from '../../../entities/orderMember';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useOrderStatus} from '../../../hooks/useOrderStatus';
 import {ArrivalCard} from './ArrivalCard';
-import {LatestMessageCard} from './LatestMessageCard';
 import {OrderCard} from './OrderCard';
 import {OrderNotice} from './OrderNotice';
 import {OtherItemsCard} from './OtherItemsCard';
@@ -26,8 +27,10 @@ export function OrderSection({today, order, isInDetailColumn}: OrderSectionProps
     const userId = useCurrentUser().id;
     const status = useOrderStatus(order);
     const hasItems = listUserItems(order, userId).length > 0;
-    const isOptedOut = [...today.optedOutUserIds, ...order.optedOutUserIds].includes(userId);
+    const isOptedOut = hasOptedOut(today, userId, order);
     const isCancelled = status === 'cancelled';
+    const isBesideMenu = isInDetailColumn && status === 'collecting';
+    const isBesideMemberList = isInDetailColumn && !isBesideMenu;
     return (
         <>
             <OrderCard order={order} status={status} />
@@ -35,15 +38,15 @@ export function OrderSection({today, order, isInDetailColumn}: OrderSectionProps
                 <>
                     <HandoverBanner order={order} />
                     <OrderNotice order={order} status={status} isOptedOut={isOptedOut} />
+                    <UnreadMessageCard order={order} />
                     <ItemChangeNotices order={order} />
                     {!hasItems && !isOptedOut && <PreviousItemsCard order={order} />}
-                    {hasItems && !isCancelled && <OwnItemsCard order={order} />}
                 </>
             )}
+            {hasItems && !isCancelled && !isBesideMenu && <OwnItemsCard order={order} />}
             {status === 'delivered' && <ArrivalCard order={order} />}
-            <LatestMessageCard order={order} />
             {status === 'collecting' && <OptOutRow today={today} />}
-            {!isCancelled && <OtherItemsCard order={order} />}
+            {!isCancelled && !isBesideMemberList && <OtherItemsCard order={order} />}
         </>
     );
 }

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Banner} from '../../../components/feedback/Banner';
 import type {Order, OrderStatus} from '../../../definitions/api';
-import {isOrderActionable} from '../../../entities/lunch';
+import {isOrderActionable} from '../../../entities/orderMember';
 import {isUnplaced} from '../../../entities/order';
 import {getNextStep} from '../../../entities/orderStep';
 import {useApiMutation} from '../../../hooks/useApiMutation';
