@@ -2,19 +2,20 @@
 
 import csv
 import io
+import math
 import os
 import re
 import subprocess
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass, field
-from itertools import chain, repeat
+from itertools import repeat
 from statistics import fmean
 
 from PIL import Image
 
 _LINE_MODE = "7"
-_BATCH_SIZE = 50
-_PROCESS_COUNT = 2
+_WIDTH_PER_PROCESS = 8000
+_MAX_PROCESS_COUNT = 3
 _CORRECTIONS = {
     r"^(?!Il |\d+ )[\dIl|\\?%!{]{1,3} (?=[A-Z])": "",  # An illegible dish number
     r"(?<![\w,.])[@©®09OQD] (?=\d\d ?cm)": "",  # A diameter sign
@@ -49,9 +50,12 @@ class Reading:
 
 
 def recognize_lines(images: list[Image.Image], language: str) -> list[Reading]:
-    batches = [images[start : start + _BATCH_SIZE] for start in range(0, len(images), _BATCH_SIZE)]
-    with ThreadPoolExecutor(_PROCESS_COUNT) as executor:
-        return list(chain.from_iterable(executor.map(_recognize_batch, batches, repeat(language))))
+    """Distribute images round-robin over as many processes as their total width justifies."""
+    process_count = min(math.ceil(sum(image.width for image in images) / _WIDTH_PER_PROCESS), _MAX_PROCESS_COUNT)
+    batches = [images[offset::process_count] for offset in range(process_count)]
+    with ThreadPoolExecutor(_MAX_PROCESS_COUNT) as executor:
+        results = list(executor.map(_recognize_batch, batches, repeat(language)))
+    return [results[index % process_count][index // process_count] for index in range(len(images))]
 
 
 def _recognize_batch(images: list[Image.Image], language: str) -> list[Reading]:
