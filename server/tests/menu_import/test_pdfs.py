@@ -70,6 +70,12 @@ def test_price_in_a_heading_applies_to_each_dish():
     assert prices == {"Curry": 900, "Lentil": 500, "Onion": 500}
 
 
+def test_description_that_starts_with_a_count_does_not_name_the_next_dish():
+    prices = extract_row_prices((14, "Omelette", "8,00"), (10, "3 eggs and herbs"), (14, "Porridge", "6,00"))
+
+    assert prices == {"Omelette": 800, "Porridge": 600}
+
+
 def test_unreadable_price_is_null():
     assert extract_row_prices((12, "Curry", "9,00"), (12, "Ramen", "1?,5#")) == {"Curry": 900, "Ramen": None}
 

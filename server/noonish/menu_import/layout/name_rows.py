@@ -59,6 +59,8 @@ def _find_title_above(row: Row) -> Row | None:
 
 def _is_name_of(title: Row, row: Row, titles: dict[Row, Row | None]) -> bool:
     """Tell a name above its priced description from a heading above its first dish, by which style names more rows."""
+    if row.lead.is_more_prominent(title.lead):
+        return False
     if _has_number(title) or starts_with_connector(row.lead.text):
         return True
     names = [

@@ -15,7 +15,7 @@ _FILLER = re.compile(
     re.IGNORECASE,
 )
 _CHARGE = re.compile(
-    r"\b(?:minimum|delivery|cover charge|service charge|surcharge|vouchers?|gift cards?|(?:sub)?total[e]?|"
+    r"\b(?:minimum|delivery|cover charge|service charge|surcharge|vouchers?|gift cards?|(?:sub)?totale?|"
     r"mindest\w+|liefer\w+|\w*aufpreis|\w*aufschlag|\w*zuschlag|pfand|zzgl|\w*gutschein\w*|\w*summe|bestellwert|"
     r"livraison|cadeaux?|m[ií]nimo|domicilio|env[ií]o|coperto|servizio|consegna|"
     r"bezorg\w+|minimale|toeslag|meerprijs|statiegeld|cadeaubon\w*|(?:sub)?totaal|tel|telefon|fax)\b",
