@@ -5,7 +5,7 @@ from uuid import UUID
 
 from noonish.errors import ApiError, ErrorCode, require_within_limit
 from noonish.groups.access import GroupContext, MemberContext
-from noonish.groups.models import get_local_date
+from noonish.groups.models import Group, get_local_date
 from noonish.groups.opt_outs import get_participating_user_ids
 from noonish.groups.schedule import get_next_occurrence, mark_occurrence_opened, validate_deadline
 from noonish.limits import MAX_POLL_OPTIONS
