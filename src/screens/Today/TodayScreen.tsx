@@ -10,7 +10,6 @@ import {useCurrentGroup} from '../../hooks/useCurrentGroup';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useNavigator} from '../../hooks/useNavigator';
-import {usePendingInvite} from '../../hooks/usePendingInvite';
 import {useTodayQuery} from '../../hooks/useTodayQuery';
 import {useTopBar} from '../../hooks/useTopBar';
 import {FormerMemberNotice} from './FormerMemberNotice';
@@ -21,7 +20,6 @@ export function TodayScreen(): ReactElement {
     const group = useCurrentGroup();
     const query = useTodayQuery();
     useTodayTopBar(query.currentData);
-    usePendingInvite();
     useApprovalSnackbar();
     if (group.status !== 'active') {
         return <FormerMemberNotice groupName={group.name} />;
