@@ -42,6 +42,14 @@ export async function press(element: Element): Promise<void> {
     await fireEventAsync.press(element);
 }
 
+export async function pressButton(name: string | RegExp): Promise<void> {
+    await press(await visibleScreen.findByRole('button', {name}));
+}
+
+export async function fillField(label: string, text: string): Promise<void> {
+    await fireEventAsync.changeText(await visibleScreen.findByLabelText(label), text);
+}
+
 export async function pressTab(tabName: TabName): Promise<void> {
     const stackId = getTabStackId(tabName);
     // Unlike the native side, the mock keeps `currentTabId` and applies it again on every later merge.
