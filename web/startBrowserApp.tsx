@@ -10,7 +10,7 @@ import {RootView} from '../src/navigation/views/RootView';
 import type {PlatformAdapters} from '../src/platform/PlatformAdapters';
 import {openLink} from '../src/services/links/openLink';
 import {createAppStore} from '../src/store/createAppStore';
-import {selectGroupId, selectRootName} from '../src/store/selectors';
+import {selectMembershipKey, selectRootName} from '../src/store/selectors';
 import {closeAllDetails, showLinkTarget} from './navigation/browserCommands';
 import {showRoot, startHistory} from './navigation/browserHistory';
 import {BrowserShell} from './navigation/BrowserShell';
@@ -27,7 +27,7 @@ export function startBrowserApp(adapters: PlatformAdapters): void {
     startHistory();
     showRoot(selectRootName(store.getState()));
     // First, so that the group which arrives with the main root does not close the details restored after a reload.
-    subscribeToSelector(store, selectGroupId, closeAllDetails);
+    subscribeToSelector(store, selectMembershipKey, closeAllDetails);
     subscribeToSelector(store, selectRootName, showRoot);
     startLinkHandling(store, showLinkTarget);
     // After a reload the history entry holds the open screens, which say more than the URL.

@@ -17,7 +17,7 @@ jest.mock('../../src/hooks/useThemeName', () => ({useThemeName: mockSelectorHook
 jest.mock('../../src/hooks/useLedgerBadgeCount', () => ({useLedgerBadgeCount: mockSelectorHook('badgeCount')}));
 jest.mock('../../src/store/selectors', () => ({
     ...jest.requireActual('../../src/store/selectors'),
-    selectGroupId: () => mockState.groupId,
+    selectMembershipKey: () => mockState.groupId,
     selectRootName: () => mockState.rootName,
 }));
 

@@ -8,6 +8,7 @@ export type RootName = ReturnType<typeof selectRootName>;
 export const STACK_ROOT_ROUTES = {
     auth: {name: 'SignIn'},
     displayName: {name: 'DisplayName'},
+    invite: {name: 'InviteConfirmation'},
     join: {name: 'Join'},
 } as const;
 

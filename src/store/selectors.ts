@@ -43,13 +43,22 @@ export function selectGroupId(state: RootState): string | undefined {
     return selectCurrentGroup(state)?.id;
 }
 
-export function selectRootName(state: RootState): 'loading' | 'auth' | 'displayName' | 'join' | 'main' {
+/** Changes when the group's open screens become invalid: with the current group, and when the membership in it ends. */
+export function selectMembershipKey(state: RootState): string | undefined {
+    const group = selectCurrentGroup(state);
+    return group && `${group.id}:${group.status === 'active'}`;
+}
+
+export function selectRootName(state: RootState): 'loading' | 'auth' | 'displayName' | 'invite' | 'join' | 'main' {
     const user = selectUser(state);
     if (!user) {
         return selectIsRehydrated(state) && !state.connection.isRestoringSession ? 'auth' : 'loading';
     }
     if (!user.displayNameConfirmed) {
         return 'displayName';
+    }
+    if (state.settings.pendingInviteToken) {
+        return 'invite';
     }
     return selectCurrentGroup(state) ? 'main' : 'join';
 }

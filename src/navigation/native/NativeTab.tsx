@@ -6,7 +6,7 @@ import {useStore} from 'react-redux';
 import type {TabName} from '../../definitions/Route';
 import type {TopBar} from '../../definitions/TopBar';
 import {useLedgerBadgeCount} from '../../hooks/useLedgerBadgeCount';
-import {selectGroupId} from '../../store/selectors';
+import {selectMembershipKey} from '../../store/selectors';
 import type {RootState} from '../../store/types';
 import {useAppTheme} from '../../styles/useAppTheme';
 import {ObservableValue} from '../ObservableValue';
@@ -51,7 +51,11 @@ export function NativeTab({componentId, tabName}: {tabName: TabName} & Navigatio
 
     useNativeTopBar(componentId, topBar);
     useLinkTarget(componentId, tabName, commands, details);
-    useEffect(() => subscribeToSelector(store, selectGroupId, () => details.setValue([])), [details, store]);
+    // Without a key, the whole root is being replaced.
+    useEffect(
+        () => subscribeToSelector(store, selectMembershipKey, key => key && commands.popToRoot()),
+        [commands, store],
+    );
     useEffect(() => {
         const {bottomTab, bottomTabs} = getTabOptions(theme);
         Navigation.mergeOptions(getTabStackId(tabName), {bottomTabs, bottomTab: {...bottomTab, text: label}});
