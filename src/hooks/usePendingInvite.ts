@@ -15,7 +15,7 @@ export function usePendingInvite(): void {
     useEffect(() => {
         if (inviteToken && isRootSettled) {
             const openScreen = rootName === 'main' ? navigator.showModal : navigator.push;
-            openScreen('InviteConfirmation', {inviteToken});
+            openScreen('InviteConfirmation');
         }
     }, [inviteToken, isRootSettled, navigator, rootName]);
 }

@@ -7,7 +7,7 @@ export interface LinkTarget {
     detailRoute?: Route;
 }
 
-type ParsedLink = {type: 'invite'; token: string} | {type: 'screen'; target: LinkTarget; groupId?: string};
+export type ParsedLink = {type: 'invite'; token: string} | {type: 'screen'; target: LinkTarget; groupId?: string};
 
 type PathParams = Record<string, string>;
 

@@ -2,36 +2,40 @@ import {setLinkHandler} from '../services/links/openLink';
 import type {AppStore} from '../store/createAppStore';
 import {selectRootName} from '../store/selectors';
 import {selectGroup, setPendingInvite} from '../store/settingsSlice';
-import {type LinkTarget, parseLink} from './links';
+import {type LinkTarget, type ParsedLink, parseLink} from './links';
 import {subscribeToSelector} from './subscribeToSelector';
 import {confirmDiscard} from './unsavedChanges';
 
-/** Handles `openLink`. Calls `showTarget` once the main root is active and the link's group is selected. */
+/**
+ * Handles `openLink`. An invite waits for the stored state, which would overwrite it. Any other link waits for the main
+ * root, selects its group and is passed to `showTarget`.
+ */
 export function startLinkHandling(store: AppStore, showTarget: (target: LinkTarget) => void): void {
-    let pendingLink: {target: LinkTarget; groupId?: string} | undefined;
+    let pendingLink: ParsedLink | undefined;
 
-    function openPendingLink(): void {
-        if (!pendingLink || selectRootName(store.getState()) !== 'main') {
+    function applyLink(link: ParsedLink): void {
+        if (link.type === 'invite') {
+            store.dispatch(setPendingInvite(link.token));
             return;
         }
-        const {target, groupId} = pendingLink;
-        pendingLink = undefined;
-        confirmDiscard('all', () => {
-            if (groupId) {
-                store.dispatch(selectGroup(groupId));
-            }
-            showTarget(target);
-        });
+        if (link.groupId) {
+            store.dispatch(selectGroup(link.groupId));
+        }
+        showTarget(link.target);
+    }
+
+    function openPendingLink(): void {
+        const link = pendingLink;
+        const rootName = selectRootName(store.getState());
+        if (link && (link.type === 'invite' ? rootName !== 'loading' : rootName === 'main')) {
+            pendingLink = undefined;
+            confirmDiscard('all', () => applyLink(link));
+        }
     }
 
     subscribeToSelector(store, selectRootName, openPendingLink);
     setLinkHandler(link => {
-        const parsedLink = parseLink(link);
-        if (parsedLink?.type === 'invite') {
-            store.dispatch(setPendingInvite(parsedLink.token));
-        } else if (parsedLink) {
-            pendingLink = parsedLink;
-            openPendingLink();
-        }
+        pendingLink = parseLink(link) ?? pendingLink;
+        openPendingLink();
     });
 }

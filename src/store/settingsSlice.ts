@@ -1,6 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-import {api} from '../services/api/api';
 import {endSession, setClockOffset} from './actions';
 
 /** The Date header has a resolution of one second and includes the network's latency. */
@@ -47,9 +46,6 @@ export const settingsSlice = createSlice({
             })
             .addCase(endSession, state => {
                 state.selectedGroupId = null;
-            })
-            .addMatcher(api.endpoints.joinGroup.matchFulfilled, state => {
-                state.pendingInviteToken = null;
             }),
 });
 

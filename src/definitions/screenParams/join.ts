@@ -3,5 +3,5 @@ export type JoinScreenParams = {
     AddGroup: undefined;
     CreateGroup: undefined;
     JoinRequest: {groupId: string};
-    InviteConfirmation: {inviteToken: string};
+    InviteConfirmation: undefined;
 };

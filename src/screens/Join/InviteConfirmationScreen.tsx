@@ -1,34 +1,44 @@
-import {type ReactElement, useEffect, useState} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {PrimaryButton} from '../../components/buttons/PrimaryButton';
-import {SecondaryButton} from '../../components/buttons/SecondaryButton';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {QueryScreen} from '../../components/feedback/QueryScreen';
 import {SkeletonCards} from '../../components/feedback/SkeletonCards';
 import {Screen} from '../../components/layout/Screen';
 import type {GroupSummary} from '../../definitions/api';
-import type {ScreenParams} from '../../definitions/screenParams';
 import {getErrorCode} from '../../entities/RequestError';
 import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useNavigator} from '../../hooks/useNavigator';
+import {useRequiredSelector} from '../../hooks/useRequiredSelector';
+import {useSignOut} from '../../hooks/useSignOut';
 import {useTopBar} from '../../hooks/useTopBar';
 import {api} from '../../services/api/api';
-import {dismissInvite} from '../../services/links/dismissInvite';
+import {selectGroup, setPendingInvite} from '../../store/settingsSlice';
 import {JoinButton} from './JoinButton';
 
-export function InviteConfirmationScreen({inviteToken}: ScreenParams['InviteConfirmation']): ReactElement {
+/** The root screen of a signed-in user from opening an invite link until answering it. */
+export function InviteConfirmationScreen(): ReactElement {
     const {t} = useTranslation(['join', 'common']);
     const dispatch = useAppDispatch();
-    const navigator = useNavigator();
+    const signOut = useSignOut();
+    const inviteToken = useRequiredSelector(state => state.settings.pendingInviteToken);
     const query = api.endpoints.previewInvite.useQuery({inviteInput: {inviteToken}}, {refetchOnMountOrArgChange: true});
-    useTopBar({title: t('invite.title')});
-    useEffect(() => () => dispatch(dismissInvite(inviteToken)), [dispatch, inviteToken]);
+
+    function dismissInvite(): void {
+        dispatch(setPendingInvite(null));
+    }
+
+    useTopBar({
+        title: t('invite.title'),
+        leftButton: {icon: 'x', label: t('invite.dismiss'), onPress: dismissInvite},
+        rightButtons: [{icon: 'log-out', label: t('signOut'), onPress: signOut}],
+    });
 
     if (getErrorCode(query.error) === 'invite_invalid') {
         return (
-            <Screen footer={<PrimaryButton title={t('common:actions.continue')} onPress={navigator.close} />}>
+            <Screen footer={<PrimaryButton title={t('common:actions.continue')} onPress={dismissInvite} />}>
                 <EmptyState
                     illustration="error"
                     title={t('invite.invalid.title')}
@@ -39,25 +49,32 @@ export function InviteConfirmationScreen({inviteToken}: ScreenParams['InviteConf
     }
     return (
         <QueryScreen query={query} skeleton={<SkeletonCards count={1} />}>
-            {group => <Invitation inviteToken={inviteToken} group={group} />}
+            {group => <Invitation key={inviteToken} inviteToken={inviteToken} initialGroup={group} />}
         </QueryScreen>
     );
 }
 
-function Invitation({inviteToken, group: currentGroup}: {inviteToken: string; group: GroupSummary}): ReactElement {
+function Invitation({inviteToken, initialGroup}: {inviteToken: string; initialGroup: GroupSummary}): ReactElement {
     const {t} = useTranslation('join');
+    const dispatch = useAppDispatch();
     const navigator = useNavigator();
     const {email} = useCurrentUser();
-    // Joining refreshes the preview, which would show "already a member" until the screen has closed.
-    const [group] = useState(currentGroup);
-    const footer = (
-        <>
-            <SecondaryButton title={t('invite.dismiss')} onPress={navigator.close} />
-            <JoinButton inviteToken={inviteToken} group={group} openScreen={navigator.replace} />
-        </>
-    );
+    // Joining refreshes the preview, which would show "already a member" until this screen has gone.
+    const [group] = useState(initialGroup);
+
+    function completeInvite({id, name, status}: GroupSummary): void {
+        if (status === 'active') {
+            dispatch(selectGroup(id));
+        } else {
+            navigator.showSnackbar({message: t('request.pending.message', {name})});
+        }
+        dispatch(setPendingInvite(null));
+    }
+
     return (
-        <Screen footer={footer} footerHint={t('invite.account', {email})}>
+        <Screen
+            footer={<JoinButton inviteToken={inviteToken} group={group} onJoin={completeInvite} />}
+            footerHint={t('invite.account', {email})}>
             <EmptyState
                 illustration="signInHero"
                 title={t(group.status === 'active' ? 'invite.alreadyMember' : 'invite.heading', {name: group.name})}

@@ -3,29 +3,24 @@ import {useTranslation} from 'react-i18next';
 
 import {PrimaryButton} from '../../components/buttons/PrimaryButton';
 import type {GroupSummary} from '../../definitions/api';
-import type {OpenScreen} from '../../definitions/AppNavigator';
 import {useApiMutation} from '../../hooks/useApiMutation';
-import {useEnterGroup} from '../../hooks/useEnterGroup';
 import {api} from '../../services/api/api';
 
 interface JoinButtonProps {
     inviteToken: string;
     group: GroupSummary;
-    /** Opens the pending request, which is what the link creates for a user whom an admin removed. */
-    openScreen: OpenScreen;
+    /** The status is `pending` for a user whom an admin removed, and `active` otherwise. */
+    onJoin: (joinedGroup: GroupSummary) => void;
 }
 
-export function JoinButton({inviteToken, group, openScreen}: JoinButtonProps): ReactElement {
+export function JoinButton({inviteToken, group, onJoin}: JoinButtonProps): ReactElement {
     const {t} = useTranslation('join');
-    const enterGroup = useEnterGroup();
     const [joinGroup, isPending] = useApiMutation(api.endpoints.joinGroup);
 
     async function acceptInvite(): Promise<void> {
         const result = await joinGroup({inviteInput: {inviteToken}});
-        if (result?.data.status === 'active') {
-            enterGroup(group.id);
-        } else if (result) {
-            openScreen('JoinRequest', {groupId: group.id});
+        if (result) {
+            onJoin(result.data);
         }
     }
 

@@ -24,8 +24,6 @@ import {JoinButton} from './JoinButton';
 export function JoinOptions(): ReactElement {
     const groups = useAppSelector(selectGroups);
     const {error, refetch} = api.endpoints.listGroups.useQuery();
-    const enterGroup = useEnterGroup();
-    useJoinApproval(group => enterGroup(group.id));
     return (
         <QueryScreen
             query={{currentData: groups ?? undefined, error, refetch}}
@@ -43,16 +41,26 @@ interface JoinOptionsContentProps {
 function JoinOptionsContent({ownGroups, refetchOwnGroups}: JoinOptionsContentProps): ReactElement {
     const {t} = useTranslation('join');
     const navigator = useNavigator();
+    const enterGroup = useEnterGroup();
     const [linkText, setLinkText] = useState('');
     const inviteToken = findInviteToken(linkText);
     const inviteQuery = api.endpoints.previewInvite.useQuery(inviteToken ? {inviteInput: {inviteToken}} : skipToken);
     const discoveryQuery = api.endpoints.listDiscoverableGroups.useQuery(undefined, {refetchOnMountOrArgChange: true});
+    useJoinApproval(group => enterGroup(group.id));
+
+    function openJoinedGroup({id: groupId, status}: GroupSummary): void {
+        if (status === 'active') {
+            enterGroup(groupId);
+        } else {
+            navigator.push('JoinRequest', {groupId});
+        }
+    }
 
     const footer = (
         <>
             <SecondaryButton icon="plus" title={t('create.action')} onPress={() => navigator.push('CreateGroup')} />
             {inviteToken && inviteQuery.currentData ? (
-                <JoinButton inviteToken={inviteToken} group={inviteQuery.currentData} openScreen={navigator.push} />
+                <JoinButton inviteToken={inviteToken} group={inviteQuery.currentData} onJoin={openJoinedGroup} />
             ) : null}
         </>
     );

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {usePendingInvite} from '../../hooks/usePendingInvite';
 import {useSignOut} from '../../hooks/useSignOut';
 import {useTopBar} from '../../hooks/useTopBar';
 import {JoinOptions} from './JoinOptions';
@@ -11,6 +10,5 @@ export function JoinScreen(): ReactElement {
     const {t} = useTranslation('join');
     const signOut = useSignOut();
     useTopBar({title: t('title'), rightButtons: [{icon: 'log-out', label: t('signOut'), onPress: signOut}]});
-    usePendingInvite();
     return <JoinOptions />;
 }

@@ -31,7 +31,7 @@ export function DiscoveryFields({form, savedGroup}: {form: SettingsForm; savedGr
                 onChange={toggleDiscovery}
             />
             {settings.domainDiscovery && (
-                <CardSection style={styles.field}>
+                <CardSection style={styles.belowRow}>
                     <TextField
                         compact
                         hideLabel
@@ -52,4 +52,4 @@ export function DiscoveryFields({form, savedGroup}: {form: SettingsForm; savedGr
     );
 }
 
-const styles = StyleSheet.create({field: {paddingTop: 0}});
+const styles = StyleSheet.create({belowRow: {paddingTop: 0}});

@@ -3,10 +3,15 @@ import {useTranslation} from 'react-i18next';
 
 import {PrimaryButton} from '../../../components/buttons/PrimaryButton';
 import {ConnectionBanner} from '../../../components/feedback/ConnectionBanner';
+import {ListCard} from '../../../components/layout/ListCard';
+import {ListItem} from '../../../components/layout/ListItem';
 import {Screen} from '../../../components/layout/Screen';
 import {SectionHeader} from '../../../components/layout/SectionHeader';
 import type {Group} from '../../../definitions/api';
 import type {QueryState} from '../../../definitions/QueryState';
+import {useAppSelector} from '../../../hooks/useAppSelector';
+import {useNavigator} from '../../../hooks/useNavigator';
+import {selectServerToday} from '../../../store/selectors';
 import {DetailsSection} from './DetailsSection';
 import {DiscoveryFields} from './DiscoveryFields';
 import {PeopleSection} from './PeopleSection';
@@ -17,6 +22,8 @@ import {useSettingsForm} from './useSettingsForm';
 
 export function EditableSettings({group, query}: {group: Group; query: QueryState<Group>}): ReactElement {
     const {t} = useTranslation(['group', 'schedule']);
+    const navigator = useNavigator();
+    const requestCount = useAppSelector(state => selectServerToday(state)?.pendingMemberCount ?? 0);
     const form = useSettingsForm(group);
     const {settings, error} = form;
     const saveButton = (
@@ -33,11 +40,21 @@ export function EditableSettings({group, query}: {group: Group; query: QueryStat
             footerError={error?.field ? t(`settings.refused.${error.field}`) : error?.message}
             onRefresh={query.refetch}>
             <ConnectionBanner error={query.error} />
+            {requestCount > 0 && (
+                <ListCard>
+                    <ListItem
+                        tone="warning"
+                        icon="user-plus"
+                        title={t('requests.review', {count: requestCount})}
+                        onPress={() => navigator.push('Members')}
+                    />
+                </ListCard>
+            )}
             <SectionHeader title={t('schedule:orderDays')} />
             <ScheduleFields form={form} />
             <SchedulePreviewCard settings={settings} query={form.previewQuery} />
             <TimingCard settings={settings} isEditable />
-            <PeopleSection>
+            <PeopleSection requestCount={requestCount}>
                 <DiscoveryFields form={form} savedGroup={group} />
             </PeopleSection>
             <DetailsSection group={group} isEditable />

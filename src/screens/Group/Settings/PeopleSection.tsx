@@ -6,19 +6,20 @@ import {IconButton} from '../../../components/buttons/IconButton';
 import {ListCard} from '../../../components/layout/ListCard';
 import {ListItem} from '../../../components/layout/ListItem';
 import {SectionHeader} from '../../../components/layout/SectionHeader';
-import {useAppSelector} from '../../../hooks/useAppSelector';
 import {useCurrentGroup} from '../../../hooks/useCurrentGroup';
 import {useNavigator} from '../../../hooks/useNavigator';
-import {selectServerToday} from '../../../store/selectors';
 import {RegenerateInviteButton} from '../RegenerateInviteButton';
 
-/** `children` is the row for domain discovery. */
-export function PeopleSection({children}: {children: ReactElement}): ReactElement {
+interface PeopleSectionProps {
+    requestCount?: number;
+    /** The row for domain discovery. */
+    children: ReactElement;
+}
+
+export function PeopleSection({requestCount = 0, children}: PeopleSectionProps): ReactElement {
     const {t} = useTranslation('group');
     const navigator = useNavigator();
-    const {role, memberCount} = useCurrentGroup();
-    const requestCount = useAppSelector(state => selectServerToday(state)?.pendingMemberCount ?? 0);
-    const hasRequests = role === 'admin' && requestCount > 0;
+    const {memberCount} = useCurrentGroup();
     const inviteActions = (
         <>
             <RegenerateInviteButton />
@@ -38,7 +39,9 @@ export function PeopleSection({children}: {children: ReactElement}): ReactElemen
                 <ListItem title={t('invite.link')} action={inviteActions} />
                 <ListItem
                     title={t('members.title')}
-                    trailing={hasRequests && <Badge tone="warning" text={t('requests.count', {count: requestCount})} />}
+                    trailing={
+                        requestCount > 0 && <Badge tone="warning" text={t('requests.count', {count: requestCount})} />
+                    }
                     value={String(memberCount)}
                     onPress={() => navigator.push('Members')}
                 />

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import {SegmentedControl} from '../../../components/controls/SegmentedControl';
@@ -90,7 +91,7 @@ function FixedWeekdaysField({form: {settings, updateSettings, getFieldError}}: {
     // A selected weekday that is no longer an order day stays enabled, so that it can be deselected.
     const enabledWeekdays = [...settings.orderWeekdays, ...settings.fixedWeekdays];
     return (
-        <CardSection>
+        <CardSection style={styles.belowRow}>
             <AppText variant="secondary" color="textSecondary">
                 {t(settings.fixedWeekdays.length > 0 ? 'fixedRestaurant.someDays' : 'fixedRestaurant.allDays')}
             </AppText>
@@ -104,3 +105,5 @@ function FixedWeekdaysField({form: {settings, updateSettings, getFieldError}}: {
         </CardSection>
     );
 }
+
+const styles = StyleSheet.create({belowRow: {paddingTop: 0}});
