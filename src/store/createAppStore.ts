@@ -15,7 +15,12 @@ import type {AppDispatch, RootState, StoreDependencies} from './types';
 export type AppStore = Store<RootState> & {dispatch: AppDispatch};
 
 export function createAppStore(adapters: PlatformAdapters): AppStore {
-    const extra: StoreDependencies = {adapters, tokenMutex: new Mutex(), outboxMutex: new Mutex()};
+    const extra: StoreDependencies = {
+        adapters,
+        tokenMutex: new Mutex(),
+        outboxMutex: new Mutex(),
+        preferencesMutex: new Mutex(),
+    };
     const {middleware, startListening} = createListenerMiddleware<RootState, AppDispatch, StoreDependencies>({extra});
     const store = configureStore({
         reducer: createRootReducer(),

@@ -5,7 +5,9 @@ import {persistReducer} from 'redux-persist';
 import {api} from '../services/api/api';
 import {connectionSlice} from './connectionSlice';
 import {groupDraftSlice} from './groupDraftSlice';
+import {lockSlice} from './lockSlice';
 import {outboxSlice} from './outboxSlice';
+import {preferenceChangesSlice} from './preferenceChangesSlice';
 import {sessionSlice} from './sessionSlice';
 import {settingsSlice} from './settingsSlice';
 import {snapshotSlice} from './snapshotSlice';
@@ -29,6 +31,8 @@ export function createRootReducer(): Reducer<RootState> {
         api: api.reducer,
         connection: connectionSlice.reducer,
         groupDraft: groupDraftSlice.reducer,
+        lock: lockSlice.reducer,
+        preferenceChanges: preferenceChangesSlice.reducer,
         session: persistSlice(sessionSlice),
         settings: persistSlice(settingsSlice),
         snapshot: persistSlice(snapshotSlice),

@@ -10,9 +10,14 @@ export function selectIsRehydrated({session, settings, snapshot, outbox}: RootSt
     return [session, settings, snapshot, outbox].every(slice => slice._persist?.rehydrated);
 }
 
+const selectChangedUser = createSelector(
+    [(state: RootState) => state.session.user, (state: RootState) => state.preferenceChanges],
+    (user, changes) => user && changes.reduce<User>((changedUser, {values}) => ({...changedUser, ...values}), user),
+);
+
 /** Null while signed out, and until the stored state has been read. */
 export function selectUser(state: RootState): User | null {
-    return selectIsRehydrated(state) ? state.session.user : null;
+    return selectIsRehydrated(state) ? selectChangedUser(state) : null;
 }
 
 export function selectUserId(state: RootState): string | undefined {

@@ -1,4 +1,4 @@
-import {createSlice, isAnyOf, original} from '@reduxjs/toolkit';
+import {createSlice, isAnyOf, original, type PayloadAction} from '@reduxjs/toolkit';
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 
 import type {User} from '../definitions/api';
@@ -7,9 +7,11 @@ import {endSession, setUser} from './actions';
 
 export interface SessionState {
     user: User | null;
+    /** Whether this device has biometrics. `biometricEnabled` locks only the devices that do. */
+    hasBiometrics: boolean;
 }
 
-const initialState: SessionState = {user: null};
+const initialState: SessionState = {user: null, hasBiometrics: false};
 
 const {getCurrentUser, updateCurrentUser, changeEmail} = api.endpoints;
 const isUserResponse = isAnyOf(
@@ -21,7 +23,11 @@ const isUserResponse = isAnyOf(
 export const sessionSlice = createSlice({
     name: 'session',
     initialState,
-    reducers: {},
+    reducers: {
+        setHasBiometrics(state, {payload}: PayloadAction<boolean>) {
+            state.hasBiometrics = payload;
+        },
+    },
     extraReducers: builder =>
         builder
             .addCase(setUser, (state, {payload}) => {
@@ -34,3 +40,5 @@ export const sessionSlice = createSlice({
                 }
             }),
 });
+
+export const {setHasBiometrics} = sessionSlice.actions;

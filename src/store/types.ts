@@ -6,7 +6,9 @@ import type {GroupDraft} from '../entities/groupDraft';
 import type {PlatformAdapters} from '../platform/PlatformAdapters';
 import type {api} from '../services/api/api';
 import type {ConnectionState} from './connectionSlice';
+import type {LockState} from './lockSlice';
 import type {OutboxState} from './outboxSlice';
+import type {PreferenceChange} from './preferenceChangesSlice';
 import type {SessionState} from './sessionSlice';
 import type {SettingsState} from './settingsSlice';
 import type {SnapshotState} from './snapshotSlice';
@@ -16,6 +18,7 @@ export interface StoreDependencies {
     adapters: PlatformAdapters;
     tokenMutex: Mutex;
     outboxMutex: Mutex;
+    preferencesMutex: Mutex;
 }
 
 export type Persisted<State> = State & {_persist: PersistState};
@@ -24,6 +27,8 @@ export interface RootState {
     api: ReturnType<typeof api.reducer>;
     connection: ConnectionState;
     groupDraft: GroupDraft;
+    lock: LockState;
+    preferenceChanges: PreferenceChange[];
     session: Persisted<SessionState>;
     settings: Persisted<SettingsState>;
     snapshot: Persisted<SnapshotState>;
