@@ -5,6 +5,7 @@ from noonish.dependencies import Services
 from noonish.notifications.models import DeviceToken, Notification, RemindedDeadline
 from noonish.outbox.models import AcceptedOperation
 from noonish.rate_limits import RateLimitCounter
+from noonish.reports.models import Report
 
 EXPIRING_MODELS = (
     VerificationCode,
@@ -14,6 +15,7 @@ EXPIRING_MODELS = (
     Notification,
     RemindedDeadline,
     DeviceToken,
+    Report,
 )
 
 

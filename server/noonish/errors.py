@@ -42,6 +42,7 @@ class ErrorCode(StrEnum):
     MEMBER_INACTIVE = "member_inactive", 409
     INVITE_INVALID = "invite_invalid", 404
     JOIN_REQUEST_RESOLVED = "join_request_resolved", 409
+    REPORT_RESOLVED = "report_resolved", 409
     DOMAIN_MISMATCH = "domain_mismatch", 422
     DOMAIN_PUBLIC = "domain_public", 422
     SCHEDULE_DEADLINE_TOO_EARLY = "schedule_deadline_too_early", 422

@@ -1,0 +1,33 @@
+from datetime import datetime
+from uuid import UUID
+
+from pydantic import Field
+
+from noonish.reports.models import ReportReason, ReportResolution, ReportTargetType
+from noonish.schemas import ApiModel, OptionalNote
+from noonish.users.schemas import UserSummary
+
+
+class ReportInput(ApiModel):
+    target_type: ReportTargetType
+    target_id: UUID = Field(description="The id of the message, order item, user or restaurant")
+    reason: ReportReason
+    comment: OptionalNote = None
+
+
+class ResolutionInput(ApiModel):
+    resolution: ReportResolution = Field(description="member_removed also removes the reported message or note")
+
+
+class Report(ApiModel):
+    id: UUID
+    target_type: ReportTargetType
+    target_id: UUID
+    reported_text: str = Field(description="The message, note or name at the time of the report")
+    reported_user: UserSummary | None = Field(description="null for a restaurant")
+    reporter: UserSummary | None = Field(description="null if the caller is reportedUser, or the account is deleted")
+    reason: ReportReason
+    comment: str | None = Field(description="null whenever reporter is null")
+    created_at: datetime
+    resolution: ReportResolution | None = Field(description="null while the report is open")
+    allowed_resolutions: list[ReportResolution]
