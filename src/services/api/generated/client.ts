@@ -2,6 +2,7 @@ import {baseApi as api} from '../baseApi';
 export const addTagTypes = [
     'today',
     'outbox',
+    'notifications',
     'ledger',
     'orders',
     'settlement',
@@ -11,6 +12,9 @@ export const addTagTypes = [
     'restaurants',
     'auth',
     'users',
+    'account',
+    'reports',
+    'usage',
     'health',
 ] as const;
 const injectedRtkApi = api
@@ -32,6 +36,32 @@ const injectedRtkApi = api
                     body: queryArg.outboxRequest,
                 }),
                 invalidatesTags: ['outbox'],
+            }),
+            getNotificationFeed: build.query<GetNotificationFeedApiResponse, GetNotificationFeedApiArg>({
+                query: () => ({url: `/me/notifications`}),
+                providesTags: ['notifications'],
+            }),
+            registerDeviceToken: build.mutation<RegisterDeviceTokenApiResponse, RegisterDeviceTokenApiArg>({
+                query: queryArg => ({
+                    url: `/me/device-tokens/${encodeURIComponent(String(queryArg.token))}`,
+                    method: 'PUT',
+                }),
+                invalidatesTags: ['notifications'],
+            }),
+            unregisterDeviceToken: build.mutation<UnregisterDeviceTokenApiResponse, UnregisterDeviceTokenApiArg>({
+                query: queryArg => ({
+                    url: `/me/device-tokens/${encodeURIComponent(String(queryArg.token))}`,
+                    method: 'DELETE',
+                }),
+                invalidatesTags: ['notifications'],
+            }),
+            sendReminder: build.mutation<SendReminderApiResponse, SendReminderApiArg>({
+                query: queryArg => ({
+                    url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/reminders`,
+                    method: 'POST',
+                    body: queryArg.reminderInput,
+                }),
+                invalidatesTags: ['notifications'],
             }),
             getBalances: build.query<GetBalancesApiResponse, GetBalancesApiArg>({
                 query: queryArg => ({
@@ -527,6 +557,10 @@ const injectedRtkApi = api
                 query: () => ({url: `/me`}),
                 providesTags: ['users'],
             }),
+            deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+                query: () => ({url: `/me`, method: 'DELETE'}),
+                invalidatesTags: ['account'],
+            }),
             updateCurrentUser: build.mutation<UpdateCurrentUserApiResponse, UpdateCurrentUserApiArg>({
                 query: queryArg => ({
                     url: `/me`,
@@ -534,6 +568,62 @@ const injectedRtkApi = api
                     body: queryArg.userUpdate,
                 }),
                 invalidatesTags: ['users'],
+            }),
+            listBlockedUsers: build.query<ListBlockedUsersApiResponse, ListBlockedUsersApiArg>({
+                query: () => ({url: `/me/blocked-users`}),
+                providesTags: ['users'],
+            }),
+            blockUser: build.mutation<BlockUserApiResponse, BlockUserApiArg>({
+                query: queryArg => ({
+                    url: `/me/blocked-users/${encodeURIComponent(String(queryArg.blockedUserId))}`,
+                    method: 'PUT',
+                }),
+                invalidatesTags: ['users'],
+            }),
+            unblockUser: build.mutation<UnblockUserApiResponse, UnblockUserApiArg>({
+                query: queryArg => ({
+                    url: `/me/blocked-users/${encodeURIComponent(String(queryArg.blockedUserId))}`,
+                    method: 'DELETE',
+                }),
+                invalidatesTags: ['users'],
+            }),
+            exportUserData: build.query<ExportUserDataApiResponse, ExportUserDataApiArg>({
+                query: () => ({url: `/me/export`}),
+                providesTags: ['account'],
+            }),
+            getDeletionBlockers: build.query<GetDeletionBlockersApiResponse, GetDeletionBlockersApiArg>({
+                query: () => ({url: `/me/deletion-blockers`}),
+                providesTags: ['account'],
+            }),
+            createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>({
+                query: queryArg => ({
+                    url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/reports`,
+                    method: 'POST',
+                    body: queryArg.reportInput,
+                }),
+                invalidatesTags: ['reports'],
+            }),
+            listReports: build.query<ListReportsApiResponse, ListReportsApiArg>({
+                query: queryArg => ({
+                    url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/reports`,
+                }),
+                providesTags: ['reports'],
+            }),
+            resolveReport: build.mutation<ResolveReportApiResponse, ResolveReportApiArg>({
+                query: queryArg => ({
+                    url: `/reports/${encodeURIComponent(String(queryArg.reportId))}/resolution`,
+                    method: 'PUT',
+                    body: queryArg.resolutionInput,
+                }),
+                invalidatesTags: ['reports'],
+            }),
+            recordUsageEvent: build.mutation<RecordUsageEventApiResponse, RecordUsageEventApiArg>({
+                query: queryArg => ({
+                    url: `/usage-events`,
+                    method: 'POST',
+                    body: queryArg.usageEventInput,
+                }),
+                invalidatesTags: ['usage'],
             }),
             getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
                 query: () => ({url: `/health`}),
@@ -550,6 +640,21 @@ export type GetTodayApiArg = {
 export type SubmitOperationApiResponse = /** status 200 Successful Response */ OutboxResult;
 export type SubmitOperationApiArg = {
     outboxRequest: OutboxRequest;
+};
+export type GetNotificationFeedApiResponse = /** status 200 Successful Response */ NotificationFeed;
+export type GetNotificationFeedApiArg = void;
+export type RegisterDeviceTokenApiResponse = unknown;
+export type RegisterDeviceTokenApiArg = {
+    token: string;
+};
+export type UnregisterDeviceTokenApiResponse = unknown;
+export type UnregisterDeviceTokenApiArg = {
+    token: string;
+};
+export type SendReminderApiResponse = unknown;
+export type SendReminderApiArg = {
+    groupId: string;
+    reminderInput: ReminderInput;
 };
 export type GetBalancesApiResponse = /** status 200 Successful Response */ Balances;
 export type GetBalancesApiArg = {
@@ -850,9 +955,43 @@ export type ChangeEmailApiArg = {
 };
 export type GetCurrentUserApiResponse = /** status 200 Successful Response */ User;
 export type GetCurrentUserApiArg = void;
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
 export type UpdateCurrentUserApiResponse = /** status 200 Successful Response */ User;
 export type UpdateCurrentUserApiArg = {
     userUpdate: UserUpdate;
+};
+export type ListBlockedUsersApiResponse = /** status 200 Successful Response */ UserSummary[];
+export type ListBlockedUsersApiArg = void;
+export type BlockUserApiResponse = unknown;
+export type BlockUserApiArg = {
+    blockedUserId: string;
+};
+export type UnblockUserApiResponse = unknown;
+export type UnblockUserApiArg = {
+    blockedUserId: string;
+};
+export type ExportUserDataApiResponse = /** status 200 Successful Response */ DataExport;
+export type ExportUserDataApiArg = void;
+export type GetDeletionBlockersApiResponse = /** status 200 Successful Response */ DeletionBlockers;
+export type GetDeletionBlockersApiArg = void;
+export type CreateReportApiResponse = unknown;
+export type CreateReportApiArg = {
+    groupId: string;
+    reportInput: ReportInput;
+};
+export type ListReportsApiResponse = /** status 200 Successful Response */ Report[];
+export type ListReportsApiArg = {
+    groupId: string;
+};
+export type ResolveReportApiResponse = unknown;
+export type ResolveReportApiArg = {
+    reportId: string;
+    resolutionInput: ResolutionInput;
+};
+export type RecordUsageEventApiResponse = unknown;
+export type RecordUsageEventApiArg = {
+    usageEventInput: UsageEventInput;
 };
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
@@ -1051,6 +1190,7 @@ export type ErrorCode =
     | 'member_inactive'
     | 'invite_invalid'
     | 'join_request_resolved'
+    | 'report_resolved'
     | 'domain_mismatch'
     | 'domain_public'
     | 'schedule_deadline_too_early'
@@ -1178,6 +1318,53 @@ export type OutboxRequest = {
         | ({
               type: 'update_item';
           } & UpdateItemOperation);
+};
+export type NotificationKind =
+    'poll_start' | 'deadline_reminder' | 'order_closed' | 'order_update' | 'payment_waiting' | 'membership';
+export type NotificationCategory =
+    | 'poll'
+    | 'order'
+    | 'reorder'
+    | 'volunteer'
+    | 'handover'
+    | 'arrival'
+    | 'payment_request'
+    | 'payment_confirmation'
+    | 'join_request';
+export type NotificationContent = {
+    /** The same while it is upcoming, once it is due, and in a push message */
+    id: string;
+    kind: NotificationKind;
+    category: NotificationCategory | null;
+    title: string;
+    body: string;
+    dueAt: string;
+    /** link, groupId, and the arguments of the category's actions */
+    data: {
+        [key: string]: string;
+    };
+};
+export type LunchStatus = {
+    title: string;
+    body: string;
+    link: string;
+    /** Set while the poll or order is open */
+    deadline: string | null;
+    expiresAt: string;
+};
+export type NotificationFeed = {
+    /** The due ones that still apply, and the upcoming ones */
+    notifications: NotificationContent[];
+    status: LunchStatus | null;
+    /** The server pushes due notifications to registered device tokens */
+    hasPushRelay: boolean;
+};
+export type ReminderInput = {
+    userId: string;
+    /** Asks for items, for an arrival check, or for a requested payment */
+    kind: 'deadline_reminder' | 'order_update' | 'payment_waiting';
+    /** Required unless kind is payment_waiting */
+    orderId?: string | null;
 };
 export type Balance = {
     userId: string;
@@ -1575,8 +1762,6 @@ export type SignInCodeRequest = {
     locale?: Locale;
 };
 export type Theme = 'light' | 'dark' | 'retro';
-export type NotificationKind =
-    'poll_start' | 'deadline_reminder' | 'order_closed' | 'order_update' | 'payment_waiting' | 'membership';
 export type User = {
     iban: string | null;
     accountHolder: string | null;
@@ -1640,6 +1825,102 @@ export type UserUpdate = {
     payLinkHandle?: string | null;
     walletProvider?: WalletProvider | null;
     walletAlias?: string | null;
+};
+export type ExportedOrderItem = {
+    orderId: string;
+    date: string;
+    groupName: string;
+    restaurantName: string;
+    orderStatus: OrderStatus;
+    name: string;
+    dishNumber: string | null;
+    note: string | null;
+    quantity: number;
+    arrivedQuantity: number | null;
+    unitPriceCents: number;
+};
+export type ExportedLedgerEntry = {
+    createdAt: string;
+    groupName: string;
+    /** null for a deleted account */
+    counterpartName: string | null;
+    kind: EntryKind;
+    /** The change of the balance. Positive: in the caller's favour */
+    amountCents: number;
+    note: string | null;
+    orderId: string | null;
+};
+export type DataExport = {
+    profile: {
+        [key: string]: unknown;
+    };
+    orderItems: ExportedOrderItem[];
+    ledgerEntries: ExportedLedgerEntry[];
+    /** By collection name, in kebab case */
+    otherRecords: {
+        [key: string]: {
+            [key: string]: unknown;
+        }[];
+    };
+};
+export type OpenBalance = {
+    groupId: string;
+    groupName: string;
+    userId: string;
+    displayName: string;
+    /** Positive: this user owes the caller */
+    amountCents: number;
+    hasUnconfirmedPayment: boolean;
+};
+export type UnsettledOrder = {
+    orderId: string;
+    date: string;
+    groupName: string;
+    restaurantName: string;
+    orderStatus: OrderStatus;
+    groupId: string;
+    cuisine: Cuisine;
+};
+export type DeletionBlockers = {
+    balances: OpenBalance[];
+    orders: UnsettledOrder[];
+};
+export type ReportTargetType = 'message' | 'note' | 'member' | 'restaurant';
+export type ReportReason = 'offensive' | 'harassment' | 'spam' | 'fraud' | 'other';
+export type ReportInput = {
+    targetType: ReportTargetType;
+    /** The id of the message, order item, user or restaurant */
+    targetId: string;
+    reason: ReportReason;
+    comment?: string | null;
+};
+export type ReportResolution = 'dismissed' | 'content_removed' | 'member_removed';
+export type Report = {
+    id: string;
+    targetType: ReportTargetType;
+    targetId: string;
+    /** The message, note or name at the time of the report */
+    reportedText: string;
+    /** null for a restaurant */
+    reportedUser: UserSummary | null;
+    /** null if the caller is reportedUser, or the account is deleted */
+    reporter: UserSummary | null;
+    reason: ReportReason;
+    /** null whenever reporter is null */
+    comment: string | null;
+    createdAt: string;
+    /** null while the report is open */
+    resolution: ReportResolution | null;
+    allowedResolutions: ReportResolution[];
+};
+export type ResolutionInput = {
+    /** member_removed also removes the reported message or note */
+    resolution: ReportResolution;
+};
+export type UsageEvent =
+    'app_opened' | 'vote_added' | 'item_added' | 'order_started' | 'order_settled' | 'menu_imported';
+export type UsageEventInput = {
+    event: UsageEvent;
 };
 export type Health = {
     status: string;
