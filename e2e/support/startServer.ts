@@ -2,7 +2,6 @@ import {spawn} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {join} from 'node:path';
-import {createInterface} from 'node:readline';
 
 import {expect} from '@playwright/test';
 
@@ -19,7 +18,7 @@ export async function startServer(smtpPort: number, environment: Record<string, 
     const url = `http://${LOOPBACK_HOST}:${port}`;
     const child = spawn(join(SERVER_DIRECTORY, '.venv/bin/python'), ['-m', 'dev.e2e_server', '--port', String(port)], {
         cwd: SERVER_DIRECTORY,
-        stdio: ['pipe', 'inherit', 'pipe'],
+        stdio: ['pipe', 'inherit', 'inherit'],
         env: {
             ...process.env,
             JWT_SECRET: randomUUID(),
@@ -28,13 +27,9 @@ export async function startServer(smtpPort: number, environment: Record<string, 
             SMTP_PORT: String(smtpPort),
             SMTP_SECURITY: 'none',
             MAIL_FROM: 'Noonish <lunch@noonish.example>',
+            LOG_LEVEL: 'warning',
             ...environment,
         },
-    });
-    createInterface(child.stderr).on('line', line => {
-        if (!line.startsWith('INFO:')) {
-            console.error(line);
-        }
     });
 
     const exit = once(child, 'close');

@@ -3,18 +3,37 @@ from contextlib import asynccontextmanager
 
 import httpx
 from fastapi import FastAPI
+from starlette.middleware import Middleware
+from starlette.middleware.errors import ServerErrorMiddleware
+from starlette.middleware.gzip import GZipMiddleware
 
-from noonish import api, web_app
+from noonish import api, app_links, web_app
 from noonish.clock import Clock, get_system_time
 from noonish.config import Settings
 from noonish.database import Database
 from noonish.dependencies import Services
-from noonish.error_handlers import register_error_handlers
+from noonish.error_handlers import handle_unexpected_error, register_error_handlers
+from noonish.log_config import configure_logging
 from noonish.mail.mailer import Mailer, SmtpMailer
 from noonish.menu_import.fetcher import MenuFetcher
 from noonish.menu_import.service import MenuImporter
+from noonish.middleware.body_limit import BodyLimitMiddleware
+from noonish.middleware.concurrency_limit import ConcurrencyLimitMiddleware
+from noonish.middleware.request_log import RequestLogMiddleware
+from noonish.middleware.response_headers import ResponseHeadersMiddleware
 from noonish.notifications.push_sender import GorushPushSender, PushSender
-from noonish.scheduler import create_scheduler
+from noonish.scheduler import run_scheduler
+
+# From the outermost to the innermost.
+MIDDLEWARE = [
+    Middleware(RequestLogMiddleware),
+    Middleware(ResponseHeadersMiddleware),
+    # FastAPI's own instance is outside this list, so its 500 would lack the headers and the log line.
+    Middleware(ServerErrorMiddleware, handler=handle_unexpected_error),
+    Middleware(ConcurrencyLimitMiddleware),
+    Middleware(BodyLimitMiddleware),
+    Middleware(GZipMiddleware, minimum_size=4096, compresslevel=4),
+]
 
 
 def create_app(settings: Settings, mailer: Mailer, push_sender: PushSender | None, clock: Clock) -> FastAPI:
@@ -22,18 +41,17 @@ def create_app(settings: Settings, mailer: Mailer, push_sender: PushSender | Non
 
     @asynccontextmanager
     async def run_services(_app: FastAPI) -> AsyncIterator[None]:
-        scheduler = create_scheduler(services)
-        scheduler.start()
-        yield
-        scheduler.shutdown()
+        async with run_scheduler(services):
+            yield
         await services.database.close()
 
-    app = FastAPI(lifespan=run_services, openapi_url=None)
+    app = FastAPI(lifespan=run_services, middleware=MIDDLEWARE, openapi_url=None)
     app.state.services = services
     app.state.menu_importer = MenuImporter(MenuFetcher())
     register_error_handlers(app)
     app.include_router(api.router)
     app.include_router(web_app.router)
+    app.include_router(app_links.router)
     if settings.web_build_directory:
         app.frontend("/app", directory=settings.web_build_directory, fallback="index.html")
     return app
@@ -41,6 +59,7 @@ def create_app(settings: Settings, mailer: Mailer, push_sender: PushSender | Non
 
 def create_production_app() -> FastAPI:
     settings = Settings()
+    configure_logging(settings.log_level)
     push_sender = None
     if settings.push_relay_url:
         push_sender = GorushPushSender(httpx.AsyncClient(base_url=str(settings.push_relay_url)), settings.ios_bundle_id)

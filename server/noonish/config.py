@@ -1,10 +1,25 @@
 """Settings, read from environment variables with the upper-case field names."""
 
+from ipaddress import ip_network
 from pathlib import Path
-from typing import Literal
+from typing import Annotated, Literal
 
-from pydantic import Field, HttpUrl, SecretStr
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import AfterValidator, BeforeValidator, Field, HttpUrl, IPvAnyNetwork, SecretStr, StringConstraints
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+
+def _split_commas(value: object) -> object:
+    return value.replace(",", " ").split() if isinstance(value, str) else value
+
+
+def _validate_web_build(directory: Path) -> Path:
+    if not (directory / "index.html").is_file():
+        raise ValueError(f"{directory} contains no index.html")
+    return directory
+
+
+CommaSeparated = BeforeValidator(_split_commas)
+Sha256Fingerprint = Annotated[str, StringConstraints(to_upper=True, pattern=r"^[0-9A-Fa-f]{2}(:[0-9A-Fa-f]{2}){31}$")]
 
 
 class DatabaseSettings(BaseSettings):
@@ -24,7 +39,15 @@ class Settings(DatabaseSettings):
     mail_from: str
     push_relay_url: HttpUrl | None = None
     ios_bundle_id: str = "app.noonish"
-    web_build_directory: Path | None = None
+    apple_team_id: str | None = Field(None, pattern=r"^[A-Z0-9]{10}$")
+    android_application_id: str = "app.noonish"
+    android_certificate_fingerprints: Annotated[list[Sha256Fingerprint], NoDecode, CommaSeparated] = []
+    web_build_directory: Annotated[Path, AfterValidator(_validate_web_build)] | None = None
+    trusted_proxies: Annotated[list[IPvAnyNetwork], NoDecode, CommaSeparated] = [
+        ip_network("127.0.0.1"),
+        ip_network("::1"),
+    ]
+    log_level: Annotated[Literal["info", "warning", "error"], BeforeValidator(str.lower)] = "info"
 
     def build_public_url(self, path: str) -> str:
         return str(self.public_url).rstrip("/") + path

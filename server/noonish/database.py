@@ -2,13 +2,24 @@ from datetime import datetime
 from enum import StrEnum
 from typing import Any, ClassVar
 
-from sqlalchemy import URL, DateTime, Enum, MetaData, SmallInteger, Text, make_url
+from sqlalchemy import URL, DateTime, Enum, MetaData, SmallInteger, Text, event, make_url
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
+from sqlalchemy.engine import Dialect, ExceptionContext
+from sqlalchemy.engine.interfaces import DBAPIConnection
+from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
 TRANSACTION_POOL_SIZE = 15
 AUTOCOMMIT_POOL_SIZE = 5
+POOL_TIMEOUT_SECONDS = 5
+CONNECT_TIMEOUT_SECONDS = 5
+STATEMENT_TIMEOUT_SECONDS = 20
+# PostgreSQL then releases the group locks of a process that is frozen or cut off from the network.
+IDLE_TRANSACTION_TIMEOUT_SECONDS = 30
+
+
+class DatabaseUnavailableError(Exception):
+    """A connection could not be opened, was lost or timed out. The pool replaces it on the next use."""
 
 
 def build_enum_type(enum_class: type[StrEnum]) -> Enum:
@@ -41,14 +52,48 @@ def build_asyncpg_url(database_url: str) -> URL:
     return url.set(drivername="postgresql+asyncpg", query=query)
 
 
+def _open_connection(
+    dialect: Dialect, _record: object, arguments: list[object], options: dict[str, object]
+) -> DBAPIConnection:
+    try:
+        return dialect.connect(*arguments, **options)
+    except (OSError, dialect.loaded_dbapi.Error) as error:
+        raise DatabaseUnavailableError(str(error) or type(error).__name__) from error
+
+
+def _convert_connection_error(context: ExceptionContext) -> None:
+    # asyncpg raises socket errors and timeouts as OSError, which SQLAlchemy does not classify.
+    if isinstance(context.original_exception, OSError):
+        context.is_disconnect = True
+    # A task's cancellation also counts as a disconnect, and has to propagate.
+    if context.is_disconnect and isinstance(context.original_exception, Exception):
+        raise DatabaseUnavailableError("the connection was lost")
+
+
+def _create_engine(database_url: str, pool_size: int, isolation_level: str) -> AsyncEngine:
+    engine = create_async_engine(
+        build_asyncpg_url(database_url),
+        isolation_level=isolation_level,
+        pool_size=pool_size,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        hide_parameters=True,
+        connect_args={
+            "timeout": CONNECT_TIMEOUT_SECONDS,
+            "command_timeout": STATEMENT_TIMEOUT_SECONDS,
+            "server_settings": {"idle_in_transaction_session_timeout": f"{IDLE_TRANSACTION_TIMEOUT_SECONDS}s"},
+        },
+    )
+    event.listen(engine.sync_engine, "do_connect", _open_connection)
+    event.listen(engine.sync_engine, "handle_error", _convert_connection_error)
+    return engine
+
+
 class Database:
     def __init__(self, database_url: str) -> None:
-        url = build_asyncpg_url(database_url)
-        self.engine = create_async_engine(url, pool_size=TRANSACTION_POOL_SIZE, max_overflow=0, hide_parameters=True)
+        self.engine = _create_engine(database_url, TRANSACTION_POOL_SIZE, "READ COMMITTED")
         # A separate pool: a request that holds a transaction never waits for a second connection of its own pool.
-        self.autocommit_engine = create_async_engine(
-            url, pool_size=AUTOCOMMIT_POOL_SIZE, max_overflow=0, hide_parameters=True, isolation_level="AUTOCOMMIT"
-        )
+        self.autocommit_engine = _create_engine(database_url, AUTOCOMMIT_POOL_SIZE, "AUTOCOMMIT")
         self.session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
         self.snapshot_session_factory = async_sessionmaker(
             self.engine.execution_options(isolation_level="REPEATABLE READ")

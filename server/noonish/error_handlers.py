@@ -2,14 +2,21 @@
 
 from http import HTTPStatus
 
+import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy.exc import IntegrityError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
+from noonish.database import DatabaseUnavailableError
 from noonish.errors import ApiError, ErrorCode
 from noonish.schemas import ApiModel
+
+BUSY_RETRY_AFTER_SECONDS = 5
+
+logger = structlog.get_logger()
 
 
 class Problem(ApiModel):
@@ -25,13 +32,25 @@ def build_problem_response(code: ErrorCode, detail: str, status: int | None = No
     return JSONResponse(problem.model_dump(), status, media_type="application/problem+json")
 
 
+def build_error_response(error: ApiError) -> JSONResponse:
+    response = build_problem_response(error.code, error.detail)
+    if error.retry_after_seconds is not None:
+        response.headers["Retry-After"] = str(error.retry_after_seconds)
+    return response
+
+
+def build_busy_response(detail: str) -> JSONResponse:
+    return build_error_response(ApiError(ErrorCode.SERVER_BUSY, detail, BUSY_RETRY_AFTER_SECONDS))
+
+
+async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+    return build_problem_response(ErrorCode.INTERNAL_ERROR, "the log has the exception under this X-Request-ID")
+
+
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
-        response = build_problem_response(error.code, error.detail)
-        if error.retry_after_seconds is not None:
-            response.headers["Retry-After"] = str(error.retry_after_seconds)
-        return response
+        return build_error_response(error)
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:
@@ -51,3 +70,13 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_integrity_error(_request: Request, _error: IntegrityError) -> JSONResponse:
         # Clients generate the ids of items, messages and menu items, and can send one that is in use.
         return build_problem_response(ErrorCode.CONFLICT, "the request violates a database constraint")
+
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_pool_timeout(_request: Request, _error: PoolTimeoutError) -> JSONResponse:
+        logger.warning("database_pool_exhausted")
+        return build_busy_response("all database connections are in use")
+
+    @app.exception_handler(DatabaseUnavailableError)
+    async def handle_unavailable_database(_request: Request, _error: DatabaseUnavailableError) -> JSONResponse:
+        logger.warning("database_unavailable")
+        return build_busy_response("the database is unavailable")
