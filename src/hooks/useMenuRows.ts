@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo} from 'react';
+import {useMemo} from 'react';
 
 import type {MenuItem} from '../definitions/api';
 import {buildCategoryRows, buildItemRows, type MenuRow} from '../entities/menuRows';
@@ -11,8 +11,8 @@ export function useMenuRows(
     category: string | null = null,
 ): MenuRow[] {
     const searchMenu = useMemo(() => createMenuSearch(menuItems ?? []), [menuItems]);
-    // Deferred, so that the search field shows a keystroke before the list follows.
-    const pattern = useDeferredValue(searchText.trim());
+    // Not deferred: FlashList changes its layout while rendering, and throws if that render is interrupted.
+    const pattern = searchText.trim();
     return useMemo(() => {
         if (pattern) {
             return buildItemRows(searchMenu(pattern));

@@ -4,9 +4,8 @@ import {useTranslation} from 'react-i18next';
 import type {MenuItem} from '../../definitions/api';
 import type {MenuRow} from '../../entities/menuRows';
 import {useFormatters} from '../../hooks/useFormatters';
-import {makeStyles} from '../../styles/makeStyles';
-import {AppText} from '../AppText';
 import {CardRow} from '../layout/CardRow';
+import {ListHeading} from '../layout/ListHeading';
 import {ListItem} from '../layout/ListItem';
 
 interface MenuRowViewProps {
@@ -20,13 +19,8 @@ interface MenuRowViewProps {
 export function MenuRowView({row, index, onPress, renderAction}: MenuRowViewProps): ReactElement {
     const {t} = useTranslation('order');
     const {formatAmount} = useFormatters();
-    const styles = useStyles();
     if (row.type === 'category') {
-        return (
-            <AppText role="heading" variant="heading" style={[styles.heading, index > 0 && styles.belowCard]}>
-                {row.category ?? t('menu.otherCategory')}
-            </AppText>
-        );
+        return <ListHeading title={row.category ?? t('menu.otherCategory')} isFirst={index === 0} />;
     }
     const {menuItem, isFirst, isLast} = row;
     const price = formatAmount(menuItem.priceCents);
@@ -41,8 +35,3 @@ export function MenuRowView({row, index, onPress, renderAction}: MenuRowViewProp
         </CardRow>
     );
 }
-
-const useStyles = makeStyles(({spacing}) => ({
-    heading: {paddingBottom: spacing.sm},
-    belowCard: {paddingTop: spacing.lg},
-}));

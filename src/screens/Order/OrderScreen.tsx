@@ -8,6 +8,7 @@ import {SkeletonRows} from '../../components/feedback/SkeletonRows';
 import {Screen} from '../../components/layout/Screen';
 import {HandoverBanner} from '../../components/order/HandoverBanner';
 import {ItemChangeNotices} from '../../components/order/ItemChangeNotices';
+import {NoOrdererBanner} from '../../components/order/NoOrdererBanner';
 import {UnreadMessageCard} from '../../components/order/UnreadMessageCard';
 import type {Order} from '../../definitions/api';
 import type {QueryState} from '../../definitions/QueryState';
@@ -19,7 +20,6 @@ import {useOrderStatus} from '../../hooks/useOrderStatus';
 import {useTopBar} from '../../hooks/useTopBar';
 import {MenuFooter} from './Menu/MenuFooter';
 import {OrderMenu} from './Menu/OrderMenu';
-import {NoOrdererBanner} from './NoOrdererBanner';
 import {OrderTopBar} from './OrderTopBar';
 import {OrderOverview} from './Overview/OrderOverview';
 import {OverviewFooter} from './Overview/OverviewFooter';
@@ -67,7 +67,7 @@ function OrderContent({order, query, initialTab}: OrderContentProps): ReactEleme
         <>
             <OutboxBanners deadline={isCollecting ? order.deadline : undefined} error={query.error} />
             <HandoverBanner order={order} />
-            {isCollecting && order.ordererId === null && <NoOrdererBanner orderId={order.id} />}
+            {isCollecting && <NoOrdererBanner order={order} />}
             <UnreadMessageCard order={order} />
             <ItemChangeNotices order={order} />
         </>

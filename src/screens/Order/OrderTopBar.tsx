@@ -4,6 +4,7 @@ import type {Order} from '../../definitions/api';
 import type {TopBarButton} from '../../definitions/TopBar';
 import {useMinutesLeft} from '../../hooks/useDeadline';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
 import {useNavigator} from '../../hooks/useNavigator';
 import {useOrderMessages} from '../../hooks/useOrderMessages';
 import {useOrderStatus} from '../../hooks/useOrderStatus';
@@ -17,6 +18,7 @@ export function OrderTopBar({order}: {order: Order}): null {
     const navigator = useNavigator();
     const status = useOrderStatus(order);
     const minutesLeft = useMinutesLeft(order.deadline);
+    const countdownKey = useIsNarrowLayout() ? 'topBar.shortCountdown' : 'topBar.countdown';
     const commands = useOrderCommands(order);
     const {unreadMessage} = useOrderMessages(order);
     const messagesButton: TopBarButton = {
@@ -34,7 +36,7 @@ export function OrderTopBar({order}: {order: Order}): null {
         title: order.restaurant.name,
         subtitle:
             status === 'collecting'
-                ? t('topBar.countdown', {time: formatTime(order.deadline), duration: formatDuration(minutesLeft)})
+                ? t(countdownKey, {time: formatTime(order.deadline), duration: formatDuration(minutesLeft)})
                 : `${t(`status.${status}`)} · ${formatShortDate(order.date)}`,
         rightButtons: commands.size > 0 ? [messagesButton, overflowButton] : [messagesButton],
     });

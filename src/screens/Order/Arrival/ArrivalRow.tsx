@@ -10,6 +10,7 @@ import {SecondaryContent} from '../../../components/layout/SecondaryContent';
 import type {ItemArrival, OrderItem} from '../../../definitions/api';
 import {formatQuantityAndName} from '../../../entities/order';
 import {type ArrivalStatus, getArrivalStatus} from '../../../entities/orderArrival';
+import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 import type {UserNames} from '../../../hooks/useUserNames';
 import type {Tone} from '../../../styles/colors';
 import {ArrivalStatusText} from './ArrivalStatusText';
@@ -25,11 +26,12 @@ interface ArrivalRowProps {
 }
 
 export function ArrivalRow({item, userNames, onChange}: ArrivalRowProps): ReactElement {
+    const isNarrow = useIsNarrowLayout();
     const ownerName = userNames.getName(item.userId);
     return (
         <ListItem
             tone={ROW_TONES[getArrivalStatus(item)]}
-            leading={<Avatar person={userNames.getUser(item.userId)} />}
+            leading={!isNarrow && <Avatar person={userNames.getUser(item.userId)} />}
             title={formatQuantityAndName(item)}
             subtitle={
                 <>

@@ -8,6 +8,7 @@ import {BottomSheet} from '../../../components/overlays/BottomSheet';
 import type {Order} from '../../../definitions/api';
 import type {ScreenParams} from '../../../definitions/screenParams';
 import {isPlaced} from '../../../entities/order';
+import {hasOptedOut} from '../../../entities/orderMember';
 import {useApiMutation} from '../../../hooks/useApiMutation';
 import {useAppSelector} from '../../../hooks/useAppSelector';
 import {useNavigator} from '../../../hooks/useNavigator';
@@ -34,7 +35,7 @@ function HandoverForm({order}: {order: Order}): ReactElement {
     });
     const isPaymentUnknown = isPlaced(order.status) && order.paidById === null;
     const isAnswerMissing = isPaymentUnknown && alreadyPaid === undefined;
-    const isRecipientOptedOut = [...order.optedOutUserIds, ...(today?.optedOutUserIds ?? [])].includes(recipientId);
+    const isRecipientOptedOut = today && hasOptedOut(today, recipientId, order);
 
     async function submitOffer(): Promise<void> {
         setIsSubmitted(true);
@@ -43,6 +44,7 @@ function HandoverForm({order}: {order: Order}): ReactElement {
         }
         if (await offerHandover({orderId: order.id, handoverInput: {recipientId, alreadyPaid}})) {
             navigator.close();
+            navigator.showSnackbar({message: t('handover.sent')});
         }
     }
 

@@ -3,10 +3,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Amount} from '../../../components/Amount';
-import {AppText} from '../../../components/AppText';
 import {Badge} from '../../../components/Badge';
 import {CuisineTile} from '../../../components/illustrations/CuisineTile';
 import {CardRow} from '../../../components/layout/CardRow';
+import {ListHeading} from '../../../components/layout/ListHeading';
 import {ListItem} from '../../../components/layout/ListItem';
 import type {OrderHistoryItem} from '../../../definitions/api';
 import {isPlaced} from '../../../entities/order';
@@ -14,8 +14,6 @@ import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useNavigator} from '../../../hooks/useNavigator';
 import {useUserNames} from '../../../hooks/useUserNames';
-import {makeStyles} from '../../../styles/makeStyles';
-import {spacing} from '../../../styles/metrics';
 
 interface OrderHistoryRowProps {
     order: OrderHistoryItem;
@@ -27,7 +25,6 @@ interface OrderHistoryRowProps {
 export function OrderHistoryRow({order, previousDate, nextDate}: OrderHistoryRowProps): ReactElement {
     const {t} = useTranslation('order');
     const {formatLongDate, formatMonthAndYear} = useFormatters();
-    const styles = useStyles();
     const navigator = useNavigator();
     const userId = useCurrentUser().id;
     const {date, orderer, restaurant, status, memberCount, ownTotalCents} = order;
@@ -39,17 +36,11 @@ export function OrderHistoryRow({order, previousDate, nextDate}: OrderHistoryRow
     ];
     return (
         <>
-            {isInOtherMonth(previousDate) && (
-                <AppText
-                    role="heading"
-                    variant="heading"
-                    style={[styles.heading, previousDate !== undefined && styles.belowCard]}>
-                    {formatMonthAndYear(date)}
-                </AppText>
-            )}
+            {isInOtherMonth(previousDate) && <ListHeading title={formatMonthAndYear(date)} isFirst={!previousDate} />}
             <CardRow isFirst={isInOtherMonth(previousDate)} isLast={isInOtherMonth(nextDate)}>
                 <ListItem
-                    leading={<CuisineTile cuisine={restaurant.cuisine} />}
+                    leading={<CuisineTile cuisine={restaurant.cuisine} size="sm" />}
+                    chevron={false}
                     overline={formatLongDate(date)}
                     title={restaurant.name}
                     subtitle={isPlaced(status) ? details.filter(Boolean).join(' · ') : undefined}
@@ -66,8 +57,3 @@ export function OrderHistoryRow({order, previousDate, nextDate}: OrderHistoryRow
         </>
     );
 }
-
-const useStyles = makeStyles(({spacing}) => ({
-    heading: {paddingBottom: spacing.sm},
-    belowCard: {paddingTop: spacing.lg},
-}));

@@ -1,10 +1,7 @@
 import {type ReactElement, type ReactNode, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {CompactButton} from '../../../components/buttons/CompactButton';
 import {FilterChips} from '../../../components/controls/FilterChips';
-import {SearchField} from '../../../components/forms/SearchField';
-import {Row} from '../../../components/layout/Row';
 import {ScreenList} from '../../../components/layout/ScreenList';
 import {Stack} from '../../../components/layout/Stack';
 import type {RefreshHandler} from '../../../components/layout/useRefreshControl';
@@ -15,9 +12,8 @@ import {listCategories, type MenuRow} from '../../../entities/menuRows';
 import {useMenuQuery} from '../../../hooks/useMenuQuery';
 import {useMenuRows} from '../../../hooks/useMenuRows';
 import {MenuPlaceholder} from './MenuPlaceholder';
+import {MenuSearchRow} from './MenuSearchRow';
 import {useHeaderAnchor} from './useHeaderAnchor';
-
-const MIN_SEARCH_WIDTH = 150;
 
 interface MenuListProps {
     restaurantId: string;
@@ -67,12 +63,7 @@ export function MenuList({
                 <Stack onLayout={onHeaderLayout}>
                     {notices}
                     {!isSearching && header}
-                    <Row wrap>
-                        <Stack grow minWidth={MIN_SEARCH_WIDTH}>
-                            <SearchField label={t('menu.search')} value={searchText} onChangeText={setSearchText} />
-                        </Stack>
-                        <CompactButton icon="pencil-line" title={t('menu.customItem')} onPress={selectCustomItem} />
-                    </Row>
+                    <MenuSearchRow value={searchText} onChangeText={setSearchText} onCustomItem={selectCustomItem} />
                     {!isSearching && categories.length > 1 && (
                         <FilterChips
                             label={t('menu.categories')}

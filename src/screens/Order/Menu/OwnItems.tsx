@@ -11,8 +11,9 @@ import {SectionHeader} from '../../../components/layout/SectionHeader';
 import {QuantityTile} from '../../../components/QuantityTile';
 import type {OrderItem} from '../../../definitions/api';
 import {getTotalCents} from '../../../entities/order';
+import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 import {useNavigator} from '../../../hooks/useNavigator';
-import {useUnsentItemIds} from '../useUnsentItemIds';
+import {useUnsentItemIds} from '../../../hooks/useUnsentItemIds';
 
 interface OwnItemsProps {
     orderId: string;
@@ -22,6 +23,7 @@ interface OwnItemsProps {
 export function OwnItems({orderId, items}: OwnItemsProps): ReactElement {
     const {t} = useTranslation(['order', 'outbox']);
     const navigator = useNavigator();
+    const isNarrow = useIsNarrowLayout();
     const unsentIds = useUnsentItemIds();
     const hasUnsentItem = items.some(({id}) => unsentIds.includes(id));
     const sentLabel = hasUnsentItem && <IconLabel icon="check" color="positive" text={t('outbox:sent')} />;
@@ -41,6 +43,7 @@ export function OwnItems({orderId, items}: OwnItemsProps): ReactElement {
                             </>
                         }
                         trailing={<Amount cents={getTotalCents([item])} />}
+                        chevron={!isNarrow}
                         onPress={() => navigator.showSheet('EditOrderItem', {orderId, itemId: item.id})}
                     />
                 ))}

@@ -11,7 +11,6 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {useServerClock} from '../../../hooks/useServerClock';
 import {useUserNames} from '../../../hooks/useUserNames';
 import {makeStyles} from '../../../styles/makeStyles';
-import {sizes, spacing} from '../../../styles/metrics';
 
 interface MessageBubbleProps {
     order: Order;

@@ -30,6 +30,7 @@ export function DishRow({order, items, onPress}: DishRowProps): ReactElement {
             title={dishNumber ? t('text.numberedDish', {number: dishNumber, name: dishName}) : dishName}
             subtitle={formatItemNames(owners)}
             trailing={<Amount cents={getTotalCents(items)} />}
+            chevron={false}
             onPress={onPress}
         />
     );

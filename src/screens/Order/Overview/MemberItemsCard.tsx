@@ -10,11 +10,11 @@ import {QuantityTile} from '../../../components/QuantityTile';
 import type {Order, OrderItem} from '../../../definitions/api';
 import type {NonEmptyArray} from '../../../entities/groupBy';
 import {getChargedCents} from '../../../entities/orderArrival';
+import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
+import {useUnsentItemIds} from '../../../hooks/useUnsentItemIds';
 import {useUserNames} from '../../../hooks/useUserNames';
 import {makeStyles} from '../../../styles/makeStyles';
-import {spacing} from '../../../styles/metrics';
 import {ArrivalStatusText} from '../Arrival/ArrivalStatusText';
-import {useUnsentItemIds} from '../useUnsentItemIds';
 import {useItemActions} from './useItemActions';
 
 interface MemberItemsCardProps {
@@ -29,6 +29,7 @@ export function MemberItemsCard({order, items, canEdit, isFirst}: MemberItemsCar
     const styles = useStyles();
     const {getFullName, getUser} = useUserNames(order.users);
     const showItemActions = useItemActions(order);
+    const isNarrow = useIsNarrowLayout();
     const unsentIds = useUnsentItemIds();
     const [{userId}] = items;
     return (
@@ -52,6 +53,7 @@ export function MemberItemsCard({order, items, canEdit, isFirst}: MemberItemsCar
                         </>
                     }
                     trailing={<Amount variant="body" color="textSecondary" cents={getChargedCents([item])} />}
+                    chevron={canEdit && !isNarrow}
                     onPress={canEdit ? () => showItemActions(item) : undefined}
                 />
             ))}

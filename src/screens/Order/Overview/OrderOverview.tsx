@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {EmptyState} from '../../../components/feedback/EmptyState';
+import {IconLabel} from '../../../components/IconLabel';
 import {CardRow} from '../../../components/layout/CardRow';
 import {ScreenList} from '../../../components/layout/ScreenList';
 import type {RefreshHandler} from '../../../components/layout/useRefreshControl';
@@ -78,15 +79,21 @@ export function OrderOverview({order, grouping, notices, onRefresh}: OrderOvervi
                     <EmptyState compact illustration="noLunch" title={t('overview.closedEmpty')} />
                 )
             }
-            ListFooterComponent={
-                canEdit ? (
-                    <>
-                        {status === 'collecting' && <WaitingMembers order={order} />}
-                        <OrdererTools order={order} />
-                        {isByDish && isUnplaced(status) && groups.length > 0 && <OrderTextCard order={order} />}
-                    </>
-                ) : null
-            }
+            ListFooterComponent={canEdit ? <OrdererSections order={order} isByDish={isByDish} /> : null}
         />
+    );
+}
+
+function OrdererSections({order, isByDish}: {order: Order; isByDish: boolean}): ReactElement {
+    const {t} = useTranslation('order');
+    const status = useOrderStatus(order);
+    const hasDishRows = isByDish && order.items.length > 0;
+    return (
+        <>
+            {hasDishRows && <IconLabel icon="info" text={t('price.tapHint')} />}
+            {status === 'collecting' && <WaitingMembers order={order} />}
+            {hasDishRows && isUnplaced(status) && <OrderTextCard order={order} />}
+            <OrdererTools order={order} />
+        </>
     );
 }

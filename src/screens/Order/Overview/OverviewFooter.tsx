@@ -9,6 +9,7 @@ import type {Order} from '../../../definitions/api';
 import {isUnplaced} from '../../../entities/order';
 import {getNextStep} from '../../../entities/orderStep';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
+import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 import {useNavigator} from '../../../hooks/useNavigator';
 import {useOrderAction} from '../../../hooks/useOrderAction';
 import {useOrderStatus} from '../../../hooks/useOrderStatus';
@@ -24,7 +25,9 @@ export function OverviewFooter({order}: {order: Order}): ReactElement {
     const orderText = useOrderText(order);
     const shareText = useShareText();
     const canShare = isOrderer && isUnplaced(order.status) && order.items.length > 0;
-    const command = commands.get('checkArrival') ?? (isOrderer ? commands.get('offerHandover') : undefined);
+    // Three stacked buttons would leave too little of the list.
+    const hasRoom = !(useIsNarrowLayout() && canShare);
+    const command = commands.get('checkArrival') ?? (isOrderer && hasRoom ? commands.get('offerHandover') : undefined);
     return (
         <>
             {(canShare || command) && (

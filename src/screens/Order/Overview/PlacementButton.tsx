@@ -39,15 +39,21 @@ export function PlacementButton({order}: {order: Order}): ReactElement {
         }
     }
 
+    // The question also keeps a double tap on Lock from placing the order, which cannot be undone.
+    async function markOrdered(): Promise<void> {
+        const isConfirmed = await navigator.confirm({
+            title: t('orderedDialog.title'),
+            message: t(order.handover ? 'orderedDialog.handoverMessage' : 'orderedDialog.message'),
+            confirmLabel: t('orderedDialog.confirm'),
+            cancelLabel: t('orderedDialog.dismiss'),
+        });
+        if (isConfirmed) {
+            await setStatus({orderId: order.id, orderStatusInput: {status: 'ordered'}});
+        }
+    }
+
     if (status === 'collecting') {
         return <PrimaryButton {...buttonState} icon="lock" title={t('footer.lock')} onPress={lockOrder} />;
     }
-    return (
-        <PrimaryButton
-            {...buttonState}
-            icon="check"
-            title={t('footer.markOrdered')}
-            onPress={() => setStatus({orderId: order.id, orderStatusInput: {status: 'ordered'}})}
-        />
-    );
+    return <PrimaryButton {...buttonState} icon="check" title={t('footer.markOrdered')} onPress={markOrdered} />;
 }

@@ -1,5 +1,5 @@
-import {useAppSelector} from '../../hooks/useAppSelector';
-import {selectUnsentEntries} from '../../store/selectors';
+import {selectUnsentEntries} from '../store/selectors';
+import {useAppSelector} from './useAppSelector';
 
 /** The ids of the items whose addition or change is delayed in the outbox. */
 export function useUnsentItemIds(): string[] {
