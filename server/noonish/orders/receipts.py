@@ -5,12 +5,13 @@ from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
 from uuid import UUID
 
+from fastapi import UploadFile
 from sqlalchemy import delete, func, select
 
 from noonish.errors import ApiError, ErrorCode, require_within_limit
 from noonish.groups.access import build_not_found_error
 from noonish.images import decode_image
-from noonish.limits import MAX_ORDER_RECEIPTS
+from noonish.limits import MAX_ORDER_RECEIPTS, MAX_UPLOAD_BYTES
 from noonish.orders.access import OrderContext
 from noonish.orders.models import OrderReceipt
 
@@ -21,8 +22,11 @@ JPEG_QUALITY = 80
 _image_executor = ThreadPoolExecutor(1, thread_name_prefix="receipt")
 
 
-async def encode_receipt(content: bytes) -> bytes:
+async def encode_receipt(photo: UploadFile) -> bytes:
     """Re-encode an upload as JPEG, which drops its metadata, including the location."""
+    content = await photo.read(MAX_UPLOAD_BYTES + 1)
+    if len(content) > MAX_UPLOAD_BYTES:
+        raise ApiError(ErrorCode.PAYLOAD_TOO_LARGE, f"photo exceeds the limit of {MAX_UPLOAD_BYTES} bytes")
     return await asyncio.get_running_loop().run_in_executor(_image_executor, _encode_jpeg, content)
 
 

@@ -101,7 +101,7 @@ async def add_order_message(context: OrderWriteContext, body: schemas.MessageInp
 @router.post("/orders/{order_id}/receipts", status_code=201)
 async def add_receipt(authorizer: Authorizer, order_id: UUID, photo: UploadFile) -> schemas.OrderReceipt:
     # Encoding comes first, so that it holds neither the group lock nor a connection.
-    jpeg_content = await receipts.encode_receipt(await photo.read())
+    jpeg_content = await receipts.encode_receipt(photo)
     context = await authorize_order_write(authorizer, order_id)
     return schemas.OrderReceipt.model_validate(await receipts.add_receipt(context, jpeg_content))
 

@@ -1,0 +1,76 @@
+import pytest
+
+from noonish.orders.jobs import lock_due_orders
+from tests.support.api_client import expect_error
+from tests.support.database import get_notified_user_ids
+
+
+@pytest.mark.usefixtures("item_id")
+@pytest.mark.parametrize(("seconds", "expected_status"), [(30 * 60 - 1, "collecting"), (30 * 60, "locked")])
+async def test_job_locks_an_order_at_its_deadline(get_order, services, clock, seconds, expected_status):
+    clock.advance_time(seconds=seconds)
+
+    await lock_due_orders(services)
+
+    assert (await get_order())["status"] == expected_status
+
+
+async def test_job_cancels_an_empty_order(get_order, services, clock):
+    clock.advance_time(minutes=30)
+
+    await lock_due_orders(services)
+
+    assert (await get_order())["status"] == "cancelled"
+
+
+@pytest.mark.usefixtures("item_id")
+async def test_job_notifies_the_orderer_and_the_item_owners(office, services, clock):
+    clock.advance_time(minutes=30)
+
+    await lock_due_orders(services)
+
+    assert await get_notified_user_ids(services, "order_locked") == sorted([office.ben.id, office.cara.id])
+
+
+async def test_item_is_refused_from_the_deadline_without_the_job(office, order, clock):
+    clock.advance_time(minutes=30)
+
+    with expect_error("order_locked"):
+        await office.add_item(office.cara, order)
+
+
+async def test_extended_order_accepts_items_after_its_first_deadline(office, order, order_path, get_order, services):
+    await office.ben.patch(order_path, {"deadline": services.clock.format_instant_after(minutes=45)})
+    services.clock.advance_time(minutes=40)
+    await lock_due_orders(services)
+
+    await office.add_item(office.cara, order)
+
+    assert len((await get_order())["items"]) == 1
+
+
+async def test_deadline_of_a_locked_order_changes_only_by_reopening(office, order_path, clock):
+    clock.advance_time(minutes=30)
+
+    with expect_error("order_locked"):
+        await office.ben.patch(order_path, {"deadline": clock.format_instant_after(minutes=10)})
+
+
+@pytest.mark.usefixtures("item_id")
+async def test_reopened_order_accepts_items(office, order, order_path, get_order, services, clock):
+    clock.advance_time(minutes=30)
+    await lock_due_orders(services)
+    body = {"status": "collecting", "deadline": clock.format_instant_after(minutes=10)}
+
+    await office.ben.put(f"{order_path}/status", body)
+    await office.add_item(office.anna, order)
+
+    assert len((await get_order())["items"]) == 2
+
+
+async def test_reopening_before_the_job_has_run_keeps_an_empty_order(office, order_path, clock):
+    clock.advance_time(minutes=30)
+
+    order = await office.ben.put(f"{order_path}/status", {"status": "collecting", "deadline": "2027-01-11T08:45:00Z"})
+
+    assert (order["status"], order["deadline"]) == ("collecting", "2027-01-11T08:45:00Z")

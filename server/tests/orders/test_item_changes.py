@@ -1,0 +1,93 @@
+from uuid import uuid4
+
+import pytest
+
+from tests.support.api_client import expect_error
+from tests.support.database import get_notified_user_ids
+
+CHANGE_KINDS = ["added", "removed", "price_changed"]
+
+
+def build_member_item(member):
+    return {"clientId": str(uuid4()), "userId": member.id, "customName": "Soup", "unitPriceCents": 800, "quantity": 1}
+
+
+@pytest.fixture
+def change_item(office, order_path, item_id):
+    """Send the request for one kind of change to the items of cara."""
+    requests = {
+        "added": ("POST", f"{order_path}/items", build_member_item(office.cara)),
+        "removed": ("DELETE", f"{order_path}/items/{item_id}"),
+        "price_changed": ("PUT", f"{order_path}/item-prices", {"itemIds": [item_id], "unitPriceCents": 950}),
+    }
+    return lambda member, kind: member.send_request(*requests[kind])
+
+
+@pytest.mark.parametrize(("kind", "expected_totals"), [("added", [1600]), ("removed", []), ("price_changed", [950])])
+async def test_change_after_delivery_updates_the_share(office, order, change_item, get_order, kind, expected_totals):
+    await office.set_status(office.ben, order, "locked", "delivered")
+
+    await change_item(office.ben, kind)
+
+    assert [share["totalCents"] for share in (await get_order())["shares"]] == expected_totals
+
+
+@pytest.mark.parametrize("kind", CHANGE_KINDS)
+async def test_change_records_its_actor_and_the_previous_price(office, change_item, get_order, kind):
+    await change_item(office.ben, kind)
+
+    [change] = (await get_order())["itemChanges"]
+    assert (change["kind"], change["actorId"], change["userId"]) == (kind, office.ben.id, office.cara.id)
+    assert (change["itemName"], change["unitPriceCents"]) == ("Soup", 800)
+
+
+@pytest.mark.parametrize("kind", CHANGE_KINDS)
+async def test_change_notifies_the_owner(office, change_item, services, kind):
+    await change_item(office.ben, kind)
+
+    assert await get_notified_user_ids(services, "item_changed") == [office.cara.id]
+
+
+@pytest.mark.parametrize("kind", CHANGE_KINDS)
+async def test_only_the_orderer_makes_a_change(office, change_item, kind):
+    with expect_error("orderer_required"):
+        await change_item(office.anna, kind)
+
+
+@pytest.mark.parametrize("kind", CHANGE_KINDS)
+async def test_change_after_settlement_is_refused(office, order, change_item, kind):
+    await office.set_status(office.ben, order, "locked", "delivered")
+    await office.settle_order(office.ben, order)
+
+    with expect_error("order_settled"):
+        await change_item(office.ben, kind)
+
+
+@pytest.mark.parametrize("kind", ["added", "price_changed"])
+async def test_repeated_change_has_no_further_effect(office, change_item, get_order, kind):
+    await change_item(office.ben, kind)
+    expected_order = await get_order()
+
+    await change_item(office.ben, kind)
+
+    assert await get_order() == expected_order
+
+
+async def test_change_to_the_orderers_own_items_is_not_recorded(office, order_path, get_order):
+    await office.ben.post(f"{order_path}/items", build_member_item(office.ben))
+
+    assert (await get_order())["itemChanges"] == []
+
+
+async def test_item_for_a_non_member_is_refused(office, order_path, sign_in):
+    non_member = await sign_in("dan@other.example")
+
+    with expect_error("member_inactive"):
+        await office.ben.post(f"{order_path}/items", build_member_item(non_member))
+
+
+async def test_item_of_another_order_cannot_be_changed(office, item_id):
+    other_order = await office.start_order(office.anna)
+
+    with expect_error("item_removed"):
+        await office.anna.delete(f"/orders/{other_order['id']}/items/{item_id}")
