@@ -10,7 +10,7 @@ from noonish.errors import ApiError, ErrorCode
 from noonish.groups.access import GroupAuthorizer, MemberContext, build_not_found_error
 from noonish.groups.opt_outs import get_participating_user_ids
 from noonish.ledger.models import PaymentRequest, PaymentRequestStatus
-from noonish.notifications.kinds import NotificationEvent, NotificationKind
+from noonish.notifications.kinds import NotificationEvent
 from noonish.notifications.queue import enqueue_notification
 from noonish.notifications.schemas import ReminderInput
 from noonish.orders.access import OrderContext, authorize_order_read, require_status
@@ -26,7 +26,7 @@ async def send_reminder(services: Services, authorizer: GroupAuthorizer, group_i
     """A reminder changes nothing in Today, so it takes no group lock."""
     context = await authorizer.authorize_read(group_id, include_former=True)
     limit_subject = f"{group_id}:{context.actor_id}:{values.user_id}:{values.kind}"
-    if values.kind == NotificationKind.PAYMENT_WAITING:
+    if values.kind == "payment_waiting":
         request_id = await _get_unpaid_request_id(context, values.user_id)
         await PAYMENT_REMINDERS.record_hit(services, limit_subject)
         enqueue_notification(
@@ -62,7 +62,7 @@ async def _authorize_orderer(authorizer: GroupAuthorizer, group_id: UUID, values
 async def _get_order_event(context: OrderContext, values: ReminderInput) -> NotificationEvent:
     order, user_id = context.order, values.user_id
     items = [item for item in order.items if item.user_id == user_id]
-    if values.kind == NotificationKind.ORDER_UPDATE:
+    if values.kind == "order_update":
         require_status(order, [OrderStatus.DELIVERED])
         if all(item.arrived_quantity is not None for item in items):
             raise ApiError(ErrorCode.REMINDER_NOT_NEEDED, f"user {user_id} has no unchecked item")
