@@ -591,6 +591,12 @@ const injectedRtkApi = api
                 query: () => ({url: `/me/export`}),
                 providesTags: ['account'],
             }),
+            exportReceipt: build.query<ExportReceiptApiResponse, ExportReceiptApiArg>({
+                query: queryArg => ({
+                    url: `/me/export/receipts/${encodeURIComponent(String(queryArg.receiptId))}`,
+                }),
+                providesTags: ['account'],
+            }),
             getDeletionBlockers: build.query<GetDeletionBlockersApiResponse, GetDeletionBlockersApiArg>({
                 query: () => ({url: `/me/deletion-blockers`}),
                 providesTags: ['account'],
@@ -973,6 +979,10 @@ export type UnblockUserApiArg = {
 };
 export type ExportUserDataApiResponse = /** status 200 Successful Response */ DataExport;
 export type ExportUserDataApiArg = void;
+export type ExportReceiptApiResponse = /** status 200 Successful Response */ ExportedPhoto;
+export type ExportReceiptApiArg = {
+    receiptId: string;
+};
 export type GetDeletionBlockersApiResponse = /** status 200 Successful Response */ DeletionBlockers;
 export type GetDeletionBlockersApiArg = void;
 export type CreateReportApiResponse = unknown;
@@ -1850,18 +1860,32 @@ export type ExportedLedgerEntry = {
     note: string | null;
     orderId: string | null;
 };
+export type ExportedReceipt = {
+    orderId: string;
+    date: string;
+    groupName: string;
+    restaurantName: string;
+    orderStatus: OrderStatus;
+    id: string;
+    createdAt: string;
+};
 export type DataExport = {
     profile: {
         [key: string]: unknown;
     };
     orderItems: ExportedOrderItem[];
     ledgerEntries: ExportedLedgerEntry[];
+    /** export_receipt returns each photo */
+    receipts: ExportedReceipt[];
     /** By collection name, in kebab case */
     otherRecords: {
         [key: string]: {
             [key: string]: unknown;
         }[];
     };
+};
+export type ExportedPhoto = {
+    jpegBase64: string;
 };
 export type OpenBalance = {
     groupId: string;
@@ -1903,10 +1927,8 @@ export type Report = {
     reportedText: string;
     /** null for a restaurant */
     reportedUser: UserSummary | null;
-    /** null if the caller is reportedUser, or the account is deleted */
-    reporter: UserSummary | null;
     reason: ReportReason;
-    /** null whenever reporter is null */
+    /** Hidden from reportedUser, because it can identify the reporter */
     comment: string | null;
     createdAt: string;
     /** null while the report is open */
