@@ -6,6 +6,9 @@ import {makeStyles} from '../styles/makeStyles';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 
+/** "59 min". With hours, the large font would leave too little room beside the pill. */
+const MAX_LARGE_TEXT_LENGTH = 7;
+
 interface CountdownPillProps {
     minutesLeft: number;
     /** Follows the duration. Defaults to "left". */
@@ -26,7 +29,9 @@ export function CountdownPill({minutesLeft, caption, large}: CountdownPillProps)
             aria-label={`${duration} ${captionText}`}
             style={[styles.container, large ? styles.large : styles.pill]}>
             {!large && <Icon name="timer" size="sm" color="onInverse" />}
-            <AppText variant={large ? 'amountLarge' : 'amount'} color="onInverse">
+            <AppText
+                variant={large && duration.length <= MAX_LARGE_TEXT_LENGTH ? 'amountLarge' : 'amount'}
+                color="onInverse">
                 {duration}
             </AppText>
             <AppText variant={large ? 'caption' : 'secondary'} color="onInverseSecondary">

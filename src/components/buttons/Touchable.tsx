@@ -1,8 +1,9 @@
-import type {ReactElement} from 'react';
-import {Pressable, type PressableProps, type StyleProp, type ViewStyle} from 'react-native';
+import type {ReactElement, Ref} from 'react';
+import {Pressable, type PressableProps, type StyleProp, type View, type ViewStyle} from 'react-native';
 import {pressedStyle} from '../../styles/motion';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
+    ref?: Ref<View>;
     style?: StyleProp<ViewStyle>;
 }
 

@@ -1,17 +1,20 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, type ReactNode, useEffect, useRef, useState} from 'react';
 import {ScrollView, StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {isMotionReduced} from '../../styles/motion';
 
-const MAX_FIXED_OPTION_COUNT = 3;
+export const MAX_FIXED_OPTION_COUNT = 3;
 
 interface OptionGroupProps {
     role: 'radiogroup' | 'tablist';
     label: string;
     style: StyleProp<ViewStyle>;
+    /** The child that a scrolling row keeps in its centre. */
+    selectedView?: View | null;
     children: ReactElement[];
 }
 
 /** A row of options that scrolls when it has more than three. */
-export function OptionGroup({role, label, style, children}: OptionGroupProps): ReactElement {
+export function OptionGroup({role, label, style, selectedView, children}: OptionGroupProps): ReactElement {
     const options = (
         <View role={role} aria-label={label} style={styles.options}>
             {children}
@@ -20,17 +23,39 @@ export function OptionGroup({role, label, style, children}: OptionGroupProps): R
     return (
         <View style={style}>
             {children.length > MAX_FIXED_OPTION_COUNT ? (
-                <ScrollView
-                    horizontal
-                    showsHorizontalScrollIndicator={false}
-                    keyboardShouldPersistTaps="handled"
-                    contentContainerStyle={styles.options}>
-                    {options}
-                </ScrollView>
+                <CenteringScrollView targetView={selectedView}>{options}</CenteringScrollView>
             ) : (
                 options
             )}
         </View>
+    );
+}
+
+function CenteringScrollView({targetView, children}: {targetView?: View | null; children: ReactNode}): ReactElement {
+    const scrollRef = useRef<ScrollView>(null);
+    const contentRef = useRef<View>(null);
+    const [visibleWidth, setVisibleWidth] = useState(0);
+
+    useEffect(() => {
+        if (contentRef.current && visibleWidth > 0) {
+            targetView?.measureLayout(contentRef.current, (left, _top, width) =>
+                scrollRef.current?.scrollTo({x: left - (visibleWidth - width) / 2, animated: !isMotionReduced()}),
+            );
+        }
+    }, [targetView, visibleWidth]);
+
+    return (
+        <ScrollView
+            ref={scrollRef}
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.options}
+            onLayout={event => setVisibleWidth(event.nativeEvent.layout.width)}>
+            <View ref={contentRef} collapsable={false} style={styles.options}>
+                {children}
+            </View>
+        </ScrollView>
     );
 }
 

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {View} from 'react-native';
 import {makeStyles} from '../../styles/makeStyles';
 import {Touchable} from '../buttons/Touchable';
@@ -15,13 +15,15 @@ export function SegmentedControl<Value extends string | number | null>({
     onChange,
 }: OptionProps<Value>): ReactElement {
     const styles = useStyles();
+    const [selectedView, setSelectedView] = useState<View | null>(null);
     return (
-        <OptionGroup role="radiogroup" label={label} style={styles.track}>
+        <OptionGroup role="radiogroup" label={label} style={styles.track} selectedView={selectedView}>
             {options.map((option, index) => {
                 const isSelected = option.value === value;
                 return (
                     <Touchable
                         key={String(option.value)}
+                        ref={isSelected ? setSelectedView : undefined}
                         role="radio"
                         aria-label={option.label}
                         aria-checked={isSelected}
