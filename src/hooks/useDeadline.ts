@@ -17,7 +17,10 @@ export function useMinutesLeft(deadline: string): number {
 }
 
 /** Renders its component once, when `deadline` passes. */
-export function useHasPassed(deadline: string): boolean {
+export function useHasPassed(deadline: string | undefined): boolean {
     const getServerTime = useServerClock();
-    return useSyncExternalStore(subscribeToSeconds, () => moment(deadline).isSameOrBefore(getServerTime()));
+    return useSyncExternalStore(
+        subscribeToSeconds,
+        () => deadline !== undefined && moment(deadline).isSameOrBefore(getServerTime()),
+    );
 }

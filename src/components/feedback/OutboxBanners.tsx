@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {useAppSelector} from '../../hooks/useAppSelector';
+import {useHasPassed} from '../../hooks/useDeadline';
 import {useFormatters} from '../../hooks/useFormatters';
 import {removeEntries} from '../../store/outboxSlice';
 import {selectIsOnline, selectRejectedEntries, selectUnsentEntries} from '../../store/selectors';
@@ -21,6 +22,7 @@ export function OutboxBanners({deadline, error}: OutboxBannersProps): ReactEleme
     const {formatTime} = useFormatters();
     const dispatch = useAppDispatch();
     const isOnline = useAppSelector(selectIsOnline);
+    const hasDeadlinePassed = useHasPassed(deadline);
     const unsentCount = useAppSelector(selectUnsentEntries).length;
     const rejectedEntries = useAppSelector(selectRejectedEntries);
     return (
@@ -31,7 +33,7 @@ export function OutboxBanners({deadline, error}: OutboxBannersProps): ReactEleme
                     icon={isOnline ? 'clock' : 'wifi-off'}
                     title={t(isOnline ? 'unsent.online' : 'unsent.offline', {count: unsentCount})}
                     message={
-                        !isOnline && deadline
+                        !isOnline && deadline && !hasDeadlinePassed
                             ? t('unsent.reconnectBefore', {time: formatTime(deadline), count: unsentCount})
                             : t('unsent.retrying')
                     }
