@@ -51,7 +51,7 @@ export function OptOutRow({today, order}: OptOutRowProps): ReactElement {
                 type="switch"
                 icon="utensils-crossed"
                 title={t(order ? 'optOut.order' : 'optOut.day')}
-                subtitle={isUnsent && <UnsentLabel />}
+                subtitle={isUnsent ? <UnsentLabel /> : isOptedOut && t('optOut.active')}
                 checked={isOptedOut}
                 onChange={changeOptOut}
             />

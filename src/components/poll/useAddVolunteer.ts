@@ -16,10 +16,10 @@ export function useAddVolunteer({today, poll}: PollProps): [addVolunteer: AddVol
     const [sendRequest, isPending] = useApiMutation(api.endpoints.addVolunteer);
 
     async function addVolunteer({id: optionId}: PollOption): Promise<void> {
-        if (listVotedOptions(poll, userId).length === 0) {
+        const hasVoted = listVotedOptions(poll, userId).length > 0;
+        if ((await sendRequest({optionId})) && !hasVoted) {
             dispatch(addVote(today.groupId, optionId));
         }
-        await sendRequest({optionId});
     }
     return [addVolunteer, isPending];
 }

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import type {UserSummary} from '../../definitions/api';
+import {sortUserFirst} from '../../entities/poll';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useUserNames} from '../../hooks/useUserNames';
@@ -15,14 +16,14 @@ export interface Voters {
 }
 
 /** The option's voters, the current user first. */
-export function useVoters({today, option}: PollOptionProps): Voters {
+export function useVoters({today, poll, option}: PollOptionProps): Voters {
     const {t} = useTranslation('poll');
     const {formatList} = useFormatters();
     const {getName, getUser} = useUserNames(today.members);
-    const userId = useCurrentUser().id;
-    const voterIds = [...option.voterIds.filter(id => id === userId), ...option.voterIds.filter(id => id !== userId)];
+    const voterIds = sortUserFirst(option.voterIds, useCurrentUser().id);
+    const emptyText = t(`option.noVotes.${poll.status}`);
     return {
         users: voterIds.map(getUser),
-        text: voterIds.length > 0 ? formatList(voterIds.map(getName), MAX_NAME_COUNT) : t('option.noVotes'),
+        text: voterIds.length > 0 ? formatList(voterIds.map(getName), MAX_NAME_COUNT) : emptyText,
     };
 }

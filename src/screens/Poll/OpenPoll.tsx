@@ -10,11 +10,12 @@ import {OutboxBanners} from '../../components/feedback/OutboxBanners';
 import type {FooterProps} from '../../components/layout/BottomActionBar';
 import {Row} from '../../components/layout/Row';
 import {Screen} from '../../components/layout/Screen';
-import {OptInFooter} from '../../components/optOut/OptInFooter';
+import {Stack} from '../../components/layout/Stack';
+import {OptInButton} from '../../components/optOut/OptInButton';
 import {OptOutRow} from '../../components/optOut/OptOutRow';
-import {ParticipationCard} from '../../components/poll/ParticipationCard';
 import {PollEndedState} from '../../components/poll/PollEndedState';
 import type {PollProps} from '../../components/poll/PollProps';
+import {useParticipation} from '../../components/poll/useParticipation';
 import {usePollAction} from '../../components/poll/usePollAction';
 import type {Today} from '../../definitions/api';
 import type {QueryState} from '../../definitions/QueryState';
@@ -22,9 +23,10 @@ import {hasOptedOut} from '../../entities/orderMember';
 import {getPollStep} from '../../entities/poll';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useHasPassed} from '../../hooks/useDeadline';
+import {NonVotersCard} from './NonVotersCard';
 import {PollOptionCard} from './PollOptionCard';
 
-const MAX_UNANSWERED_NAME_COUNT = 40;
+const MIN_HEADING_WIDTH = 180;
 
 export function OpenPoll({query, ...props}: PollProps & {query: QueryState<Today>}): ReactElement {
     const {deadline} = props.poll;
@@ -32,7 +34,7 @@ export function OpenPoll({query, ...props}: PollProps & {query: QueryState<Today
     const footerProps = useFooterProps(props);
     return (
         <Screen {...(!hasEnded && footerProps)} onRefresh={query.refetch}>
-            <OutboxBanners deadline={hasEnded ? undefined : deadline} error={query.error} />
+            <OutboxBanners deadline={deadline} error={query.error} />
             {hasEnded ? <PollEndedState /> : <VotingContent {...props} />}
         </Screen>
     );
@@ -44,20 +46,26 @@ function useFooterProps({today, poll}: PollProps): FooterProps {
     const step = getPollStep(today, poll, userId);
     const action = usePollAction({today, poll}, step);
     if (hasOptedOut(today, userId)) {
-        return {footer: <OptInFooter today={today} />};
+        return {footer: <OptInButton today={today} />};
     }
     return step.type === 'vote' ? {footerHint: t(`hint.${poll.voteMode}`)} : {footer: <PrimaryButton {...action} />};
 }
 
 function VotingContent({today, poll}: PollProps): ReactElement {
     const {t} = useTranslation('poll');
+    const {summary} = useParticipation({today, poll});
     const addOptionAction = usePollAction({today, poll}, {type: 'addOption'});
     return (
         <>
-            <Row wrap justify="space-between">
-                <AppText role="heading" variant="title">
-                    {t(`heading.${poll.voteMode}`)}
-                </AppText>
+            <Row wrap>
+                <Stack grow gap="xxs" minWidth={MIN_HEADING_WIDTH}>
+                    <AppText role="heading" variant="title">
+                        {t(`heading.${poll.voteMode}`)}
+                    </AppText>
+                    <AppText variant="secondary" color="textSecondary">
+                        {summary}
+                    </AppText>
+                </Stack>
                 <Countdown deadline={poll.deadline} />
             </Row>
             {poll.options.map(option => (
@@ -69,9 +77,7 @@ function VotingContent({today, poll}: PollProps): ReactElement {
                 <EmptyState illustration="noRestaurants" title={t('empty.title')} message={t('empty.message')} />
             )}
             <OptOutRow today={today} />
-            {poll.options.length > 0 && (
-                <ParticipationCard today={today} poll={poll} maxNameCount={MAX_UNANSWERED_NAME_COUNT} />
-            )}
+            {poll.options.length > 0 && <NonVotersCard today={today} poll={poll} />}
         </>
     );
 }

@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {TextButton} from '../../components/buttons/TextButton';
+import {CompactButton} from '../../components/buttons/CompactButton';
 import {Touchable} from '../../components/buttons/Touchable';
 import {SelectionMark} from '../../components/controls/SelectionMark';
 import {IconLabel} from '../../components/IconLabel';
@@ -81,9 +81,8 @@ function VolunteerButton({option, ...pollProps}: PollOptionProps): ReactElement 
     const {t} = useTranslation('poll');
     const [addVolunteer, isPending] = useAddVolunteer(pollProps);
     return (
-        <TextButton
-            icon="hand"
-            tone={needsVolunteer(option) ? 'neutral' : 'accent'}
+        <CompactButton
+            variant={needsVolunteer(option) ? 'surface' : 'soft'}
             title={t('volunteer.add')}
             label={t('volunteer.addLabel', {restaurant: option.restaurant.name})}
             busy={isPending}
@@ -96,7 +95,7 @@ function WithdrawButton({option}: PollOptionProps): ReactElement {
     const {t} = useTranslation('poll');
     const [removeVolunteer, isPending] = useApiMutation(api.endpoints.removeVolunteer);
     return (
-        <TextButton
+        <CompactButton
             title={t('volunteer.remove')}
             label={t('volunteer.removeLabel', {restaurant: option.restaurant.name})}
             busy={isPending}
@@ -110,7 +109,7 @@ function DetailRow({tone, trailing, children}: {tone?: Tone; trailing: ReactNode
     return (
         <CardSection tone={tone} justify="center" style={styles.detail}>
             <Row wrap>
-                <Stack grow minWidth={MIN_LABEL_WIDTH} style={styles.detailLabel}>
+                <Stack grow minWidth={MIN_LABEL_WIDTH}>
                     {children}
                 </Stack>
                 {trailing}
@@ -122,6 +121,5 @@ function DetailRow({tone, trailing, children}: {tone?: Tone; trailing: ReactNode
 const useStyles = makeStyles(({sizes, spacing}) => ({
     // The card clips its rows, so the keyboard focus ring is drawn inside.
     toggle: {outlineOffset: -spacing.xs},
-    detail: {minHeight: sizes.touchTarget, paddingVertical: 0},
-    detailLabel: {paddingVertical: spacing.sm},
+    detail: {minHeight: sizes.touchTarget, paddingVertical: spacing.sm},
 }));

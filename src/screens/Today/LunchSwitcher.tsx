@@ -1,8 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {AppText} from '../../components/AppText';
+import {MAX_FIXED_OPTION_COUNT} from '../../components/controls/OptionGroup';
 import type {Option} from '../../components/controls/OptionProps';
 import {SegmentedControl} from '../../components/controls/SegmentedControl';
+import {Stack} from '../../components/layout/Stack';
 import {isPoll, type Lunch} from '../../entities/lunch';
 import {useFormatters} from '../../hooks/useFormatters';
 
@@ -27,11 +30,18 @@ export function LunchSwitcher({lunches, selectedId, onSelect}: LunchSwitcherProp
     }
 
     return (
-        <SegmentedControl
-            label={t('switcher.label')}
-            options={lunches.map(getOption)}
-            value={selectedId}
-            onChange={onSelect}
-        />
+        <Stack gap="xs">
+            {lunches.length > MAX_FIXED_OPTION_COUNT && (
+                <AppText variant="caption" color="textSecondary">
+                    {t('switcher.count', {count: lunches.length})}
+                </AppText>
+            )}
+            <SegmentedControl
+                label={t('switcher.label')}
+                options={lunches.map(getOption)}
+                value={selectedId}
+                onChange={onSelect}
+            />
+        </Stack>
     );
 }

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 
 import {PrimaryButton} from '../../components/buttons/PrimaryButton';
-import {OptInFooter} from '../../components/optOut/OptInFooter';
+import {OptInButton} from '../../components/optOut/OptInButton';
 import type {Today} from '../../definitions/api';
 import type {TodayAction} from '../../entities/todayAction';
 import {useSetupActions} from './NoLunch/useSetupActions';
@@ -18,7 +18,7 @@ export function TodayFooter({today, action}: {today: Today; action: TodayAction}
         case 'order':
             return <OrderFooter key={action.order.id} order={action.order} />;
         case 'optIn':
-            return <OptInFooter today={today} />;
+            return <OptInButton today={today} />;
         case 'setup':
             return <PrimaryButton {...setupActions[action.stepName]} />;
         case 'startOrder':

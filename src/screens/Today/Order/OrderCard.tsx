@@ -15,6 +15,7 @@ import {MinimumOrderProgress} from '../../../components/order/MinimumOrderProgre
 import {StatusStepper} from '../../../components/order/StatusStepper';
 import type {Order, OrderStatus} from '../../../definitions/api';
 import {isUnplaced, listOwnerIds} from '../../../entities/order';
+import {useFormatters} from '../../../hooks/useFormatters';
 import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 import {useNavigator} from '../../../hooks/useNavigator';
 import {useUserNames} from '../../../hooks/useUserNames';
@@ -45,12 +46,15 @@ export function OrderCard({order, status}: OrderCardProps): ReactElement {
 }
 
 function OrderHeader({order, status}: OrderCardProps): ReactElement {
+    const {t} = useTranslation('today');
+    const {formatTimeOfDay} = useFormatters();
     const {colors, cuisineTints, sizes} = useAppTheme();
     const styles = useStyles();
     const navigator = useNavigator();
     const isNarrow = useIsNarrowLayout();
     const {title, subtitle} = useOrderHeadline(order, status);
     const {cuisine} = order.restaurant;
+    const isAwaitingPickup = order.mode === 'pickup' && (isUnplaced(status) || status === 'ordered');
     const backgroundColor = status === 'cancelled' ? colors.surfaceMuted : cuisineTints[cuisine];
     return (
         <Touchable
@@ -63,6 +67,14 @@ function OrderHeader({order, status}: OrderCardProps): ReactElement {
                     </AppText>
                     <AppText variant="secondary">{subtitle}</AppText>
                 </Stack>
+                {isAwaitingPickup && order.pickupTime && (
+                    <IconLabel
+                        icon="footprints"
+                        variant="bodyStrong"
+                        color="textPrimary"
+                        text={t('order.pickupAt', {time: formatTimeOfDay(order.pickupTime)})}
+                    />
+                )}
                 {status === 'collecting' && <Countdown deadline={order.deadline} />}
             </Stack>
             <Illustration name={cuisine} width={isNarrow ? sizes.cuisineTile.md : ILLUSTRATION_WIDTH} />

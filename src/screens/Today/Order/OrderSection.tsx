@@ -1,12 +1,14 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 
+import {Banner} from '../../../components/feedback/Banner';
 import {OptOutRow} from '../../../components/optOut/OptOutRow';
 import {HandoverBanner} from '../../../components/order/HandoverBanner';
 import {ItemChangeNotices} from '../../../components/order/ItemChangeNotices';
 import {PreviousItemsCard} from '../../../components/order/PreviousItemsCard';
 import {UnreadMessageCard} from '../../../components/order/UnreadMessageCard';
 import type {Order, Today} from '../../../definitions/api';
-import {listUserItems} from '../../../entities/order';
+import {isUnplaced, listUserItems} from '../../../entities/order';
 import {hasOptedOut} from '../../../entities/orderMember';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useOrderStatus} from '../../../hooks/useOrderStatus';
@@ -24,6 +26,7 @@ interface OrderSectionProps {
 }
 
 export function OrderSection({today, order, isInDetailColumn}: OrderSectionProps): ReactElement {
+    const {t} = useTranslation('today');
     const userId = useCurrentUser().id;
     const status = useOrderStatus(order);
     const hasItems = listUserItems(order, userId).length > 0;
@@ -37,7 +40,7 @@ export function OrderSection({today, order, isInDetailColumn}: OrderSectionProps
             {!isInDetailColumn && (
                 <>
                     <HandoverBanner order={order} />
-                    <OrderNotice order={order} status={status} isOptedOut={isOptedOut} />
+                    <OrderNotice order={order} status={status} />
                     <UnreadMessageCard order={order} />
                     <ItemChangeNotices order={order} />
                     {!hasItems && !isOptedOut && <PreviousItemsCard order={order} />}
@@ -46,6 +49,13 @@ export function OrderSection({today, order, isInDetailColumn}: OrderSectionProps
             {hasItems && !isCancelled && !isBesideMenu && <OwnItemsCard order={order} />}
             {status === 'delivered' && <ArrivalCard order={order} />}
             {status === 'collecting' && <OptOutRow today={today} />}
+            {isOptedOut && order.ordererId === userId && isUnplaced(status) && (
+                <Banner
+                    tone="warning"
+                    title={t('notices.optedOutOrderer.title')}
+                    message={t('notices.optedOutOrderer.message')}
+                />
+            )}
             {!isCancelled && !isBesideMemberList && <OtherItemsCard order={order} />}
         </>
     );

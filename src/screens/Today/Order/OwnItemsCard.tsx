@@ -12,7 +12,7 @@ import type {Order, OrderItem} from '../../../definitions/api';
 import {formatQuantityAndName, listUserItems} from '../../../entities/order';
 import {getArrivalStatus, getChargedCents} from '../../../entities/orderArrival';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
-import {useIsUnsent} from '../../../hooks/useIsUnsent';
+import {useUnsentItemIds} from '../../../hooks/useUnsentItemIds';
 import {OwnShareRow} from './OwnShareRow';
 
 export function OwnItemsCard({order}: {order: Order}): ReactElement {
@@ -35,7 +35,7 @@ export function OwnItemsCard({order}: {order: Order}): ReactElement {
 
 function OwnItemRow({item}: {item: OrderItem}): ReactElement {
     const {t} = useTranslation('today');
-    const isUnsent = useIsUnsent(({clientId, op}) => ('itemId' in op ? op.itemId : clientId) === item.id);
+    const isUnsent = useUnsentItemIds().includes(item.id);
     const arrivalStatus = getArrivalStatus(item);
     return (
         <Stack gap="none">

@@ -11,20 +11,14 @@ interface OrderHeadline {
     subtitle: string;
 }
 
-function joinDetails(...details: (string | false)[]): string {
-    return details.filter(Boolean).join(' · ');
-}
-
 /** The title is the restaurant until the order is placed. From then on, its members see the status there. */
 export function useOrderHeadline(order: Order, status: OrderStatus): OrderHeadline {
     const {t} = useTranslation(['today', 'order']);
     const {formatTime, formatTimeOfDay} = useFormatters();
     const {getName} = useUserNames(order.users);
     const userId = useCurrentUser().id;
-    const {restaurant, ordererId, mode, pickupTime, deliveredAt} = order;
-    const isPickup = mode === 'pickup';
-    const modeText =
-        isPickup && pickupTime ? t('order.pickupAt', {time: formatTimeOfDay(pickupTime)}) : t(`order:mode.${mode}`);
+    const {restaurant, ordererId, mode, deliveredAt} = order;
+    const modeText = t(`order:mode.${mode}`);
 
     function describeStatus(activeStatus: Exclude<OrderStatus, 'cancelled'>): string {
         if (activeStatus === 'delivered') {
@@ -41,10 +35,10 @@ export function useOrderHeadline(order: Order, status: OrderStatus): OrderHeadli
         return {title: t('order.titles.cancelled'), subtitle: restaurant.name};
     }
     if (status === 'collecting' || status === 'locked') {
-        return {title: restaurant.name, subtitle: joinDetails(describeStatus(status), modeText)};
+        return {title: restaurant.name, subtitle: `${describeStatus(status)} · ${modeText}`};
     }
-    const details = joinDetails(describeStatus(status), status === 'ordered' && isPickup && modeText);
+    const details = describeStatus(status);
     return isOrderMember(order, userId)
-        ? {title: t(`order.titles.${status}`), subtitle: joinDetails(restaurant.name, details)}
+        ? {title: t(`order.titles.${status}`), subtitle: `${restaurant.name} · ${details}`}
         : {title: restaurant.name, subtitle: details};
 }

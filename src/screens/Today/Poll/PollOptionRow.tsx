@@ -34,11 +34,13 @@ export function PollOptionRow(props: PollOptionProps): ReactElement {
             <Row gap="md" padding="md">
                 <CuisineTile cuisine={option.restaurant.cuisine} size={isNarrow ? 'md' : 'lg'} />
                 <Stack grow gap="xxs">
-                    <AppText variant="heading">{option.restaurant.name}</AppText>
+                    <AppText variant="heading" numberOfLines={3}>
+                        {option.restaurant.name}
+                    </AppText>
                     <AppText
                         variant={hasWarning ? 'label' : 'secondary'}
                         color={hasWarning ? 'warning' : 'textSecondary'}>
-                        {voters.length > 0 || option.volunteerId ? volunteerText : t('option.noVotes')}
+                        {voters.length > 0 || option.volunteerId ? volunteerText : t('option.noVotes.open')}
                     </AppText>
                     {voters.length > 0 && (
                         <Row wrap style={styles.voters}>

@@ -10,16 +10,15 @@ import {ListItem} from '../../../components/layout/ListItem';
 import {Row} from '../../../components/layout/Row';
 import {Stack} from '../../../components/layout/Stack';
 import {OptOutRow} from '../../../components/optOut/OptOutRow';
-import {ParticipationCard} from '../../../components/poll/ParticipationCard';
 import {PollEndedState} from '../../../components/poll/PollEndedState';
 import type {PollProps} from '../../../components/poll/PollProps';
 import {useHasPassed} from '../../../hooks/useDeadline';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 import {useNavigator} from '../../../hooks/useNavigator';
+import {ParticipationCard} from './ParticipationCard';
 import {PollOptionRow} from './PollOptionRow';
 
-const MAX_UNANSWERED_NAME_COUNT = 3;
 const MIN_TITLE_WIDTH = 140;
 
 export function PollSection({today, poll}: PollProps): ReactElement {
@@ -53,7 +52,7 @@ export function PollSection({today, poll}: PollProps): ReactElement {
                     onPress={() => navigator.openDetail('Poll')}
                 />
             </ListCard>
-            {!isEmpty && <ParticipationCard today={today} poll={poll} maxNameCount={MAX_UNANSWERED_NAME_COUNT} />}
+            {!isEmpty && <ParticipationCard today={today} poll={poll} />}
             <OptOutRow today={today} />
         </>
     );
