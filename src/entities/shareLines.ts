@@ -47,11 +47,6 @@ export function listShareUserIds({ordererId, items, corrections}: Order, shares:
     return [...userIds].sort((left, right) => Number(right === ordererId) - Number(left === ordererId));
 }
 
-/** The server shows receipt photos only to these users. */
-export function isOrderMember({ordererId, paidById, items}: Order, userId: string): boolean {
-    return [ordererId, paidById, ...items.map(item => item.userId)].includes(userId);
-}
-
 /** True while the server's share lags behind the items, to which the outbox is applied. */
 export function isShareOutdated(order: Order, userId: string): boolean {
     return getChargedCents(listUserItems(order, userId)) !== (findShare(order, userId)?.itemsCents ?? 0);

@@ -1,16 +1,13 @@
 import pytest
 
 from tests.support.api_client import expect_error
+from tests.support.members import update_member
 from tests.support.money import add_correction, create_debt, report_payment, set_request_status
-
-
-async def remove_member(office, member):
-    await office.anna.patch(f"{office.path}/members/{member.id}", {"status": "removed"})
 
 
 async def test_removed_creditor_corrects_and_confirms_a_debt(office):
     order = await create_debt(office, office.cara, office.ben, 850)
-    await remove_member(office, office.ben)
+    await update_member(office, office.ben, status="removed")
 
     await add_correction(office.ben, order, office.cara, -100)
     assert await office.get_balances(office.ben) == {office.cara.id: 750}
@@ -22,7 +19,7 @@ async def test_removed_creditor_corrects_and_confirms_a_debt(office):
 @pytest.mark.parametrize("suffix", ["", "/today", "/members", "/restaurants"])
 async def test_removed_creditor_sees_nothing_else_of_the_group(office, suffix):
     await create_debt(office, office.cara, office.ben, 850)
-    await remove_member(office, office.ben)
+    await update_member(office, office.ben, status="removed")
 
     with expect_error("not_found"):
         await office.ben.get(f"{office.path}{suffix}")
@@ -30,7 +27,7 @@ async def test_removed_creditor_sees_nothing_else_of_the_group(office, suffix):
 
 async def test_removed_orderer_settles_a_placed_order(office):
     order = await office.create_delivered_order(office.ben, {office.cara: 850})
-    await remove_member(office, office.ben)
+    await update_member(office, office.ben, status="removed")
 
     await office.settle_order(office.ben, order)
 

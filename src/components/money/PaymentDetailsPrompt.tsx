@@ -4,7 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {hasPaymentMethod} from '../../entities/ledger';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useNavigator} from '../../hooks/useNavigator';
-import {Banner} from '../feedback/Banner';
+import {ListCard} from '../layout/ListCard';
+import {ListItem} from '../layout/ListItem';
 
 /** Asks a creditor who has no payment details to add them. */
 export function PaymentDetailsPrompt(): ReactElement | null {
@@ -15,12 +16,15 @@ export function PaymentDetailsPrompt(): ReactElement | null {
         return null;
     }
     return (
-        <Banner
-            tone="accent"
-            icon="qr-code"
-            title={t('detailsPrompt.title')}
-            message={t('detailsPrompt.message')}
-            action={{label: t('detailsPrompt.action'), onPress: () => navigator.showModal('PaymentDetails')}}
-        />
+        <ListCard>
+            <ListItem
+                tone="accent"
+                icon="landmark"
+                title={t('detailsPrompt.title')}
+                titleColor="accentText"
+                subtitle={t('detailsPrompt.message')}
+                onPress={() => navigator.showModal('PaymentDetails')}
+            />
+        </ListCard>
     );
 }

@@ -6,34 +6,40 @@ import {sumAmounts} from '../../entities/money';
 import {useApiMutation} from '../../hooks/useApiMutation';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useNavigator} from '../../hooks/useNavigator';
+import type {UserNames} from '../../hooks/useUserNames';
 import {api} from '../../services/api/api';
 import {PrimaryButton} from '../buttons/PrimaryButton';
 import {SecondaryButton} from '../buttons/SecondaryButton';
+
+const MAX_NAME_COUNT = 3;
 
 interface RequestPaymentButtonProps {
     groupId: string;
     /** The positive balances to request. */
     balances: Balance[];
+    names: UserNames;
     secondary?: boolean;
 }
 
-export function RequestPaymentButton({groupId, balances, secondary}: RequestPaymentButtonProps): ReactElement {
+export function RequestPaymentButton({groupId, balances, names, secondary}: RequestPaymentButtonProps): ReactElement {
     const {t} = useTranslation('ledger');
-    const {formatAmount} = useFormatters();
+    const {formatAmount, formatList} = useFormatters();
     const navigator = useNavigator();
     const [requestPayments, isPending] = useApiMutation(api.endpoints.requestPayments);
     const Button = secondary ? SecondaryButton : PrimaryButton;
+    const debtorIds = balances.map(({userId}) => userId);
+    const debtorNames = formatList(debtorIds.map(names.getName), MAX_NAME_COUNT);
 
     async function sendRequests(): Promise<void> {
-        const debtorIds = balances.map(({userId}) => userId);
         if (await requestPayments({groupId, paymentRequestsInput: {debtorIds}})) {
-            navigator.showSnackbar({message: t('request.sent', {count: debtorIds.length})});
+            navigator.showSnackbar({message: t('request.sent', {names: debtorNames})});
         }
     }
 
     return (
         <Button
-            title={t(balances.length > 1 ? 'request.fromEveryone' : 'request.payment')}
+            tone="accent"
+            title={balances.length > 1 ? t('request.fromEveryone') : t('request.fromMember', {name: debtorNames})}
             amount={formatAmount(sumAmounts(balances))}
             busy={isPending}
             onPress={sendRequests}

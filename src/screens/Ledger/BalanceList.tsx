@@ -39,7 +39,12 @@ export function BalanceList({ledger, query, selectedUserId}: BalanceListProps): 
         <PayButton creditorId={debt.userId} name={names.getName(debt.userId)} debtCents={-debt.amountCents} />
     );
     const requestButton = requestableBalances.length > 0 && (
-        <RequestPaymentButton groupId={groupId} balances={requestableBalances} secondary={debt !== undefined} />
+        <RequestPaymentButton
+            groupId={groupId}
+            balances={requestableBalances}
+            names={names}
+            secondary={debt !== undefined}
+        />
     );
     return (
         <Screen scroll={false} footer={payButton ?? requestButton}>

@@ -25,12 +25,12 @@ export function ShareRow({userId, names, share, correctionsCents = 0, onPress}: 
     const addends = [feesCents, differenceCents, correctionsCents]
         .filter(cents => cents !== 0)
         .map(cents => `${cents < 0 ? '-' : '+'}\u00a0${formatAmount(Math.abs(cents))}`);
-    const hasAmounts = share !== undefined || correctionsCents !== 0;
+    const sum = addends.length > 0 ? [formatAmount(itemsCents), ...addends].join(' ') : undefined;
     return (
         <ListItem
             leading={<Avatar person={names.getUser(userId)} size="md" />}
             title={names.getName(userId)}
-            subtitle={hasAmounts ? [formatAmount(itemsCents), ...addends].join(' ') : t('shares.nothingArrived')}
+            subtitle={share ? sum : (sum ?? t('shares.nothingArrived'))}
             trailing={<Amount cents={totalCents + correctionsCents} />}
             onPress={onPress}
         />

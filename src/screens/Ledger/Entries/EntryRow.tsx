@@ -18,6 +18,8 @@ export function EntryRow({entry, name}: {entry: LedgerEntry; name: string}): Rea
     const {kind, order, note, amountCents} = entry;
     const sign = amountCents > 0 ? 'positive' : 'negative';
     const isWriteOff = kind === 'write_off';
+    const title = order?.restaurantName ?? t(isWriteOff ? 'entries.writeOff' : 'entries.payment');
+    const description = t(kind === 'correction' ? 'entries.correction' : `entries.kinds.${kind}.${sign}`, {name});
     return (
         <ListItem
             leading={
@@ -27,8 +29,7 @@ export function EntryRow({entry, name}: {entry: LedgerEntry; name: string}): Rea
                     <IconTile icon={isWriteOff ? 'gift' : 'banknote'} />
                 )
             }
-            title={order?.restaurantName ?? t(isWriteOff ? 'entries.writeOff' : 'entries.payment')}
-            subtitle={t(`entries.kinds.${kind}.${sign}`, {name, note: note ?? t('entries.noNote')})}
+            {...(note ? {title: description, subtitle: note} : {title, subtitle: description})}
             trailing={
                 <Stack gap="none" align="flex-end">
                     <AppText variant="caption" color="textSecondary">

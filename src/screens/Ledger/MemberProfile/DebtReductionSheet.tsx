@@ -74,6 +74,8 @@ function DebtReductionForm({userId, kind, ledger, names}: DebtReductionParams & 
                 control={control}
                 name="amountCents"
                 compact={false}
+                textAlign="left"
+                textVariant="amountLarge"
                 label={t('pay.amount')}
                 hint={t('debtReduction.debt', {name, amount: formatAmount(debtCents)})}
             />

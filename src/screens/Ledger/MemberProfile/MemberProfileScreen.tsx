@@ -35,7 +35,9 @@ export function MemberProfileScreen({userId}: ScreenParams['MemberProfile']): Re
             );
         }
         const balances = listRequestableBalances(ledger).filter(balance => balance.userId === userId);
-        return balances.length > 0 ? <RequestPaymentButton groupId={group.id} balances={balances} /> : undefined;
+        return balances.length > 0 ? (
+            <RequestPaymentButton groupId={group.id} balances={balances} names={names} />
+        ) : undefined;
     }
 
     return (

@@ -13,6 +13,7 @@ import {Stack} from '../../../components/layout/Stack';
 import {LabeledAmount} from '../../../components/money/LabeledAmount';
 import {getBalanceCents, listPairRequests} from '../../../entities/ledger';
 import {findBankAccount} from '../../../entities/transfer';
+import {useCurrentGroup} from '../../../hooks/useCurrentGroup';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useNavigator} from '../../../hooks/useNavigator';
 import {BankAccountRows} from '../BankAccountRows';
@@ -22,6 +23,8 @@ import type {CounterpartData} from '../useCounterpartQuery';
 export function ProfileHeader({profile, ledger, names}: CounterpartData): ReactElement {
     const {t} = useTranslation(['ledger', 'common']);
     const isOwnProfile = useCurrentUser().id === profile.id;
+    // The server hides all roles from a former member.
+    const isViewerActive = useCurrentGroup().status === 'active';
     const name = names.getName(profile.id);
     const balanceCents = getBalanceCents(ledger, profile.id);
     const account = profile.paymentDetails && findBankAccount(profile.paymentDetails);
@@ -34,7 +37,9 @@ export function ProfileHeader({profile, ledger, names}: CounterpartData): ReactE
                         <AppText role="heading" variant="title">
                             {profile.displayName ?? t('common:formerMember')}
                         </AppText>
-                        <SecondaryContent>{t(`profile.roles.${profile.role ?? 'former'}`)}</SecondaryContent>
+                        <SecondaryContent>
+                            {isViewerActive && t(`profile.roles.${profile.role ?? 'former'}`)}
+                        </SecondaryContent>
                     </Stack>
                 </Row>
                 {!isOwnProfile && <PairBalance name={name} cents={balanceCents} />}

@@ -8,15 +8,13 @@ import {QueryScreen} from '../../../components/feedback/QueryScreen';
 import {Screen} from '../../../components/layout/Screen';
 import type {ScreenParams} from '../../../definitions/screenParams';
 import {findRequestByCreditor, getBalanceCents} from '../../../entities/ledger';
-import {useFormatters} from '../../../hooks/useFormatters';
 import {useHasBeenTrue} from '../../../hooks/useHasBeenTrue';
 import {useNavigator} from '../../../hooks/useNavigator';
 import {useTopBar} from '../../../hooks/useTopBar';
 import {AmountSkeleton} from '../AmountSkeleton';
 import {type CounterpartData, useCounterpartQuery} from '../useCounterpartQuery';
 import {PayForm} from './PayForm';
-
-type PayProps = CounterpartData & {error: unknown};
+import {UnconfirmedPayment} from './UnconfirmedPayment';
 
 export function PayScreen({userId}: ScreenParams['Pay']): ReactElement {
     const {t} = useTranslation('ledger');
@@ -28,7 +26,9 @@ export function PayScreen({userId}: ScreenParams['Pay']): ReactElement {
             {data => {
                 const request = findRequestByCreditor(data.ledger, userId);
                 return request?.status === 'marked_paid' ? (
-                    <PaymentResult {...data} error={query.error} unconfirmedCents={request.amountCents} />
+                    <ResultScreen error={query.error}>
+                        <UnconfirmedPayment request={request} names={data.names} />
+                    </ResultScreen>
                 ) : (
                     <UnpaidDebt {...data} error={query.error} />
                 );
@@ -38,30 +38,31 @@ export function PayScreen({userId}: ScreenParams['Pay']): ReactElement {
 }
 
 /** The form stays when another lunch cancels the debt, so that a transfer that was already made can be reported. */
-function UnpaidDebt(props: PayProps): ReactElement {
-    const hasHadDebt = useHasBeenTrue(getBalanceCents(props.ledger, props.profile.id) < 0);
-    return hasHadDebt ? <PayForm {...props} /> : <PaymentResult {...props} />;
+function UnpaidDebt(props: CounterpartData & {error: unknown}): ReactElement {
+    const {t} = useTranslation('ledger');
+    const {profile, ledger, names, error} = props;
+    const hasHadDebt = useHasBeenTrue(getBalanceCents(ledger, profile.id) < 0);
+    if (hasHadDebt) {
+        return <PayForm {...props} />;
+    }
+    return (
+        <ResultScreen error={error}>
+            <EmptyState
+                illustration="allSettled"
+                title={t('pay.noDebt.title')}
+                message={t('pay.noDebt.message', {name: names.getName(profile.id)})}
+            />
+        </ResultScreen>
+    );
 }
 
-function PaymentResult({
-    profile,
-    names,
-    error,
-    unconfirmedCents,
-}: PayProps & {unconfirmedCents?: number}): ReactElement {
-    const {t} = useTranslation(['ledger', 'common']);
-    const {formatAmount} = useFormatters();
+function ResultScreen({error, children}: {error: unknown; children: ReactElement}): ReactElement {
+    const {t} = useTranslation();
     const navigator = useNavigator();
-    const state = unconfirmedCents ? 'waiting' : 'noDebt';
-    const values = {name: names.getName(profile.id), amount: formatAmount(unconfirmedCents ?? 0)};
     return (
-        <Screen footer={<PrimaryButton title={t('common:actions.done')} onPress={navigator.close} />}>
+        <Screen footer={<PrimaryButton title={t('actions.done')} onPress={navigator.close} />}>
             <ConnectionBanner error={error} />
-            <EmptyState
-                illustration={unconfirmedCents ? 'pendingApproval' : 'allSettled'}
-                title={t(`pay.${state}.title`, values)}
-                message={t(`pay.${state}.message`, values)}
-            />
+            {children}
         </Screen>
     );
 }

@@ -26,7 +26,17 @@ export function PaymentAmount({name, debtCents, amountCents, field}: PaymentAmou
     const [isEditing, setIsEditing] = useState(false);
     const debtText = t(debtCents > 0 ? 'pay.debt' : 'pay.noDebt.message', {name, amount: formatAmount(debtCents)});
     if (isEditing || amountCents === undefined) {
-        return <MoneyField {...field} autoFocus compact={false} label={t('pay.amountPaid')} hint={debtText} />;
+        return (
+            <MoneyField
+                {...field}
+                autoFocus
+                compact={false}
+                textAlign="left"
+                textVariant="amountLarge"
+                label={t('pay.amountPaid')}
+                hint={debtText}
+            />
+        );
     }
     const currentCents = getDefaultPaymentCents(debtCents);
     const updateAction = {

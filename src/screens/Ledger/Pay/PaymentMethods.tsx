@@ -2,23 +2,25 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 
-import {EmptyState} from '../../../components/feedback/EmptyState';
+import {Banner} from '../../../components/feedback/Banner';
 import {Icon} from '../../../components/Icon';
 import {IconLabel} from '../../../components/IconLabel';
 import {IconTile} from '../../../components/IconTile';
 import {ListCard} from '../../../components/layout/ListCard';
 import {ListItem} from '../../../components/layout/ListItem';
+import {SectionHeader} from '../../../components/layout/SectionHeader';
 import type {PayLinkProvider, PaymentDetails} from '../../../definitions/api';
 import {hasPaymentMethod} from '../../../entities/ledger';
 import {removeWalletMask} from '../../../entities/paymentMasks';
-import {buildPayLink, findBankAccount, type Transfer} from '../../../entities/transfer';
+import {buildEpcPayload, buildPayLink, findBankAccount, type Transfer} from '../../../entities/transfer';
 import {useCurrentGroup} from '../../../hooks/useCurrentGroup';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useNavigator} from '../../../hooks/useNavigator';
+import {BankAccountRows} from '../BankAccountRows';
 import {CopyRow} from '../CopyRow';
 import {payLinkProviderNames, walletProviderNames} from '../providerNames';
-import {BankTransferCard} from './BankTransferCard';
 import {CopyAmountRow} from './CopyAmountRow';
+import {QrCodeCard} from './QrCodeCard';
 
 interface PaymentMethodsProps {
     name: string;
@@ -30,21 +32,14 @@ export function PaymentMethods({name, details, amountCents}: PaymentMethodsProps
     const {t} = useTranslation('ledger');
     const reference = t('pay.referenceText', {group: useCurrentGroup().name, name: useCurrentUser().displayName});
     if (!hasPaymentMethod(details)) {
-        return (
-            <EmptyState
-                compact
-                illustration="pendingApproval"
-                title={t('pay.noDetails.title')}
-                message={t('pay.noDetails.message', {name})}
-            />
-        );
+        return <Banner icon="banknote" title={t('pay.noDetails.title')} message={t('pay.noDetails.message', {name})} />;
     }
     const {payLinkProvider, payLinkUrl, walletProvider, walletAlias} = details;
     const account = findBankAccount(details);
     const transfer = {amountCents, reference};
     return (
         <>
-            {account && <BankTransferCard account={account} transfer={transfer} />}
+            {account && <QrCodeCard payload={buildEpcPayload(account, transfer)} />}
             {(payLinkUrl !== null || walletAlias !== null) && (
                 <ListCard>
                     {payLinkProvider && payLinkUrl && (
@@ -60,6 +55,16 @@ export function PaymentMethods({name, details, amountCents}: PaymentMethodsProps
                     )}
                     {!account && <CopyAmountRow cents={amountCents} />}
                 </ListCard>
+            )}
+            {account && (
+                <>
+                    <SectionHeader title={t('pay.bankTransfer')} />
+                    <ListCard>
+                        <BankAccountRows account={account} />
+                        <CopyAmountRow cents={amountCents} />
+                        <CopyRow label={t('pay.reference')} text={reference} />
+                    </ListCard>
+                </>
             )}
             <IconLabel centered icon="lock" text={t('pay.privacy', {name})} />
         </>

@@ -9,7 +9,7 @@ import type {QueryState} from '../../../definitions/QueryState';
 import type {ScreenParams} from '../../../definitions/screenParams';
 import type {TopBarButton} from '../../../definitions/TopBar';
 import {listUserCorrections} from '../../../entities/corrections';
-import {isOrderMember} from '../../../entities/shareLines';
+import {isOrderMember} from '../../../entities/orderMember';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useNavigator} from '../../../hooks/useNavigator';
 import {useOrderQuery} from '../../../hooks/useOrderQuery';

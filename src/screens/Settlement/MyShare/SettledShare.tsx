@@ -29,26 +29,24 @@ interface SettledShareProps {
 export function SettledShare({order, ordererId, query}: SettledShareProps): ReactElement {
     const {t} = useTranslation('settlement');
     const userId = useCurrentUser().id;
-    const ordererName = useUserNames(order.users).getName(ordererId);
+    const names = useUserNames(order.users);
     const {currentData: ledger, error, refetch} = api.endpoints.getBalances.useQuery({groupId: order.groupId});
     const isOrderer = userId === ordererId;
     const memberIds = listShareUserIds(order, order.shares);
     const isOwedMoney = isOrderer && ledger && memberIds.some(memberId => getBalanceCents(ledger, memberId) > 0);
 
     function renderAction(balances: Balances): ReactElement | undefined {
-        if (isPayable(balances, ordererId)) {
-            return (
-                <PayButton
-                    creditorId={ordererId}
-                    name={ordererName}
-                    debtCents={-getBalanceCents(balances, ordererId)}
-                />
-            );
-        }
         const debts = listRequestableBalances(balances).filter(balance => memberIds.includes(balance.userId));
-        return isOrderer && debts.length > 0 ? (
-            <RequestPaymentButton groupId={order.groupId} balances={debts} />
-        ) : undefined;
+        if (isOrderer && debts.length > 0) {
+            return <RequestPaymentButton groupId={order.groupId} balances={debts} names={names} />;
+        }
+        // After a hand-over, the orderer owes the member who paid the restaurant.
+        const creditorId = isOrderer ? order.paidById : ordererId;
+        if (!creditorId || !isPayable(balances, creditorId)) {
+            return undefined;
+        }
+        const debtCents = -getBalanceCents(balances, creditorId);
+        return <PayButton creditorId={creditorId} name={names.getName(creditorId)} debtCents={debtCents} />;
     }
 
     return (
@@ -56,7 +54,7 @@ export function SettledShare({order, ordererId, query}: SettledShareProps): Reac
             <ConnectionBanner error={query.error ?? error} />
             {isOwedMoney && <PaymentDetailsPrompt />}
             <ReceiptCard order={order} userId={userId} totalLabel={t('myShare.title')} />
-            <DifferenceExplanation order={order} ordererName={ordererName} isOrderer={isOrderer} />
+            <DifferenceExplanation order={order} ordererName={names.getName(ordererId)} isOrderer={isOrderer} />
             {isOrderer && <OrdererSection order={order} />}
             {!isOrderer && ledger && <PairBalanceSection order={order} ordererId={ordererId} ledger={ledger} />}
         </Screen>

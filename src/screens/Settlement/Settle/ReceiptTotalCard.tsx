@@ -43,7 +43,13 @@ export function ReceiptTotalCard({order, form, draft}: ReceiptTotalCardProps): R
                     <Stack grow gap="none" minWidth={MIN_LABEL_WIDTH * fontScale}>
                         <AppText variant="bodyStrong">{label}</AppText>
                         <SecondaryContent>
-                            {draft && t('receiptTotal.expected', {amount: formatAmount(draft.bill.expectedTotalCents)})}
+                            {draft &&
+                                t(
+                                    draft.bill.receiptTotalCents === null
+                                        ? 'receiptTotal.optional'
+                                        : 'receiptTotal.expected',
+                                    {amount: formatAmount(draft.bill.expectedTotalCents)},
+                                )}
                         </SecondaryContent>
                     </Stack>
                     <Row>
@@ -59,7 +65,7 @@ export function ReceiptTotalCard({order, form, draft}: ReceiptTotalCardProps): R
                                 control={control}
                                 name="receiptTotalCents"
                                 label={label}
-                                placeholder={t('receiptTotal.optional')}
+
                                 hideLabel
                                 hideErrorMessage
                             />
