@@ -1,3 +1,4 @@
+import './configureZod';
 import './fonts.css';
 import './page.css';
 
