@@ -6,6 +6,8 @@ import {AppText} from '../../components/AppText';
 import {Illustration} from '../../components/illustrations/Illustration';
 import {Row} from '../../components/layout/Row';
 import {Stack} from '../../components/layout/Stack';
+import {makeStyles} from '../../styles/makeStyles';
+import {spacing} from '../../styles/metrics';
 
 const LOGO_SIZE = 36;
 const MIN_ILLUSTRATION_HEIGHT = 96;
@@ -13,6 +15,7 @@ const MIN_ILLUSTRATION_HEIGHT = 96;
 /** The logo, the headline, and an illustration that takes the height that the form leaves. */
 export function SignInHero(): ReactElement {
     const {t} = useTranslation('auth');
+    const styles = useStyles();
     return (
         <>
             <Row justify="center">
@@ -24,7 +27,7 @@ export function SignInHero(): ReactElement {
                     <Illustration name="signInHero" width="100%" />
                 </View>
             </View>
-            <Stack gap="sm">
+            <Stack gap="sm" style={styles.text}>
                 <AppText role="heading" variant="display">
                     {t('signIn.headline')}
                 </AppText>
@@ -34,4 +37,7 @@ export function SignInHero(): ReactElement {
     );
 }
 
-const styles = StyleSheet.create({illustration: {flexGrow: 1, minHeight: MIN_ILLUSTRATION_HEIGHT}});
+const useStyles = makeStyles(({spacing}) => ({
+    illustration: {flexGrow: 1, minHeight: MIN_ILLUSTRATION_HEIGHT},
+    text: {marginBottom: spacing.md},
+}));

@@ -7,8 +7,14 @@ import {api} from '../../services/api/api';
 import {StarButton} from './StarButton';
 import {useOptimisticValue} from './useOptimisticValue';
 
+interface FavouriteButtonProps {
+    restaurant: RestaurantListItem;
+    /** Distinguishes the star from rating stars nearby. */
+    showCaption?: boolean;
+}
+
 /** Shows the new state while the request runs. In a recycling list, give it the restaurant's id as `key`. */
-export function FavouriteButton({restaurant}: {restaurant: RestaurantListItem}): ReactElement {
+export function FavouriteButton({restaurant, showCaption}: FavouriteButtonProps): ReactElement {
     const {t} = useTranslation('restaurants');
     const [updateRestaurant] = useApiMutation(api.endpoints.updateRestaurant);
     const [isFavourite, setFavourite] = useOptimisticValue(restaurant.favourite, favourite =>
@@ -18,6 +24,7 @@ export function FavouriteButton({restaurant}: {restaurant: RestaurantListItem}):
         <StarButton
             role="checkbox"
             label={t('summary.favourite', {name: restaurant.name})}
+            caption={showCaption ? t('editor.favourite') : undefined}
             checked={isFavourite}
             filled={isFavourite}
             onPress={() => setFavourite(!isFavourite)}

@@ -17,7 +17,7 @@ export function RestaurantScreen({restaurantId}: ScreenParams['Restaurant']): Re
     const showActions = useRestaurantActions();
     const {currentData} = query;
     useTopBar({
-        title: t('detail.title'),
+        title: currentData?.name ?? t('detail.title'),
         rightButtons:
             currentData && !currentData.archived
                 ? [

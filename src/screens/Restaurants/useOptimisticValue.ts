@@ -5,15 +5,17 @@ import {useState} from 'react';
 export function useOptimisticValue<Value>(
     savedValue: Value,
     saveValue: (value: Value) => Promise<unknown>,
-): [value: Value, setValue: (value: Value) => Promise<void>] {
+): [value: Value, setValue: (value: Value) => void] {
     const [pending, setPending] = useState<{value: Value} | null>(null);
     const [mutex] = useState(() => new Mutex());
 
-    async function setValue(value: Value): Promise<void> {
+    function setValue(value: Value): void {
         const update = {value};
         setPending(update);
-        await mutex.runExclusive(() => saveValue(value));
-        setPending(current => (current === update ? null : current));
+        mutex.runExclusive(async () => {
+            await saveValue(value);
+            setPending(current => (current === update ? null : current));
+        });
     }
 
     return [pending ? pending.value : savedValue, setValue];

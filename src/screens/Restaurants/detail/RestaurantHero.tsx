@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import {Badge} from '../../../components/Badge';
@@ -20,7 +21,6 @@ import {FavouriteButton} from '../FavouriteButton';
 import {ContactButtons} from './ContactButtons';
 
 const ILLUSTRATION_SIZE = 96;
-const MIN_NAME_WIDTH = 180;
 
 export function RestaurantHero({restaurant}: {restaurant: Restaurant}): ReactElement {
     const {t} = useTranslation('restaurants');
@@ -30,14 +30,20 @@ export function RestaurantHero({restaurant}: {restaurant: Restaurant}): ReactEle
     const weekdays = formatList(restaurant.closedWeekdays.map(weekday => formatWeekday(weekday)));
     return (
         <Card padding="none" gap="none">
-            <Row wrap padding="lg" style={{backgroundColor: cuisineTints[restaurant.cuisine]}}>
-                <Stack grow gap="sm" align="flex-start" minWidth={MIN_NAME_WIDTH}>
+            <Row padding="lg" style={{backgroundColor: cuisineTints[restaurant.cuisine]}}>
+                <Stack grow gap="sm">
                     <AppText role="heading" variant="title">
                         {restaurant.name}
                     </AppText>
-                    {isClosedToday && <Badge tone="warning" icon="door-closed" text={t('summary.closedToday')} />}
+                    {isClosedToday && (
+                        <Row>
+                            <Badge tone="warning" icon="door-closed" text={t('summary.closedToday')} />
+                        </Row>
+                    )}
                 </Stack>
-                <Illustration name={restaurant.cuisine} width={ILLUSTRATION_SIZE} />
+                <View style={styles.illustration}>
+                    <Illustration name={restaurant.cuisine} width="100%" />
+                </View>
             </Row>
             <CardSection gap="md">
                 <Row>
@@ -45,10 +51,14 @@ export function RestaurantHero({restaurant}: {restaurant: Restaurant}): ReactEle
                         <RestaurantFacts restaurant={restaurant} />
                         {weekdays ? <SecondaryContent>{t('detail.closedOn', {weekdays})}</SecondaryContent> : null}
                     </Stack>
-                    {!restaurant.archived && <FavouriteButton restaurant={restaurant} />}
+                    {!restaurant.archived && <FavouriteButton showCaption restaurant={restaurant} />}
                 </Row>
                 <ContactButtons restaurant={restaurant} />
             </CardSection>
         </Card>
     );
 }
+
+const styles = StyleSheet.create({
+    illustration: {width: ILLUSTRATION_SIZE, height: ILLUSTRATION_SIZE, maxWidth: '30%'},
+});

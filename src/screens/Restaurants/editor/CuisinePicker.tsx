@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import {Touchable} from '../../../components/buttons/Touchable';
@@ -22,6 +23,7 @@ interface CuisinePickerProps {
 export function CuisinePicker({value, onChange}: CuisinePickerProps): ReactElement {
     const {t} = useTranslation('restaurants');
     const {cuisineTints, sizes} = useAppTheme();
+    const {fontScale} = useWindowDimensions();
     const styles = useStyles();
     return (
         <Field label={t('editor.cuisine')}>
@@ -34,6 +36,7 @@ export function CuisinePicker({value, onChange}: CuisinePickerProps): ReactEleme
                         onPress={() => onChange(cuisine)}
                         style={[
                             styles.option,
+                            {flexBasis: OPTION_WIDTH * fontScale},
                             cuisine === value && [styles.selected, {backgroundColor: cuisineTints[cuisine]}],
                         ]}>
                         <Illustration name={cuisine} width={sizes.cuisineTile.sm} />
@@ -50,9 +53,8 @@ export function CuisinePicker({value, onChange}: CuisinePickerProps): ReactEleme
 const useStyles = makeStyles(({borderWidths, colors, radii, spacing}) => ({
     option: {
         flexGrow: 1,
-        minWidth: OPTION_WIDTH,
         alignItems: 'center',
-        padding: spacing.xs,
+        paddingVertical: spacing.xs,
         borderRadius: radii.lg,
         borderWidth: borderWidths.selected,
         borderColor: 'transparent',

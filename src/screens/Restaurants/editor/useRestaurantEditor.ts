@@ -49,7 +49,7 @@ export function useRestaurantEditor(
     function showError(message: string, code: RequestErrorCode): void {
         if (code === 'website_invalid') {
             setTab('details');
-            detailsForm.setError('website', {message}, {shouldFocus: true});
+            detailsForm.setError('website', {message});
         } else {
             setSaveError(message);
         }

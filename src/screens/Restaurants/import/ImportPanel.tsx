@@ -19,10 +19,13 @@ interface ImportPanelProps {
 /** Offers the sources of an import, and then shows its progress or the reason for its failure. */
 export function ImportPanel({menuImport, getDefaultUrl, children}: ImportPanelProps): ReactElement {
     const pickImage = usePickImage();
+    const {errorMessage} = menuImport;
+    const isEnteringUrl = menuImport.urlText !== null;
 
     async function importPhoto(source: ImageSource): Promise<void> {
         const photo = await pickImage(source);
         if (photo) {
+            menuImport.setUrlText(null);
             menuImport.startImport({photo});
         }
     }
@@ -30,18 +33,21 @@ export function ImportPanel({menuImport, getDefaultUrl, children}: ImportPanelPr
     if (menuImport.runningSource) {
         return <ImportProgress source={menuImport.runningSource} onCancel={menuImport.cancelImport} />;
     }
-    if (menuImport.urlText !== null) {
-        return <WebsiteImportCard menuImport={menuImport} />;
-    }
+    // A failed page keeps the photo sources in view, because a screenshot often works where the page does not.
     return (
         <>
-            {menuImport.errorMessage ? <Banner tone="error" message={menuImport.errorMessage} /> : null}
-            <Row wrap align="stretch">
-                <SourceButton source="website" onPress={() => menuImport.setUrlText(getDefaultUrl?.() ?? '')} />
-                <SourceButton source="camera" onPress={() => importPhoto('camera')} />
-                <SourceButton source="library" onPress={() => importPhoto('library')} />
-                {children}
-            </Row>
+            {isEnteringUrl && <WebsiteImportCard menuImport={menuImport} />}
+            {errorMessage && !isEnteringUrl ? <Banner tone="error" message={errorMessage} /> : null}
+            {(!isEnteringUrl || errorMessage !== undefined) && (
+                <Row wrap align="stretch">
+                    {!isEnteringUrl && (
+                        <SourceButton source="website" onPress={() => menuImport.setUrlText(getDefaultUrl?.() ?? '')} />
+                    )}
+                    <SourceButton source="camera" onPress={() => importPhoto('camera')} />
+                    <SourceButton source="library" onPress={() => importPhoto('library')} />
+                    {children}
+                </Row>
+            )}
         </>
     );
 }

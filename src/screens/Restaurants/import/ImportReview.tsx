@@ -1,18 +1,16 @@
 import type {FlashListRef} from '@shopify/flash-list';
-import {type ReactElement, useRef, useState} from 'react';
+import {type ReactElement, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Screen} from '../../../components/layout/Screen';
-import {ScreenList} from '../../../components/layout/ScreenList';
 import {groupBy} from '../../../entities/groupBy';
 import {useNavigator} from '../../../hooks/useNavigator';
 import {useTopBar} from '../../../hooks/useTopBar';
 import type {RestaurantEditor} from '../editor/useRestaurantEditor';
-import {useRowAboveKeyboard} from '../useRowAboveKeyboard';
 import {buildConfirmedItems, type ReviewDish} from './reviewDishes';
 import {ReviewFooter} from './ReviewFooter';
 import {ReviewHeader} from './ReviewHeader';
-import {ReviewRow} from './ReviewRow';
+import {ReviewList} from './ReviewList';
 import type {MenuImport} from './useMenuImport';
 import type {MenuReview} from './useMenuReview';
 
@@ -26,13 +24,8 @@ export function ImportReview({editor, review, menuImport}: ImportReviewProps): R
     const {t} = useTranslation(['restaurants', 'navigation']);
     const navigator = useNavigator();
     const listRef = useRef<FlashListRef<ReviewDish>>(null);
-    const [focusedId, setFocusedId] = useState<string | null>(null);
     const {name, cuisine} = editor.detailsForm.getValues();
-    const dishes = groupBy(review.dishes, ({category}) => category).flat();
-    useRowAboveKeyboard(
-        listRef,
-        dishes.findIndex(({id}) => id === focusedId),
-    );
+    const dishes = groupBy(review.dishes, ({importedCategory}) => importedCategory).flat();
     useTopBar({
         title: t('review.title'),
         subtitle: name.trim() || undefined,
@@ -72,20 +65,11 @@ export function ImportReview({editor, review, menuImport}: ImportReviewProps): R
     );
     return (
         <Screen scroll={false} footer={footer}>
-            <ScreenList
-                ref={listRef}
-                data={dishes}
-                keyExtractor={({id}) => id}
-                renderItem={({item, index}) => (
-                    <ReviewRow
-                        dish={item}
-                        isFirst={dishes[index - 1]?.category !== item.category}
-                        isLast={dishes[index + 1]?.category !== item.category}
-                        onChange={review.updateDish}
-                        onFocusChange={setFocusedId}
-                    />
-                )}
-                ListHeaderComponent={<ReviewHeader review={review} cuisine={cuisine} menuImport={menuImport} />}
+            <ReviewList
+                listRef={listRef}
+                dishes={dishes}
+                review={review}
+                header={<ReviewHeader review={review} cuisine={cuisine} menuImport={menuImport} />}
             />
         </Screen>
     );

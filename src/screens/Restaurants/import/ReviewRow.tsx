@@ -1,85 +1,107 @@
-import {memo, type ReactElement} from 'react';
+import {memo, type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
+import {CompactButton} from '../../../components/buttons/CompactButton';
+import {Touchable} from '../../../components/buttons/Touchable';
 import {Checkbox} from '../../../components/controls/Checkbox';
 import {MoneyField} from '../../../components/forms/MoneyField';
-import {CardRow} from '../../../components/layout/CardRow';
+import {TextField, type TextFieldProps} from '../../../components/forms/TextField';
 import {CardSection} from '../../../components/layout/CardSection';
+import {Row} from '../../../components/layout/Row';
 import {Stack} from '../../../components/layout/Stack';
 import {makeStyles} from '../../../styles/makeStyles';
-import {spacing} from '../../../styles/metrics';
+import {sizes, spacing} from '../../../styles/metrics';
+import type {DishFields} from '../editor/restaurantSchemas';
 import {getFieldError, isBlocking, type ReviewDish} from './reviewDishes';
-import {ReviewName} from './ReviewName';
+import {ReviewLabel} from './ReviewLabel';
 import type {UpdateDish} from './useMenuReview';
 
 const PRICE_FIELD_WIDTH = 88;
 
 interface ReviewRowProps {
     dish: ReviewDish;
-    isFirst: boolean;
-    isLast: boolean;
     onChange: UpdateDish;
     onFocusChange: (dishId: string | null) => void;
 }
 
-export const ReviewRow = memo(function ReviewRow({
-    dish,
-    isFirst,
-    isLast,
-    onChange,
-    onFocusChange,
-}: ReviewRowProps): ReactElement {
-    const {t} = useTranslation('restaurants');
+/** The price is always a field. Pressing the name opens the fields for the name and the dish number. */
+function ReviewRowContent({dish, onChange, onFocusChange}: ReviewRowProps): ReactElement {
+    const {t} = useTranslation(['restaurants', 'common']);
     const styles = useStyles();
     const {fontScale} = useWindowDimensions();
+    const [isEditing, setIsEditing] = useState(false);
     const {id, name} = dish;
-    const priceError = getFieldError(dish, 'priceCents');
-    const focusProps = {onFocus: () => onFocusChange(id), onBlur: () => onFocusChange(null)};
-    return (
-        <Stack gap="sm" style={isLast && styles.lastInCategory}>
-            {isFirst && dish.category ? (
-                <AppText role="heading" variant="heading">
-                    {dish.category}
-                </AppText>
-            ) : null}
-            <CardRow isFirst={isFirst} isLast={isLast}>
-                {/* The key keeps a focused field from being recycled for another dish. */}
-                <CardSection key={id} tone={isBlocking(dish) ? 'error' : undefined} style={styles.content}>
-                    <Checkbox
-                        hideLabel
-                        label={name}
-                        checked={dish.isSelected}
-                        onChange={isSelected => onChange(id, {isSelected})}
-                    />
-                    <Stack grow gap="xs">
-                        <ReviewName dish={dish} onChange={onChange} {...focusProps} />
-                    </Stack>
-                    <View style={{width: PRICE_FIELD_WIDTH * fontScale}}>
-                        <MoneyField
-                            {...focusProps}
-                            hideLabel
-                            hideErrorMessage
-                            label={t('review.price', {name})}
-                            value={dish.priceCents}
-                            error={priceError}
-                            onChangeText={priceCents => onChange(id, {priceCents})}
-                        />
-                    </View>
-                </CardSection>
-            </CardRow>
-        </Stack>
-    );
-});
 
-const useStyles = makeStyles(({spacing}) => ({
-    content: {
+    function getFieldProps(fieldName: keyof DishFields): Omit<TextFieldProps, 'label'> {
+        return {
+            compact: true,
+            autoCorrect: false,
+            enterKeyHint: 'done',
+            value: dish[fieldName],
+            error: getFieldError(dish, fieldName),
+            onChangeText: text => onChange(id, {[fieldName]: text}),
+            onFocus: () => onFocusChange(id),
+            onBlur: () => onFocusChange(null),
+            onSubmitEditing: () => setIsEditing(false),
+        };
+    }
+
+    if (isEditing) {
+        return (
+            <CardSection>
+                <TextField
+                    {...getFieldProps('name')}
+                    autoFocus
+                    label={t('dish.name')}
+                    onChangeText={text => onChange(id, {name: text, menuPriceCents: undefined})}
+                />
+                <Row align="flex-end">
+                    <Stack grow>
+                        <TextField {...getFieldProps('dishNumber')} label={t('dish.number')} autoCapitalize="none" />
+                    </Stack>
+                    <CompactButton icon="check" title={t('common:actions.done')} onPress={() => setIsEditing(false)} />
+                </Row>
+            </CardSection>
+        );
+    }
+    return (
+        <CardSection tone={isBlocking(dish) ? 'error' : undefined} gap="xs" style={styles.row}>
+            <Checkbox
+                hideLabel
+                label={name}
+                checked={dish.isSelected}
+                onChange={isSelected => onChange(id, {isSelected})}
+            />
+            <Touchable
+                accessibilityHint={t('review.renameHint')}
+                onPress={() => setIsEditing(true)}
+                style={styles.label}>
+                <ReviewLabel dish={dish} />
+            </Touchable>
+            <View style={{width: PRICE_FIELD_WIDTH * fontScale}}>
+                <MoneyField
+                    {...getFieldProps('priceCents')}
+                    hideLabel
+                    hideErrorMessage
+                    label={t('review.price', {name})}
+                />
+            </View>
+        </CardSection>
+    );
+}
+
+export const ReviewRow = memo(ReviewRowContent);
+
+const useStyles = makeStyles(({sizes, spacing}) => ({
+    row: {
         flexDirection: 'row',
+        flexWrap: 'wrap',
         alignItems: 'center',
-        gap: spacing.xs,
+        justifyContent: 'flex-end',
         paddingLeft: spacing.xs,
         paddingVertical: spacing.sm,
     },
-    lastInCategory: {paddingBottom: spacing.lg},
+    // With large text, the price moves to a line of its own.
+    label: {flexGrow: 1, flexBasis: '45%', minHeight: sizes.touchTarget, justifyContent: 'center'},
 }));

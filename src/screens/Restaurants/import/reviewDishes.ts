@@ -8,7 +8,9 @@ import {type DishFields, dishSchema, formatDishFields} from '../editor/restauran
 export interface ReviewDish extends DishFields {
     id: string;
     isSelected: boolean;
-    /** The price of the menu's dish that this one updates. */
+    /** Groups the dishes, so that they stay in place while `category` is edited. */
+    importedCategory: string | null;
+    /** The price of the menu's dish that matched the imported name. */
     menuPriceCents?: number;
     /** Stored, so that a keystroke validates one dish instead of all. */
     parseResult: ReturnType<typeof dishSchema.safeParse>;
@@ -34,10 +36,13 @@ export function isPriceMissing({priceCents}: ReviewDish): boolean {
 /** Appends the dishes of a page. One that an earlier page also showed only fills in a missing price. */
 export function appendPage(dishes: ReviewDish[], page: ImportedMenuItem[], menuItems: MenuItem[]): ReviewDish[] {
     const menuMatches = matchDishes(page, menuItems);
+    const editedCategories = new Map(dishes.map(dish => [dish.importedCategory, dish.category]));
     const pageDishes = page.map(item =>
         validateDish({
             ...formatDishFields(item),
             id: createUuid(),
+            importedCategory: item.category,
+            category: editedCategories.get(item.category) ?? item.category ?? '',
             isSelected: true,
             menuPriceCents: menuMatches.get(item)?.priceCents,
         }),

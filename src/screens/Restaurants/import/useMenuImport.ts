@@ -51,5 +51,10 @@ export function useMenuImport(onImported: (items: ImportedMenuItem[]) => void): 
         setErrorMessage(undefined);
     }
 
-    return {runningSource, errorMessage, urlText, setUrlText, startImport, cancelImport};
+    function changeUrlText(text: string | null): void {
+        setUrlText(text);
+        setErrorMessage(undefined);
+    }
+
+    return {runningSource, errorMessage, urlText, setUrlText: changeUrlText, startImport, cancelImport};
 }

@@ -11,6 +11,7 @@ export interface MenuReview {
     addPage: (page: ImportedMenuItem[]) => void;
     /** Has a stable identity, for memoized rows. */
     updateDish: UpdateDish;
+    renameCategory: (importedCategory: string | null, category: string) => void;
     selectAll: (isSelected: boolean) => void;
     clearDishes: () => void;
 }
@@ -28,6 +29,12 @@ export function useMenuReview(menuItems: MenuItem[]): MenuReview {
         dishes,
         updateDish,
         addPage: page => setDishes(appendPage(dishes, page, menuItems)),
+        renameCategory: (importedCategory, category) =>
+            setDishes(current =>
+                current.map(dish =>
+                    dish.importedCategory === importedCategory ? validateDish({...dish, category}) : dish,
+                ),
+            ),
         selectAll: isSelected => setDishes(current => current.map(dish => ({...dish, isSelected}))),
         clearDishes: () => setDishes([]),
     };
