@@ -1,7 +1,8 @@
 import type {Order, Poll, Today} from '../definitions/api';
 import {findNextSetupStep, type SetupStepName} from './groupSetup';
-import {isPoll, type Lunch} from './lunch';
+import {isPoll, listEarlierOrders, type Lunch} from './lunch';
 import {hasOptedOut, isOrderActionable, isOrderMember} from './orderMember';
+import {getNextStep} from './orderStep';
 import {isAdmin} from './today';
 
 /** The source of Today's pinned button. */
@@ -13,7 +14,7 @@ export type TodayAction =
 
 export function getTodayAction(today: Today, lunch: Lunch | undefined, userId: string): TodayAction {
     if (!lunch) {
-        return isAdmin(today, userId) ? getAdminActionWithoutLunch(today) : {type: 'startOrder'};
+        return getActionWithoutLunch(today, userId);
     }
     const isOptedOut = hasOptedOut(today, userId);
     if (isPoll(lunch)) {
@@ -25,11 +26,20 @@ export function getTodayAction(today: Today, lunch: Lunch | undefined, userId: s
     return isOrderActionable(lunch, userId) ? {type: 'order', order: lunch} : {type: 'startOrder'};
 }
 
-function getAdminActionWithoutLunch(today: Today): TodayAction {
-    if (today.poll) {
-        // The poll closed without a volunteer, so the group needs an orderer, not another poll.
+function getActionWithoutLunch(today: Today, userId: string): TodayAction {
+    const order = listEarlierOrders(today, userId).find(earlierOrder => isWaitingForUser(earlierOrder, userId));
+    if (order) {
+        return {type: 'order', order};
+    }
+    // After a poll without a volunteer, the group needs an orderer, not another poll.
+    if (!isAdmin(today, userId) || today.poll) {
         return {type: 'startOrder'};
     }
     const stepName = findNextSetupStep(today);
     return stepName ? {type: 'setup', stepName} : {type: 'startPoll'};
+}
+
+function isWaitingForUser(order: Order, userId: string): boolean {
+    const step = getNextStep(order, order.status, userId);
+    return step !== 'viewShare' && step !== 'viewOrder';
 }

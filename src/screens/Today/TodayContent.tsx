@@ -48,7 +48,7 @@ export function TodayContent({today, query}: TodayContentProps): ReactElement {
                 <LunchSwitcher lunches={lunches} selectedId={lunch.id} onSelect={selectLunch} />
             )}
             {renderSection()}
-            <EarlierOrders today={today} />
+            <EarlierOrders today={today} pinnedAction={pinnedAction} />
             <SecondaryActions today={today} pinnedAction={pinnedAction} />
         </Screen>
     );

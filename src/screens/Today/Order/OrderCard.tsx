@@ -5,6 +5,7 @@ import {AppText} from '../../../components/AppText';
 import {AvatarStack} from '../../../components/AvatarStack';
 import {Touchable} from '../../../components/buttons/Touchable';
 import {Countdown} from '../../../components/Countdown';
+import {IconLabel} from '../../../components/IconLabel';
 import {Illustration} from '../../../components/illustrations/Illustration';
 import {Card} from '../../../components/layout/Card';
 import {CardSection} from '../../../components/layout/CardSection';
