@@ -4,12 +4,13 @@ from typing import Any
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import and_, case, func, or_, select
+from sqlalchemy import and_, case, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from noonish.account.schemas import DataExport, ExportedLedgerEntry, ExportedOrderItem
+from noonish.account.schemas import DataExport, ExportedLedgerEntry, ExportedOrderItem, ExportedReceipt
 from noonish.account.statements import GROUP_NAME, RESTAURANT_NAME, Statement, select_balances, select_orders
 from noonish.auth.models import AuthSession
+from noonish.groups.access import build_not_found_error
 from noonish.groups.models import DayOptOut, Group, Membership
 from noonish.ledger.models import LedgerEntry, PaymentRequest
 from noonish.notifications.models import DeviceToken, Notification
@@ -36,12 +37,21 @@ async def export_user_data(session: AsyncSession, user: User) -> DataExport:
     [profile] = await _fetch_records(session, select(User.__table__).where(User.id == user.id))
     item_rows = await session.execute(_select_order_items(user.id))
     entry_rows = await session.execute(_select_ledger_entries(user.id))
+    receipt_rows = await session.execute(_select_receipts(user.id))
     return DataExport(
         profile=profile,
         order_items=[ExportedOrderItem.model_validate(row) for row in item_rows],
         ledger_entries=[ExportedLedgerEntry.model_validate(row) for row in entry_rows],
+        receipts=[ExportedReceipt.model_validate(row) for row in receipt_rows],
         other_records={name: await _fetch_records(session, statement) for name, statement in statements.items()},
     )
+
+
+async def get_own_receipt_content(session: AsyncSession, user_id: UUID, receipt_id: UUID) -> bytes:
+    content = await session.scalar(select(OrderReceipt.jpeg_content).filter_by(id=receipt_id, user_id=user_id))
+    if content is None:
+        raise build_not_found_error()
+    return content
 
 
 async def _fetch_records(session: AsyncSession, statement: Statement) -> list[dict[str, Any]]:
@@ -57,6 +67,11 @@ def _select_order_items(user_id: UUID) -> Statement:
         .join(Order.items.and_(OrderItem.user_id == user_id))
         .order_by(OrderItem.sequence_number)
     )
+
+
+def _select_receipts(user_id: UUID) -> Statement:
+    statement = select_orders(OrderReceipt.id, OrderReceipt.created_at)
+    return statement.join(Order.receipts.and_(OrderReceipt.user_id == user_id))
 
 
 def _select_counterparts(model: type[LedgerEntry | PaymentRequest], user_id: UUID) -> Statement:
@@ -138,9 +153,6 @@ def _select_orderer_records(user_id: UUID) -> dict[str, Statement]:
         "handovers": select_orders(OrderHandover.already_paid, OrderHandover.expires_at)
         .add_columns(is_recipient.label("is_recipient"))
         .join(Order.handover.and_(or_(is_recipient, OrderHandover.offered_by_id == user_id))),
-        "receipts": select_orders(OrderReceipt.id, OrderReceipt.created_at)
-        .add_columns(func.octet_length(OrderReceipt.jpeg_content).label("size_bytes"))
-        .join(Order.receipts.and_(OrderReceipt.user_id == user_id)),
     }
 
 

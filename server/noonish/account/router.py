@@ -1,4 +1,6 @@
+from base64 import b64encode
 from datetime import timedelta
+from uuid import UUID
 
 from fastapi import APIRouter, Response
 
@@ -17,6 +19,12 @@ EXPORTS_PER_USER = RateLimit("exports_per_user", 10, timedelta(hours=1))
 async def export_user_data(services: AppServices, session: Session, user: CurrentUser) -> schemas.DataExport:
     await EXPORTS_PER_USER.record_hit(services, user.id)
     return await export.export_user_data(session, user)
+
+
+@router.get("/me/export/receipts/{receipt_id}")
+async def export_receipt(session: Session, user: CurrentUser, receipt_id: UUID) -> schemas.ExportedPhoto:
+    content = await export.get_own_receipt_content(session, user.id, receipt_id)
+    return schemas.ExportedPhoto(jpeg_base64=b64encode(content).decode())
 
 
 @router.get("/me/deletion-blockers")

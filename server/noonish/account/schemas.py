@@ -58,10 +58,20 @@ class ExportedLedgerEntry(ApiModel):
     order_id: UUID | None
 
 
+class ExportedReceipt(OrderReference):
+    id: UUID
+    created_at: dt.datetime
+
+
+class ExportedPhoto(ApiModel):
+    jpeg_base64: str
+
+
 class DataExport(ApiModel):
     """Everything stored about the caller. Of other users it holds display names only."""
 
     profile: dict[str, Any]
     order_items: list[ExportedOrderItem]
     ledger_entries: list[ExportedLedgerEntry]
+    receipts: list[ExportedReceipt] = Field(description="export_receipt returns each photo")
     other_records: dict[str, list[dict[str, Any]]] = Field(description="By collection name, in kebab case")

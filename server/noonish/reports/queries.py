@@ -25,23 +25,20 @@ async def list_reports(context: MemberContext) -> list[schemas.Report]:
         .limit(MAX_LISTED_REPORTS)
     )
     reports = [report for report in group_reports if context.actor_id in get_reviewer_ids(report, admin_ids)]
-    user_ids = {user_id for report in reports for user_id in (report.reporter_id, report.reported_user_id) if user_id}
+    user_ids = {report.reported_user_id for report in reports if report.reported_user_id}
     users = await get_user_summaries(context.session, user_ids)
     return [_serialize_report(report, users, context.actor_id) for report in reports]
 
 
 def _serialize_report(report: Report, users: dict[UUID, UserSummary], reviewer_id: UUID) -> schemas.Report:
-    reporter_id = None if report.reported_user_id == reviewer_id else report.reporter_id
     return schemas.Report(
         id=report.id,
         target_type=report.target_type,
         target_id=report.target_id,
         reported_text=report.reported_text,
         reported_user=users[report.reported_user_id] if report.reported_user_id else None,
-        reporter=users[reporter_id] if reporter_id else None,
         reason=report.reason,
-        # A comment can identify its author.
-        comment=report.comment if reporter_id else None,
+        comment=None if report.reported_user_id == reviewer_id else report.comment,
         created_at=report.created_at,
         resolution=report.resolution,
         allowed_resolutions=list_allowed_resolutions(report, reviewer_id),

@@ -20,14 +20,15 @@ class ResolutionInput(ApiModel):
 
 
 class Report(ApiModel):
+    """No admin learns the reporter: the reported user can be an admin, or become one."""
+
     id: UUID
     target_type: ReportTargetType
     target_id: UUID
     reported_text: str = Field(description="The message, note or name at the time of the report")
     reported_user: UserSummary | None = Field(description="null for a restaurant")
-    reporter: UserSummary | None = Field(description="null if the caller is reportedUser, or the account is deleted")
     reason: ReportReason
-    comment: str | None = Field(description="null whenever reporter is null")
+    comment: str | None = Field(description="Hidden from reportedUser, because it can identify the reporter")
     created_at: datetime
     resolution: ReportResolution | None = Field(description="null while the report is open")
     allowed_resolutions: list[ReportResolution]
