@@ -14,7 +14,6 @@ export function QrCodeCard({payload}: {payload: string}): ReactElement {
     const {t} = useTranslation('ledger');
     const {sharing} = usePlatform();
     const navigator = useNavigator();
-    const styles = useStyles();
     const qrCodeRef = useRef<View>(null);
 
     async function shareQrCode(): Promise<void> {
