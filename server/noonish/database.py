@@ -11,7 +11,7 @@ from sqlalchemy.orm import DeclarativeBase
 
 TRANSACTION_POOL_SIZE = 15
 AUTOCOMMIT_POOL_SIZE = 5
-POOL_TIMEOUT_SECONDS = 5
+POOL_TIMEOUT_SECONDS = 3
 CONNECT_TIMEOUT_SECONDS = 5
 STATEMENT_TIMEOUT_SECONDS = 20
 # PostgreSQL then releases the group locks of a process that is frozen or cut off from the network.
