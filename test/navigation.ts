@@ -46,6 +46,10 @@ export async function pressButton(name: string | RegExp): Promise<void> {
     await press(await visibleScreen.findByRole('button', {name}));
 }
 
+export async function pressOverlayButton(name: string | RegExp): Promise<void> {
+    await press(await overlay.findByRole('button', {name}));
+}
+
 export async function fillField(label: string, text: string): Promise<void> {
     await fireEventAsync.changeText(await visibleScreen.findByLabelText(label), text);
 }
