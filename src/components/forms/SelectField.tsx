@@ -74,6 +74,7 @@ function WheelPicker<Value extends string>({label, options, value, onChange}: Se
             </Touchable>
             {isExpanded && (
                 <Picker
+                    accessibilityLabel={label}
                     selectedValue={value}
                     onValueChange={selectedValue => onChange(selectedValue)}
                     itemStyle={styles.wheelItem}>

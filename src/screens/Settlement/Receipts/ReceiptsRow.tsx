@@ -11,8 +11,8 @@ export function ReceiptsRow({order}: {order: Order}): ReactElement {
     const count = order.receipts.length;
     return (
         <ListItem
-            icon={count > 0 ? 'receipt-text' : 'camera'}
-            title={count > 0 ? t('receipts.count', {count}) : t('receipts.add')}
+            icon="receipt-text"
+            title={count > 0 ? t('receipts.count', {count}) : t('receipts.title')}
             onPress={() => navigator.showModal('Receipts', {orderId: order.id})}
         />
     );
