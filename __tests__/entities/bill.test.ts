@@ -1,0 +1,34 @@
+import {calculateBill, getDefaultDiffMode, getRemainingDifferenceCents, isTipOmitted} from '../../src/entities/bill';
+import {buildOrder, buildOrderItem} from '../../test/factories';
+
+/** One of two units of 800 cents is missing and the tip is 200, so 1000 cents are expected. */
+function buildBill(receiptTotalCents: number | null) {
+    const items = [buildOrderItem({unitPriceCents: 800, quantity: 2, arrivedQuantity: 1})];
+    return calculateBill(items, buildOrder({tipCents: 200, receiptTotalCents}));
+}
+
+it.each([
+    [null, 'split'],
+    [900, 'split'],
+    [1400, 'explain'],
+    [1800, 'explain'],
+])('for a receipt total of %s, preselects %s', (receiptTotalCents, expected) => {
+    expect(getDefaultDiffMode(buildBill(receiptTotalCents))).toBe(expected);
+});
+
+it.each([
+    [1400, 0],
+    [1800, 0],
+    [1850, 50],
+])('for a receipt total of %i, leaves %i cents after the missing items', (receiptTotalCents, expected) => {
+    expect(getRemainingDifferenceCents(buildBill(receiptTotalCents))).toBe(expected);
+});
+
+it.each([
+    [800, true],
+    [1600, true],
+    [801, false],
+    [1000, false],
+])('for a receipt total of %i, detects an omitted tip: %s', (receiptTotalCents, expected) => {
+    expect(isTipOmitted(buildBill(receiptTotalCents))).toBe(expected);
+});
