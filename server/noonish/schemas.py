@@ -3,7 +3,16 @@
 from datetime import time
 from typing import Annotated, ClassVar
 
-from pydantic import AfterValidator, BaseModel, ConfigDict, Field, PlainSerializer, StringConstraints
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    PlainSerializer,
+    StringConstraints,
+)
 from pydantic.alias_generators import to_camel
 
 from noonish import limits
@@ -38,6 +47,13 @@ def _validate_clock_time(value: time) -> time:
     return value
 
 
+def _reject_number(value: object) -> object:
+    # pydantic would read a number as a Unix time.
+    if isinstance(value, int | float):
+        raise ValueError("expected an ISO 8601 instant with an offset")
+    return value
+
+
 SingleLine = AfterValidator(lambda text: " ".join(text.split()))
 BlankAsNone = AfterValidator(lambda text: text or None)
 SortedUnique = AfterValidator(lambda values: sorted(set(values)))
@@ -55,6 +71,7 @@ Quantity = Annotated[int, Field(strict=True, ge=1, le=limits.MAX_QUANTITY)]
 
 IsoWeekday = Annotated[int, Field(strict=True, ge=1, le=7)]
 IsoWeekdays = Annotated[list[IsoWeekday], Field(max_length=7), SortedUnique]
+Instant = Annotated[AwareDatetime, BeforeValidator(_reject_number)]
 ClockTime = Annotated[
     time,
     AfterValidator(_validate_clock_time),
