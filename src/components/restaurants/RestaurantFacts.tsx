@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {RestaurantListItem} from '../../definitions/api';
-import {cuisines} from '../../entities/cuisine';
 import {useFormatters} from '../../hooks/useFormatters';
 import {Row} from '../layout/Row';
 import {SecondaryContent} from '../layout/SecondaryContent';

@@ -7,7 +7,6 @@ import {Illustration} from '../../components/illustrations/Illustration';
 import {Row} from '../../components/layout/Row';
 import {Stack} from '../../components/layout/Stack';
 import {makeStyles} from '../../styles/makeStyles';
-import {spacing} from '../../styles/metrics';
 
 const LOGO_SIZE = 36;
 const MIN_ILLUSTRATION_HEIGHT = 96;

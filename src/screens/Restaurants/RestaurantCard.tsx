@@ -11,7 +11,6 @@ import {RestaurantFacts} from '../../components/restaurants/RestaurantFacts';
 import type {RestaurantListItem} from '../../definitions/api';
 import {useNavigator} from '../../hooks/useNavigator';
 import {makeStyles} from '../../styles/makeStyles';
-import {spacing} from '../../styles/metrics';
 import {useAppTheme} from '../../styles/useAppTheme';
 import {FavouriteButton} from './FavouriteButton';
 

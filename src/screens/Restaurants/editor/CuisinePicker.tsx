@@ -10,7 +10,6 @@ import {Row} from '../../../components/layout/Row';
 import type {Cuisine} from '../../../definitions/api';
 import {cuisines} from '../../../entities/cuisine';
 import {makeStyles} from '../../../styles/makeStyles';
-import {spacing} from '../../../styles/metrics';
 import {useAppTheme} from '../../../styles/useAppTheme';
 
 const OPTION_WIDTH = 80;

@@ -26,6 +26,7 @@ export function DishFormFields({form, autoFocus, onSubmit}: DishFormFieldsProps)
         control: form.control,
         compact: true,
         autoCorrect: false,
+        // react-native-web does not support its successor, `submitBehavior`.
         blurOnSubmit: false,
         enterKeyHint: 'done',
         onSubmitEditing: onSubmit,

@@ -12,7 +12,6 @@ import {SecondaryContent} from '../../../components/layout/SecondaryContent';
 import {Stack} from '../../../components/layout/Stack';
 import type {MenuSource} from '../../../services/api/api';
 import {makeStyles} from '../../../styles/makeStyles';
-import {sizes} from '../../../styles/metrics';
 import {useAppTheme} from '../../../styles/useAppTheme';
 
 interface ImportProgressProps {

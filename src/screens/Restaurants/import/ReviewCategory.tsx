@@ -6,7 +6,6 @@ import {Touchable} from '../../../components/buttons/Touchable';
 import {TextField} from '../../../components/forms/TextField';
 import {Icon} from '../../../components/Icon';
 import {makeStyles} from '../../../styles/makeStyles';
-import {sizes, spacing} from '../../../styles/metrics';
 import {getFieldError, type ReviewDish} from './reviewDishes';
 
 interface ReviewCategoryProps {

@@ -5,7 +5,6 @@ import {View} from 'react-native';
 import {CardRow} from '../../../components/layout/CardRow';
 import {ScreenList} from '../../../components/layout/ScreenList';
 import {makeStyles} from '../../../styles/makeStyles';
-import {spacing} from '../../../styles/metrics';
 import {useRowAboveKeyboard} from '../useRowAboveKeyboard';
 import {ReviewCategory} from './ReviewCategory';
 import type {ReviewDish} from './reviewDishes';

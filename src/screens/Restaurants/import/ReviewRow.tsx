@@ -11,7 +11,6 @@ import {CardSection} from '../../../components/layout/CardSection';
 import {Row} from '../../../components/layout/Row';
 import {Stack} from '../../../components/layout/Stack';
 import {makeStyles} from '../../../styles/makeStyles';
-import {sizes, spacing} from '../../../styles/metrics';
 import type {DishFields} from '../editor/restaurantSchemas';
 import {getFieldError, isBlocking, type ReviewDish} from './reviewDishes';
 import {ReviewLabel} from './ReviewLabel';
