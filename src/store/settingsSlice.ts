@@ -1,5 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
+import {api} from '../services/api/api';
 import {endSession, setClockOffset} from './actions';
 
 /** The Date header has a resolution of one second and includes the network's latency. */
@@ -46,6 +47,12 @@ export const settingsSlice = createSlice({
             })
             .addCase(endSession, state => {
                 state.selectedGroupId = null;
+            })
+            // Without a stored selection, an approval into a group that sorts first would switch to that group.
+            .addMatcher(api.endpoints.listGroups.matchFulfilled, (state, {payload: groups}) => {
+                if (!groups.some(group => group.id === state.selectedGroupId)) {
+                    state.selectedGroupId = groups.find(group => group.status === 'active')?.id ?? null;
+                }
             }),
 });
 
