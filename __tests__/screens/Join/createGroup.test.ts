@@ -1,11 +1,10 @@
-import {fireEvent} from '@testing-library/react-native';
 import {getTimeZone} from 'react-native-localize';
 
 import {setNetworkConnected} from '../../../test/device';
 import {mia} from '../../../test/factories';
-import {press, visibleScreen} from '../../../test/navigation';
+import {fillField, press, pressButton, visibleScreen} from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
-import {expectTodayOf, pressButton} from '../Group/steps';
+import {expectTodayOf} from '../Group/expectTodayOf';
 import {createJoinServer} from './joinServer';
 
 async function enterGroupName(name: string, user = mia) {
@@ -13,7 +12,7 @@ async function enterGroupName(name: string, user = mia) {
     server.state.users = [user];
     await renderApp({server});
     await pressButton('Create group');
-    fireEvent.changeText(await visibleScreen.findByLabelText('Group name'), name);
+    await fillField('Group name', name);
     return server;
 }
 

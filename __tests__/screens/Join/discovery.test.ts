@@ -1,8 +1,8 @@
 import {advanceTimers, setNetworkConnected} from '../../../test/device';
 import {mia} from '../../../test/factories';
-import {overlay, pressTopBarButton, visibleScreen} from '../../../test/navigation';
+import {overlay, pressButton, pressTopBarButton, visibleScreen} from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
-import {expectTodayOf, pressButton} from '../Group/steps';
+import {expectTodayOf} from '../Group/expectTodayOf';
 import {createJoinServer, POLL_INTERVAL_MS} from './joinServer';
 
 test('a user without a group sees the groups on their domain', async () => {

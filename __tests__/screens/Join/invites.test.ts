@@ -2,16 +2,25 @@ import {fireEvent} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
 import {mia} from '../../../test/factories';
-import {followLink, overlay, press, pressTopBarButton, visibleScreen} from '../../../test/navigation';
+import {
+    fillField,
+    followLink,
+    overlay,
+    press,
+    pressButton,
+    pressOverlayButton,
+    pressTopBarButton,
+    visibleScreen,
+} from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
-import {expectTodayOf, pressButton, pressOverlayButton} from '../Group/steps';
+import {expectTodayOf} from '../Group/expectTodayOf';
 import {createJoinServer, inviteUrl} from './joinServer';
 
 const REPLACED_URL = 'https://noonish.example/j/ffffffffffffffffffffffff';
 
 describe('an opened link', () => {
     async function requestCode() {
-        fireEvent.changeText(await visibleScreen.findByLabelText('E-mail address'), mia.email);
+        await fillField('E-mail address', mia.email);
         await press(visibleScreen.getByRole('checkbox', {name: 'I am 16 or older'}));
         await pressButton('Send me a code');
         return visibleScreen.findByLabelText('Six-digit code');
@@ -77,7 +86,7 @@ describe('an opened link', () => {
     test('asks before it closes a form with typed text', async () => {
         await renderApp(createJoinServer());
         await pressButton('Create group');
-        fireEvent.changeText(await visibleScreen.findByLabelText('Group name'), 'Design');
+        await fillField('Group name', 'Design');
 
         await followLink(inviteUrl);
         await pressOverlayButton('Keep editing');

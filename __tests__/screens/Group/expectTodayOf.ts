@@ -1,0 +1,10 @@
+import {waitFor} from '@testing-library/react-native';
+
+import {topBar} from '../../../test/navigation';
+
+export async function expectTodayOf(groupName: string): Promise<void> {
+    await waitFor(() => {
+        expect(topBar.getByRole('button', {name: 'Switch group'})).toBeOnTheScreen();
+        expect(topBar.getByText(groupName)).toBeOnTheScreen();
+    });
+}

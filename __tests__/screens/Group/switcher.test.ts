@@ -1,0 +1,84 @@
+import {advanceTimers} from '../../../test/device';
+import {buildRestaurant} from '../../../test/factories';
+import {
+    press,
+    pressButton,
+    pressOverlayButton,
+    pressTab,
+    pressTopBarButton,
+    topBar,
+    visibleScreen,
+} from '../../../test/navigation';
+import {renderApp} from '../../../test/renderApp';
+import {CLUB_ID, createJoinServer, POLL_INTERVAL_MS} from '../Join/joinServer';
+import {expectTodayOf} from './expectTodayOf';
+
+async function switchToClub() {
+    const app = await renderApp(createJoinServer({studioStatus: 'active', clubStatus: 'active'}));
+    await pressTopBarButton('Switch group');
+    await press(await visibleScreen.findByRole('radio', {name: 'Friday club'}));
+    await expectTodayOf('Friday club');
+    return app;
+}
+
+test('Restaurants follows the selected group', async () => {
+    const {server} = await switchToClub();
+    server.setRoute(`GET /groups/${CLUB_ID}/restaurants`, () => [buildRestaurant({name: 'Burger Werk'})]);
+
+    await pressTab('Restaurants');
+
+    expect(await visibleScreen.findByText('Burger Werk')).toBeOnTheScreen();
+});
+
+test('Ledger follows the selected group', async () => {
+    const {server} = await switchToClub();
+
+    await pressTab('Ledger');
+
+    expect(await topBar.findByText('Friday club')).toBeOnTheScreen();
+    expect(server.getRequestBodies(`GET /groups/${CLUB_ID}/balances`)).not.toEqual([]);
+});
+
+test('the selected group survives a restart', async () => {
+    const app = await switchToClub();
+
+    await renderApp({...app, user: null});
+
+    await expectTodayOf('Friday club');
+});
+
+test('the switcher lists pending requests', async () => {
+    await renderApp(createJoinServer({studioStatus: 'active', clubStatus: 'pending'}));
+
+    await pressTopBarButton('Switch group');
+
+    expect(await visibleScreen.findByRole('radio', {name: 'Studio Nord'})).toBeChecked();
+    expect(visibleScreen.getByText('Pending')).toBeOnTheScreen();
+});
+
+test('a request to a second group leads to its Today once it is approved', async () => {
+    const {server, setClubStatus} = createJoinServer({studioStatus: 'active'});
+    await renderApp({server});
+    await pressTopBarButton('Switch group');
+    await pressButton('Join or create a group');
+    await pressButton('Request to join Friday club');
+    await visibleScreen.findByText('Request sent');
+
+    setClubStatus('active');
+    await advanceTimers(POLL_INTERVAL_MS);
+
+    await expectTodayOf('Friday club');
+});
+
+test('an approval on another group’s Today offers to open the new group', async () => {
+    const {server, setClubStatus} = createJoinServer({studioStatus: 'active', clubStatus: 'pending'});
+    await renderApp({server});
+    await expectTodayOf('Studio Nord');
+
+    setClubStatus('active');
+    await advanceTimers(POLL_INTERVAL_MS);
+    await expectTodayOf('Studio Nord');
+    await pressOverlayButton('Open');
+
+    await expectTodayOf('Friday club');
+});
