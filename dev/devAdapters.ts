@@ -1,7 +1,9 @@
 import type {PushGateway} from '../src/platform/PushGateway';
 import {FakePushGateway} from './FakePushGateway';
 
+const pushGateway = new FakePushGateway();
+
 /** The stand-ins that both dev entry points use in place of production adapters. */
 export const devAdapters = {
-    createPushGateway: (): PushGateway => new FakePushGateway(),
+    getPushGateway: (): PushGateway => pushGateway,
 };

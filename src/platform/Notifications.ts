@@ -36,7 +36,7 @@ export interface LocalNotification {
 export interface StatusNotification extends LocalNotification {
     /** Android shows a countdown to this timestamp. */
     countdownTimestamp?: number;
-    /** Android and the browser remove the status at this timestamp. On iOS the app has to cancel it. */
+    /** Android removes the status at this timestamp. On iOS the app has to cancel it. */
     expiryTimestamp: number;
 }
 

@@ -1,6 +1,8 @@
 import type {ComponentType} from 'react';
+import type {AppDispatch} from '../store/types';
 import type {DateTimeInputProps} from './DateTimeInputProps';
 import type {Notifications} from './Notifications';
+import type {PushGateway} from './PushGateway';
 
 export interface Configuration {
     /** Origin of the server, without a trailing slash. */
@@ -92,10 +94,15 @@ export interface CrashReporter {
 export interface PushTokenSource {
     /** The APNs device token, or null: on Android, in the browser, without notification permission, or offline. */
     getToken(): Promise<string | null>;
+    /** Stops push messages to this device, also without a connection, until the next `getToken`. */
+    revokeToken(): void;
 }
 
 export interface BackgroundFetch {
-    /** Runs `task` at most every 15 minutes, also with the app closed. Call once, while the entry point loads. */
+    /**
+     * Runs `task` periodically: on a phone at most every 15 minutes, also with the app closed; in a browser while the
+     * tab is open. Call once, while the entry point loads.
+     */
     registerTask(task: () => Promise<void>): Promise<void>;
 }
 
@@ -113,4 +120,5 @@ export interface PlatformAdapters {
     notifications: Notifications;
     pushTokenSource: PushTokenSource;
     backgroundFetch: BackgroundFetch;
+    getPushGateway(dispatch: AppDispatch): PushGateway;
 }

@@ -1,5 +1,7 @@
+import type {ReminderInput} from '../definitions/api';
+
 /** The notification kinds that one member can trigger for another. */
-export type PushKind = 'deadline_reminder' | 'order_update' | 'payment_waiting';
+export type PushKind = ReminderInput['kind'];
 
 /** Identifies the subject of a notification. The server writes its text. */
 export interface PushPayload {

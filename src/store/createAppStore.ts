@@ -6,6 +6,7 @@ import type {PlatformAdapters} from '../platform/PlatformAdapters';
 import {api} from '../services/api/api';
 import {addSyncListeners} from '../services/api/syncListeners';
 import {subscribeToDeviceEvents} from '../services/deviceEvents';
+import {startNotifications} from '../services/notifications/startNotifications';
 import {addOutboxListeners} from '../services/outbox/outboxListeners';
 import {addLanguageListener} from '../services/session/language';
 import {addSessionListeners} from '../services/session/sessionListeners';
@@ -20,6 +21,9 @@ export function createAppStore(adapters: PlatformAdapters): AppStore {
         tokenMutex: new Mutex(),
         outboxMutex: new Mutex(),
         preferencesMutex: new Mutex(),
+        feedMutex: new Mutex(),
+        planMutex: new Mutex(),
+        flushStorage: () => persistor.flush(),
     };
     const {middleware, startListening} = createListenerMiddleware<RootState, AppDispatch, StoreDependencies>({extra});
     const store = configureStore({
@@ -35,7 +39,8 @@ export function createAppStore(adapters: PlatformAdapters): AppStore {
     addLanguageListener(startListening);
     addSyncListeners(startListening);
     addOutboxListeners(startListening);
+    startNotifications(startListening, store.dispatch, extra);
     subscribeToDeviceEvents(store.dispatch);
-    persistStore(store);
+    const persistor = persistStore(store);
     return store;
 }

@@ -6,6 +6,7 @@ import {api} from '../services/api/api';
 import {connectionSlice} from './connectionSlice';
 import {groupDraftSlice} from './groupDraftSlice';
 import {lockSlice} from './lockSlice';
+import {notificationsSlice} from './notificationsSlice';
 import {outboxSlice} from './outboxSlice';
 import {preferenceChangesSlice} from './preferenceChangesSlice';
 import {sessionSlice} from './sessionSlice';
@@ -37,5 +38,6 @@ export function createRootReducer(): Reducer<RootState> {
         settings: persistSlice(settingsSlice),
         snapshot: persistSlice(snapshotSlice),
         outbox: persistSlice(outboxSlice),
+        notifications: persistSlice(notificationsSlice),
     });
 }

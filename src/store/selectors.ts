@@ -5,9 +5,9 @@ import {applyOperation} from '../entities/applyOperation';
 import {filterByStatus} from '../entities/OutboxEntry';
 import type {RootState} from './types';
 
-export function selectIsRehydrated({session, settings, snapshot, outbox}: RootState): boolean {
+export function selectIsRehydrated({session, settings, snapshot, outbox, notifications}: RootState): boolean {
     // `_persist` is missing until `persistStore` has been called.
-    return [session, settings, snapshot, outbox].every(slice => slice._persist?.rehydrated);
+    return [session, settings, snapshot, outbox, notifications].every(slice => slice._persist?.rehydrated);
 }
 
 const selectChangedUser = createSelector(

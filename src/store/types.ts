@@ -7,6 +7,7 @@ import type {PlatformAdapters} from '../platform/PlatformAdapters';
 import type {api} from '../services/api/api';
 import type {ConnectionState} from './connectionSlice';
 import type {LockState} from './lockSlice';
+import type {NotificationsState} from './notificationsSlice';
 import type {OutboxState} from './outboxSlice';
 import type {PreferenceChange} from './preferenceChangesSlice';
 import type {SessionState} from './sessionSlice';
@@ -19,6 +20,10 @@ export interface StoreDependencies {
     tokenMutex: Mutex;
     outboxMutex: Mutex;
     preferencesMutex: Mutex;
+    feedMutex: Mutex;
+    planMutex: Mutex;
+    /** Resolves when the persisted slices have been written. */
+    flushStorage(): Promise<void>;
 }
 
 export type Persisted<State> = State & {_persist: PersistState};
@@ -33,6 +38,7 @@ export interface RootState {
     settings: Persisted<SettingsState>;
     snapshot: Persisted<SnapshotState>;
     outbox: Persisted<OutboxState>;
+    notifications: Persisted<NotificationsState>;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, StoreDependencies, UnknownAction>;

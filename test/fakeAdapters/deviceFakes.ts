@@ -59,6 +59,10 @@ export class FakePushTokenSource implements PushTokenSource {
     async getToken(): Promise<string | null> {
         return this.token;
     }
+
+    revokeToken(): void {
+        this.token = null;
+    }
 }
 
 export class FakeBackgroundFetch implements BackgroundFetch {

@@ -1,4 +1,5 @@
 import type {Configuration, PlatformAdapters} from '../../src/platform/PlatformAdapters';
+import {createApiPushGateway} from '../../src/services/notifications/apiPushGateway';
 import {FakeArchiveWriter, FakeClipboard, FakeImagePicker, FakeSharing} from './contentFakes';
 import {
     FakeBackgroundFetch,
@@ -44,5 +45,7 @@ export function createFakeAdapters(configuration: Partial<Configuration> = {}): 
         notifications: new FakeNotifications(),
         pushTokenSource: new FakePushTokenSource(),
         backgroundFetch: new FakeBackgroundFetch(),
+        // The production gateway, which reaches the in-memory server.
+        getPushGateway: createApiPushGateway,
     };
 }

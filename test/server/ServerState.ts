@@ -1,4 +1,4 @@
-import type {Balances, Group, ImportedMenu, Order, PreviousItem, Restaurant, Today, User} from '../../src/definitions/api';
+import type {Balances, Group, ImportedMenu, NotificationFeed, Order, PreviousItem, Restaurant, Today, User} from '../../src/definitions/api';
 import {buildGroup, buildToday, jonas, mia, pizzeria, priya} from '../factories';
 
 /** The data of one group, whose active members are those of `today`. */
@@ -11,6 +11,7 @@ export interface ServerState {
     previousItems: PreviousItem[];
     balances: Balances;
     importedMenu: ImportedMenu;
+    notificationFeed: NotificationFeed;
 }
 
 export function buildServerState(fields: Partial<ServerState>): ServerState {
@@ -23,6 +24,7 @@ export function buildServerState(fields: Partial<ServerState>): ServerState {
         previousItems: [],
         balances: {balances: [], paymentRequests: []},
         importedMenu: {items: []},
+        notificationFeed: {notifications: [], status: null, hasPushRelay: false},
         ...fields,
     };
 }

@@ -19,6 +19,7 @@ export function createDataRoutes(state: ServerState): Routes {
     return {
         'GET /me': ({getUser}) => getUser(),
         'PATCH /me': ({getUser, body}: RouteRequest<Partial<User>>) => updateUser(state, getUser(), body),
+        'GET /me/notifications': () => state.notificationFeed,
         'GET /groups': ({getUser}) => listGroups(state, getUser()),
         'GET /groups/discoverable': () => [],
         'GET /groups/:groupId': () => state.group,

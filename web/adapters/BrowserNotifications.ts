@@ -3,7 +3,6 @@ import type {
     NotificationEventHandler,
     NotificationPermission,
     Notifications,
-    StatusNotification,
 } from '../../src/platform/Notifications';
 
 /** Safari on iOS has no Notification API in a tab. */
@@ -11,11 +10,10 @@ function isSupported(): boolean {
     return typeof Notification !== 'undefined';
 }
 
-/** Notifications of an open tab. They have no channels and no action buttons. */
+/** Notifications of an open tab. A browser has no channels, no action buttons and no lock screen. */
 export class BrowserNotifications implements Notifications {
     private readonly displayed = new Map<string, Notification>();
     private readonly displayTimers = new Map<string, number>();
-    private readonly expiryTimers = new Map<string, number>();
     private eventHandler: NotificationEventHandler | null = null;
 
     async getPermission(): Promise<NotificationPermission> {
@@ -36,24 +34,33 @@ export class BrowserNotifications implements Notifications {
 
     async setCategories(): Promise<void> {}
 
-    async displayNotification(notification: LocalNotification): Promise<void> {
-        await this.createNotification(notification, {silent: false});
+    async displayNotification(content: LocalNotification): Promise<void> {
+        this.clearTimer(content.id);
+        if ((await this.getPermission()) !== 'granted') {
+            return;
+        }
+        try {
+            const notification = new Notification(content.title, {body: content.body, tag: content.id});
+            notification.onclick = () => this.handleClick(content);
+            this.displayed.set(content.id, notification);
+        } catch (error) {
+            // Chrome on Android grants the permission but throws a TypeError outside a service worker.
+            if (!(error instanceof TypeError)) {
+                throw error;
+            }
+        }
     }
 
     async scheduleNotification(notification: LocalNotification, timestamp: number): Promise<void> {
-        this.clearTimers(notification.id);
+        this.clearTimer(notification.id);
         const timer = window.setTimeout(() => this.displayNotification(notification), timestamp - Date.now());
         this.displayTimers.set(notification.id, timer);
     }
 
-    async displayStatus(status: StatusNotification): Promise<void> {
-        await this.createNotification(status, {silent: true});
-        const timer = window.setTimeout(() => this.cancelNotification(status.id), status.expiryTimestamp - Date.now());
-        this.expiryTimers.set(status.id, timer);
-    }
+    async displayStatus(): Promise<void> {}
 
     async cancelNotification(id: string): Promise<void> {
-        this.clearTimers(id);
+        this.clearTimer(id);
         this.displayed.get(id)?.close();
         this.displayed.delete(id);
     }
@@ -70,28 +77,9 @@ export class BrowserNotifications implements Notifications {
         this.eventHandler = handler;
     }
 
-    private clearTimers(id: string): void {
-        for (const timers of [this.displayTimers, this.expiryTimers]) {
-            window.clearTimeout(timers.get(id));
-            timers.delete(id);
-        }
-    }
-
-    private async createNotification(content: LocalNotification, options: NotificationOptions): Promise<void> {
-        this.clearTimers(content.id);
-        if ((await this.getPermission()) !== 'granted') {
-            return;
-        }
-        try {
-            const notification = new Notification(content.title, {...options, body: content.body, tag: content.id});
-            notification.onclick = () => this.handleClick(content);
-            this.displayed.set(content.id, notification);
-        } catch (error) {
-            // Chrome on Android grants the permission but throws a TypeError outside a service worker.
-            if (!(error instanceof TypeError)) {
-                throw error;
-            }
-        }
+    private clearTimer(id: string): void {
+        window.clearTimeout(this.displayTimers.get(id));
+        this.displayTimers.delete(id);
     }
 
     private async handleClick({id, data = {}}: LocalNotification): Promise<void> {

@@ -1,6 +1,8 @@
 import {version} from '../../app.json';
 import type {PlatformAdapters} from '../../src/platform/PlatformAdapters';
+import {createApiPushGateway} from '../../src/services/notifications/apiPushGateway';
 import {archiveWriter} from './archiveWriter';
+import {backgroundFetch} from './backgroundFetch';
 import {BrowserNotifications} from './BrowserNotifications';
 import {DateTimeInput} from './DateTimeInput';
 import {imagePicker} from './imagePicker';
@@ -15,8 +17,7 @@ const unavailableAdapters = {
     },
     biometrics: {isAvailable: async () => false, authenticateUser: async () => false},
     crashReporter: {setEnabled: async () => {}, recordError: () => {}},
-    pushTokenSource: {getToken: async () => null},
-    backgroundFetch: {registerTask: async () => {}},
+    pushTokenSource: {getToken: async () => null, revokeToken: () => {}},
 } satisfies Partial<PlatformAdapters>;
 
 export function createBrowserAdapters(): PlatformAdapters {
@@ -37,5 +38,7 @@ export function createBrowserAdapters(): PlatformAdapters {
         DateTimeInput,
         archiveWriter,
         notifications: new BrowserNotifications(),
+        backgroundFetch,
+        getPushGateway: createApiPushGateway,
     };
 }

@@ -1,3 +1,4 @@
+import {createApiPushGateway} from '../../services/notifications/apiPushGateway';
 import type {PlatformAdapters} from '../PlatformAdapters';
 import {createArchiveWriter} from './archiveWriter';
 import {backgroundFetch} from './backgroundFetch';
@@ -26,5 +27,6 @@ export function createNativeAdapters(): PlatformAdapters {
         notifications,
         pushTokenSource,
         backgroundFetch,
+        getPushGateway: createApiPushGateway,
     };
 }

@@ -33,4 +33,11 @@ async function getToken(): Promise<string | null> {
     return pendingRegistration;
 }
 
-export const pushTokenSource: PushTokenSource = {getToken};
+function revokeToken(): void {
+    if (Platform.OS === 'ios') {
+        // Despite its name, this only calls `unregisterForRemoteNotifications`. The permission stays.
+        PushNotificationIOS.abandonPermissions();
+    }
+}
+
+export const pushTokenSource: PushTokenSource = {getToken, revokeToken};

@@ -8,9 +8,9 @@ import type {AppThunk, RootState, StartListening} from '../../store/types';
 import {isResumed} from '../deviceEvents';
 import {api} from './api';
 import {addTagTypes} from './generated/client';
+import {FETCH_ONCE} from './requestOptions';
 
 const {getCurrentUser, getRestaurant, getToday, listGroups, listPreviousItems} = api.endpoints;
-const FETCH_ONCE = {subscribe: false, forceRefetch: true};
 const RESUME_THROTTLE_MS = 3000;
 
 function selectActiveGroupId(state: RootState): string | undefined {

@@ -5,11 +5,11 @@ import {finishSessionRestore} from '../../store/connectionSlice';
 import {selectUser} from '../../store/selectors';
 import type {AppThunk} from '../../store/types';
 import {api} from '../api/api';
+import {FETCH_ONCE, UNTRACKED} from '../api/requestOptions';
+import {unregisterDevice} from '../notifications/deviceRegistration';
 import {getDeviceLocale} from './language';
 
 const {listGroups, refreshTokens, revokeSession, verifySignInCode} = api.endpoints;
-// The results contain tokens, which must not stay in the query cache.
-const UNTRACKED = {track: false};
 
 function startSession({accessToken, refreshToken, user}: AuthResult): AppThunk<Promise<void>> {
     return async (dispatch, _getState, {adapters}) => {
@@ -18,7 +18,7 @@ function startSession({accessToken, refreshToken, user}: AuthResult): AppThunk<P
         }
         dispatch(setAccessToken(accessToken));
         // The groups decide the first screen, so they are loaded before the root changes.
-        await dispatch(listGroups.initiate(undefined, {subscribe: false, forceRefetch: true}));
+        await dispatch(listGroups.initiate(undefined, FETCH_ONCE));
         dispatch(setUser(user));
     };
 }
@@ -49,8 +49,9 @@ export function restoreSession(): AppThunk<Promise<void>> {
 
 /** In a browser this rejects with a RequestError while offline, because only the server can remove the cookie. */
 export function signOut(): AppThunk<Promise<void>> {
-    return (dispatch, _getState, {adapters, tokenMutex}) =>
-        tokenMutex.runExclusive(async () => {
+    return async (dispatch, _getState, {adapters, tokenMutex}) => {
+        await dispatch(unregisterDevice());
+        await tokenMutex.runExclusive(async () => {
             const refreshTokenInput = {refreshToken: await adapters.secureStorage.getRefreshToken()};
             const {error} = await dispatch(revokeSession.initiate({refreshTokenInput}, UNTRACKED));
             const isRevoked = !error || getErrorCode(error) === 'unauthorized';
@@ -59,4 +60,5 @@ export function signOut(): AppThunk<Promise<void>> {
             }
             dispatch(endSession());
         });
+    };
 }
