@@ -74,14 +74,11 @@ export interface Biometrics {
     authenticateUser(prompt: BiometricPrompt): Promise<boolean>;
 }
 
-export interface ArchiveEntry {
-    /** File name without directories. */
-    fileName: string;
-    text: string;
-}
+/** `fileName` has no directories. Binary content is loaded when it is written, so a phone holds one file at a time. */
+export type ArchiveEntry = {fileName: string} & ({text: string} | {loadBase64(): Promise<string>});
 
 export interface ArchiveWriter {
-    /** Writes `entries` as UTF-8 to the ZIP file `fileName`, then shares or downloads it. */
+    /** Writes `entries` to the ZIP file `fileName`, with text as UTF-8, then shares or downloads it. */
     shareArchive(fileName: string, entries: ArchiveEntry[]): Promise<ShareResult>;
 }
 

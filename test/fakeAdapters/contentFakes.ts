@@ -63,10 +63,15 @@ export class FakeImagePicker implements ImagePicker {
 
 export class FakeArchiveWriter implements ArchiveWriter {
     result: ShareResult = 'shared';
-    readonly archives: {fileName: string; entries: ArchiveEntry[]}[] = [];
+    /** `files` holds text, or base64 for a binary file, by file name. */
+    readonly archives: {fileName: string; files: Record<string, string>}[] = [];
 
     async shareArchive(fileName: string, entries: ArchiveEntry[]): Promise<ShareResult> {
-        this.archives.push({fileName, entries});
+        const files: Record<string, string> = {};
+        for (const entry of entries) {
+            files[entry.fileName] = 'text' in entry ? entry.text : await entry.loadBase64();
+        }
+        this.archives.push({fileName, files});
         return this.result;
     }
 }

@@ -7,6 +7,7 @@ import {type ActiveDialog, activeDialog, type ActiveSnackbar, activeSnackbar, cl
 import {DialogView} from '../views/DialogView';
 import {SnackbarView} from '../views/SnackbarView';
 import {TRANSPARENT_OPTIONS} from './layouts';
+import {activeLock} from './nativeLock';
 import {useHardwareBack} from './useHardwareBack';
 
 export function NativeDialog({overlay}: {overlay: ActiveDialog}): ReactElement {
@@ -20,9 +21,13 @@ export function NativeSnackbar({overlay}: {overlay: ActiveSnackbar}): ReactEleme
 }
 
 /** Returns a listener that shows, replaces or dismisses the native overlay `name` to match `getOverlay()`. */
-function createOverlayListener(name: 'Dialog' | 'Snackbar', getOverlay: () => {id: string} | undefined): () => void {
-    const isModal = name === 'Dialog';
-    const options = {...TRANSPARENT_OPTIONS, overlay: {interceptTouchOutside: isModal}};
+function createOverlayListener(
+    name: 'Dialog' | 'Lock' | 'Snackbar',
+    getOverlay: () => {id: string} | undefined,
+): () => void {
+    const isModal = name !== 'Snackbar';
+    // The lock keeps the default opaque background, which Android draws before React has rendered.
+    const options = {...(name !== 'Lock' && TRANSPARENT_OPTIONS), overlay: {interceptTouchOutside: isModal}};
     let shownId: string | undefined;
 
     return () => {
@@ -40,10 +45,17 @@ function createOverlayListener(name: 'Dialog' | 'Snackbar', getOverlay: () => {i
     };
 }
 
-const updateDialogOverlay = createOverlayListener('Dialog', activeDialog.getValue);
-const updateSnackbarOverlay = createOverlayListener('Snackbar', activeSnackbar.getValue);
+const updateLockOverlay = createOverlayListener('Lock', activeLock.getValue);
+// A later overlay would be drawn above the lock, so these two wait until it has gone.
+const updateDialogOverlay = createOverlayListener('Dialog', () =>
+    activeLock.getValue() ? undefined : activeDialog.getValue(),
+);
+const updateSnackbarOverlay = createOverlayListener('Snackbar', () =>
+    activeLock.getValue() ? undefined : activeSnackbar.getValue(),
+);
 
 export function startOverlays(): void {
+    [updateLockOverlay, updateDialogOverlay, updateSnackbarOverlay].forEach(activeLock.subscribe);
     activeDialog.subscribe(updateDialogOverlay);
     activeSnackbar.subscribe(updateSnackbarOverlay);
 }

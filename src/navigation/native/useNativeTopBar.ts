@@ -3,11 +3,15 @@ import {useTranslation} from 'react-i18next';
 import {Navigation, type OptionsTopBarButton} from 'react-native-navigation';
 
 import type {TopBar, TopBarButton} from '../../definitions/TopBar';
+import {useAppSelector} from '../../hooks/useAppSelector';
+import {useHasBeenTrue} from '../../hooks/useHasBeenTrue';
+import {selectIsContentHidden} from '../../store/lockSelectors';
 import type {AppTheme} from '../../styles/AppTheme';
 import {useAppTheme} from '../../styles/useAppTheme';
-import {useHasBeenTrue} from '../../hooks/useHasBeenTrue';
 import {barIcons} from './barIcons';
 import {BACK_BUTTON_ID, getScreenOptions, setDefaultTheme} from './themeOptions';
+
+const EMPTY_TOP_BAR: TopBar = {title: ''};
 
 function toNativeButton(button: TopBarButton, {colors, sizes}: AppTheme): OptionsTopBarButton {
     if (button.hasBadge) {
@@ -40,10 +44,11 @@ function useThemeOptions(componentId: string, hasTopBar: boolean): void {
 }
 
 /**
- * Keeps the native top bar and status bar in step with `topBar`, the theme and the language. An undefined `topBar` hides
- * the bar. Pushed screens pass `onBackPress`, which is called while their `popStackOnPress` option is false.
+ * Keeps the native top bar and status bar in step with `screenTopBar`, the theme, the language and the lock. An undefined
+ * `screenTopBar` hides the bar. Pushed screens pass `onBackPress`, which is called while `popStackOnPress` is false.
  */
-export function useNativeTopBar(componentId: string, topBar: TopBar | undefined, onBackPress?: () => void): void {
+export function useNativeTopBar(componentId: string, screenTopBar: TopBar | undefined, onBackPress?: () => void): void {
+    const topBar = useAppSelector(selectIsContentHidden) && screenTopBar ? EMPTY_TOP_BAR : screenTopBar;
     const {t} = useTranslation('navigation');
     const theme = useAppTheme();
     const hasBackButton = onBackPress !== undefined;

@@ -15,8 +15,13 @@ async function removeArchiveDirectory(): Promise<void> {
 async function writeArchive(archivePath: string, entries: ArchiveEntry[]): Promise<void> {
     await removeArchiveDirectory();
     await mkdir(ENTRY_DIRECTORY);
-    for (const {fileName, text} of entries) {
-        await writeFile(`${ENTRY_DIRECTORY}/${fileName}`, text, 'utf8');
+    for (const entry of entries) {
+        const path = `${ENTRY_DIRECTORY}/${entry.fileName}`;
+        if ('text' in entry) {
+            await writeFile(path, entry.text, 'utf8');
+        } else {
+            await writeFile(path, await entry.loadBase64(), 'base64');
+        }
     }
     await zip(ENTRY_DIRECTORY, archivePath);
     await unlink(ENTRY_DIRECTORY);

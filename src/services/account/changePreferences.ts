@@ -3,6 +3,7 @@ import {nanoid} from '@reduxjs/toolkit';
 import {addPreferenceChange, type Preferences, removePreferenceChange} from '../../store/preferenceChangesSlice';
 import type {AppThunk} from '../../store/types';
 import {api} from '../api/api';
+import {UNTRACKED} from '../api/requestOptions';
 
 /** Applies `values` at once and saves them after earlier changes. A failure reverts them and rejects with a RequestError. */
 export function changePreferences(values: Partial<Preferences>): AppThunk<Promise<void>> {
@@ -14,7 +15,7 @@ export function changePreferences(values: Partial<Preferences>): AppThunk<Promis
             await dispatch(api.util.getRunningQueryThunk('getCurrentUser', undefined));
             // Signing out discards the change.
             if (getState().preferenceChanges.some(change => change.id === id)) {
-                await dispatch(api.endpoints.updateCurrentUser.initiate({userUpdate: values}, {track: false})).unwrap();
+                await dispatch(api.endpoints.updateCurrentUser.initiate({userUpdate: values}, UNTRACKED)).unwrap();
             }
         }
 

@@ -40,6 +40,8 @@ export const api = generatedApi
             // A photo never changes, and a preview's arguments include the version of its items.
             getReceipt: {providesTags: []},
             previewSettlement: {providesTags: []},
+            exportUserData: {providesTags: [], keepUnusedDataFor: 0},
+            exportReceipt: {providesTags: [], keepUnusedDataFor: 0},
             getOrder: {providesTags: ['orders', 'settlement']},
             listPreviousItems: {providesTags: ['restaurants']},
             previewSchedule: {providesTags: ['groups', 'restaurants']},

@@ -9,6 +9,7 @@ import {SectionHeader} from '../../../components/layout/SectionHeader';
 import {useCurrentGroup} from '../../../hooks/useCurrentGroup';
 import {useNavigator} from '../../../hooks/useNavigator';
 import {RegenerateInviteButton} from '../RegenerateInviteButton';
+import {ReportsRow} from './ReportsRow';
 
 interface PeopleSectionProps {
     requestCount?: number;
@@ -19,7 +20,7 @@ interface PeopleSectionProps {
 export function PeopleSection({requestCount = 0, children}: PeopleSectionProps): ReactElement {
     const {t} = useTranslation('group');
     const navigator = useNavigator();
-    const {memberCount} = useCurrentGroup();
+    const {memberCount, role} = useCurrentGroup();
     const inviteActions = (
         <>
             <RegenerateInviteButton />
@@ -45,6 +46,7 @@ export function PeopleSection({requestCount = 0, children}: PeopleSectionProps):
                     value={String(memberCount)}
                     onPress={() => navigator.push('Members')}
                 />
+                {role === 'admin' && <ReportsRow />}
             </ListCard>
         </>
     );

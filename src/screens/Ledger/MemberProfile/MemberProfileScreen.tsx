@@ -16,13 +16,19 @@ import {useTopBar} from '../../../hooks/useTopBar';
 import {EntryList} from '../Entries/EntryList';
 import {type CounterpartData, useCounterpartQuery} from '../useCounterpartQuery';
 import {ProfileHeader} from './ProfileHeader';
+import {useModerationButtons} from './useModerationButtons';
 
 export function MemberProfileScreen({userId}: ScreenParams['MemberProfile']): ReactElement {
     const {t} = useTranslation('ledger');
     const group = useCurrentGroup();
     const isOwnProfile = useCurrentUser().id === userId;
     const query = useCounterpartQuery(userId);
-    useTopBar({title: query.currentData?.names.getName(userId) ?? t('profile.title'), subtitle: group.name});
+    const rightButtons = useModerationButtons(query.currentData?.names.getUser(userId));
+    useTopBar({
+        title: query.currentData?.names.getName(userId) ?? t('profile.title'),
+        subtitle: group.name,
+        rightButtons,
+    });
 
     function renderAction({ledger, names}: CounterpartData): ReactElement | undefined {
         if (isPayable(ledger, userId)) {

@@ -28,7 +28,7 @@ interface MemberItemsCardProps {
 export function MemberItemsCard({order, items, canEdit, isFirst}: MemberItemsCardProps): ReactElement {
     const styles = useStyles();
     const {getFullName, getUser} = useUserNames(order.users);
-    const showItemActions = useItemActions(order);
+    const getItemPressHandler = useItemActions(order, canEdit);
     const isNarrow = useIsNarrowLayout();
     const unsentIds = useUnsentItemIds();
     const [{userId}] = items;
@@ -54,7 +54,7 @@ export function MemberItemsCard({order, items, canEdit, isFirst}: MemberItemsCar
                     }
                     trailing={<Amount variant="body" color="textSecondary" cents={getChargedCents([item])} />}
                     chevron={canEdit && !isNarrow}
-                    onPress={canEdit ? () => showItemActions(item) : undefined}
+                    onPress={getItemPressHandler(item)}
                 />
             ))}
         </ListCard>

@@ -1,17 +1,20 @@
 import {useTranslation} from 'react-i18next';
 
 import type {Order, OrderItem} from '../../../definitions/api';
+import type {ActionsOptions} from '../../../definitions/AppNavigator';
 import {formatQuantityAndName} from '../../../entities/order';
 import {useApiMutation} from '../../../hooks/useApiMutation';
+import {useModerationActions} from '../../../hooks/useModerationActions';
 import {useNavigator} from '../../../hooks/useNavigator';
 import {useUserNames} from '../../../hooks/useUserNames';
 import {api} from '../../../services/api/api';
 
-/** Returns a function that offers the orderer to correct the price of an item, or to remove it. */
-export function useItemActions(order: Order): (item: OrderItem) => void {
+/** Returns a function that gives the handler that opens an item's actions, or undefined if the item has none. */
+export function useItemActions(order: Order, canEdit: boolean): (item: OrderItem) => (() => void) | undefined {
     const {t} = useTranslation(['order', 'common']);
     const navigator = useNavigator();
-    const {getName} = useUserNames(order.users);
+    const listModerationActions = useModerationActions();
+    const {getName, getUser} = useUserNames(order.users);
     const [removeMemberItem] = useApiMutation(api.endpoints.removeMemberItem);
     const orderId = order.id;
 
@@ -27,21 +30,24 @@ export function useItemActions(order: Order): (item: OrderItem) => void {
         }
     }
 
-    return item =>
-        navigator.showActions({
-            title: `${formatQuantityAndName(item)} · ${getName(item.userId)}`,
-            actions: [
-                {
-                    label: t('price.title'),
-                    icon: 'euro',
-                    onPress: () => navigator.showSheet('OrderItemPrice', {orderId, itemIds: [item.id]}),
-                },
-                {
-                    label: t('memberItem.remove'),
-                    icon: 'trash-2',
-                    destructive: true,
-                    onPress: () => confirmRemoval(item),
-                },
-            ],
-        });
+    function listEditActions(item: OrderItem): ActionsOptions['actions'] {
+        return [
+            {
+                label: t('price.title'),
+                icon: 'euro',
+                onPress: () => navigator.showSheet('OrderItemPrice', {orderId, itemIds: [item.id]}),
+            },
+            {label: t('memberItem.remove'), icon: 'trash-2', destructive: true, onPress: () => confirmRemoval(item)},
+        ];
+    }
+
+    function listNoteActions({id: targetId, note: text, userId}: OrderItem): ActionsOptions['actions'] {
+        return text ? listModerationActions({targetType: 'note', targetId, text, author: getUser(userId)}) : [];
+    }
+
+    return item => {
+        const title = `${formatQuantityAndName(item)} · ${getName(item.userId)}`;
+        const actions = [...(canEdit ? listEditActions(item) : []), ...listNoteActions(item)];
+        return actions.length > 0 ? () => navigator.showActions({title, actions}) : undefined;
+    };
 }
