@@ -8,14 +8,15 @@ from sqlalchemy.engine import Dialect, ExceptionContext
 from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy.pool import ConnectionPoolEntry
 
 TRANSACTION_POOL_SIZE = 15
 AUTOCOMMIT_POOL_SIZE = 5
 POOL_TIMEOUT_SECONDS = 3
 CONNECT_TIMEOUT_SECONDS = 5
-STATEMENT_TIMEOUT_SECONDS = 20
-# PostgreSQL then releases the group locks of a process that is frozen or cut off from the network.
-IDLE_TRANSACTION_TIMEOUT_SECONDS = 30
+STATEMENT_TIMEOUT_SECONDS = 10
+# PostgreSQL ends the statements and releases the group locks of a connection that a process has abandoned.
+SERVER_SETTINGS = {"statement_timeout": "30s", "idle_in_transaction_session_timeout": "30s"}
 
 
 class DatabaseUnavailableError(Exception):
@@ -62,12 +63,18 @@ def _open_connection(
 
 
 def _convert_connection_error(context: ExceptionContext) -> None:
-    # asyncpg raises socket errors and timeouts as OSError, which SQLAlchemy does not classify.
-    if isinstance(context.original_exception, OSError):
-        context.is_disconnect = True
-    # A task's cancellation also counts as a disconnect, and has to propagate.
-    if context.is_disconnect and isinstance(context.original_exception, Exception):
+    error = context.original_exception
+    # is_disconnect misses asyncpg's socket errors, and includes a task's cancellation, which has to propagate.
+    if isinstance(error, OSError) or (context.is_disconnect and isinstance(error, Exception)):
         raise DatabaseUnavailableError("the connection was lost")
+
+
+def _abort_unresponsive_connection(
+    _connection: object, entry: ConnectionPoolEntry, error: BaseException | None
+) -> None:
+    # After a timeout, asyncpg's graceful close waits without limit for PostgreSQL to confirm the cancellation.
+    if isinstance(error, TimeoutError) and entry.driver_connection:
+        entry.driver_connection.terminate()
 
 
 def _create_engine(database_url: str, pool_size: int, isolation_level: str) -> AsyncEngine:
@@ -81,11 +88,12 @@ def _create_engine(database_url: str, pool_size: int, isolation_level: str) -> A
         connect_args={
             "timeout": CONNECT_TIMEOUT_SECONDS,
             "command_timeout": STATEMENT_TIMEOUT_SECONDS,
-            "server_settings": {"idle_in_transaction_session_timeout": f"{IDLE_TRANSACTION_TIMEOUT_SECONDS}s"},
+            "server_settings": SERVER_SETTINGS,
         },
     )
     event.listen(engine.sync_engine, "do_connect", _open_connection)
     event.listen(engine.sync_engine, "handle_error", _convert_connection_error)
+    event.listen(engine.sync_engine, "invalidate", _abort_unresponsive_connection)
     return engine
 
 

@@ -45,9 +45,9 @@ def _trim_library_event(_logger: object, _level: str, event: EventDict) -> Event
     return event
 
 
-def _describe_exception_chain(exception_info: ExcInfo) -> list[dict[str, object]]:
+def _describe_exception_chain(exc_info: ExcInfo) -> list[dict[str, object]]:
     chain: list[BaseException] = []
-    error: BaseException | None = exception_info[1]
+    error: BaseException | None = exc_info[1]
     while error is not None and error not in chain:
         chain.append(error)
         error = error.__cause__ or error.__context__

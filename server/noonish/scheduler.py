@@ -7,6 +7,7 @@ from datetime import UTC
 
 import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from noonish.cleanup import delete_expired_rows
 from noonish.database import DatabaseUnavailableError
@@ -59,5 +60,5 @@ async def run_scheduler(services: Services) -> AsyncIterator[None]:
 async def _run_job(job: Callable[[Services], Awaitable[None]], services: Services) -> None:
     try:
         await job(services)
-    except DatabaseUnavailableError:
+    except (DatabaseUnavailableError, PoolTimeoutError):
         logger.warning("database_unavailable", job=job.__name__)
