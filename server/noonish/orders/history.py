@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy import BigInteger, ColumnElement, func, literal, or_, select
 from sqlalchemy.orm import joinedload
 
 from noonish.groups.access import MemberContext
@@ -33,7 +33,7 @@ async def get_history_page(context: MemberContext, cursor: int | None) -> schema
         .options(joinedload(Order.restaurant, innerjoin=True))
     )
     if cursor is not None:
-        statement = statement.where(Order.sequence_number < cursor)
+        statement = statement.where(Order.sequence_number < literal(cursor, BigInteger))
     if not context.membership.is_active:
         statement = statement.where(Order.status.in_(PLACED_STATUSES), build_order_member_condition(context.actor_id))
     rows, next_cursor = split_page(

@@ -2,12 +2,12 @@ import datetime as dt
 from typing import Annotated, ClassVar
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, StrictBool
+from pydantic import Field, StrictBool
 
 from noonish import limits
 from noonish.orders.models import DiffMode, ItemChangeKind, OrderMode, OrderStatus, SplitMode
 from noonish.restaurants.schemas import RestaurantSummary
-from noonish.schemas import ApiModel, Cents, ClockTime, MessageText, Name, OptionalNote, PatchModel, Quantity
+from noonish.schemas import ApiModel, Cents, ClockTime, Instant, MessageText, Name, OptionalNote, PatchModel, Quantity
 from noonish.settlement.schemas import Correction, Share
 from noonish.users.schemas import UserSummary
 
@@ -15,7 +15,7 @@ from noonish.users.schemas import UserSummary
 class OrderCreate(ApiModel):
     client_id: UUID | None = Field(None, description="The id of the order. A repeated request returns that order")
     restaurant_id: UUID
-    deadline: AwareDatetime
+    deadline: Instant
     mode: OrderMode
     pickup_time: ClockTime | None = None
 
@@ -23,7 +23,7 @@ class OrderCreate(ApiModel):
 class OrderUpdate(PatchModel):
     clearable_fields: ClassVar[set[str]] = {"pickup_time"}
 
-    deadline: AwareDatetime | None = None
+    deadline: Instant | None = None
     mode: OrderMode | None = None
     pickup_time: ClockTime | None = None
     delivery_fee_cents: Cents | None = None
