@@ -1,6 +1,7 @@
 import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
 import type {ReactElement, Ref} from 'react';
 import {makeStyles} from '../../styles/makeStyles';
+import {ListCell} from './ListCell';
 import {useContentStyles} from './useContentStyles';
 import {useRefreshControl, type RefreshHandler} from './useRefreshControl';
 
@@ -16,6 +17,7 @@ export function ScreenList<Item>({onRefresh, ...listProps}: ScreenListProps<Item
     const refreshControl = useRefreshControl(onRefresh);
     return (
         <FlashList
+            CellRendererComponent={ListCell}
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={{disabled: true}}
             refreshControl={refreshControl}
