@@ -9,7 +9,7 @@ export function listCategories(menuItems: MenuItem[]): string[] {
     return [...new Set(menuItems.flatMap(({category}) => category ?? []))];
 }
 
-export function buildItemRows(menuItems: MenuItem[]): MenuRow[] {
+function buildItemRows(menuItems: MenuItem[]): MenuRow[] {
     return menuItems.map((menuItem, index) => ({
         type: 'item',
         key: menuItem.id,
@@ -17,6 +17,11 @@ export function buildItemRows(menuItems: MenuItem[]): MenuRow[] {
         isFirst: index === 0,
         isLast: index === menuItems.length - 1,
     }));
+}
+
+/** Keyed by rank, so that a new search updates the list's cells and does not move or mount them. */
+export function buildMatchRows(matches: MenuItem[]): MenuRow[] {
+    return buildItemRows(matches).map((row, index) => ({...row, key: `match:${index}`}));
 }
 
 /** The rows of a menu, with a heading above each category if there are several. */

@@ -1,8 +1,14 @@
-import {useMemo} from 'react';
+import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
+import {useMemo, useRef} from 'react';
+import {useDebounce} from 'use-debounce';
 
 import type {MenuItem} from '../definitions/api';
-import {buildCategoryRows, buildItemRows, type MenuRow} from '../entities/menuRows';
+import {buildCategoryRows, buildMatchRows, type MenuRow} from '../entities/menuRows';
 import {createMenuSearch} from '../entities/menuSearch';
+
+/** Drawing rows costs far more than searching, so a keystroke draws only the matches that fit above a keyboard. */
+const TYPING_MATCH_COUNT = 6;
+const TYPING_PAUSE_MS = 400;
 
 /** The matches of `searchText` in the whole menu. Without text, the rows of `category`, or of all categories. */
 export function useMenuRows(
@@ -11,12 +17,16 @@ export function useMenuRows(
     category: string | null = null,
 ): MenuRow[] {
     const searchMenu = useMemo(() => createMenuSearch(menuItems ?? []), [menuItems]);
-    // Not deferred: FlashList changes its layout while rendering, and throws if that render is interrupted.
+    const previousRows = useRef<MenuRow[]>([]);
     const pattern = searchText.trim();
+    const [pausedPattern] = useDebounce(pattern, TYPING_PAUSE_MS);
+    const maxMatchCount = pattern === pausedPattern ? undefined : TYPING_MATCH_COUNT;
     return useMemo(() => {
-        if (pattern) {
-            return buildItemRows(searchMenu(pattern));
-        }
-        return buildCategoryRows((menuItems ?? []).filter(item => category === null || item.category === category));
-    }, [category, menuItems, pattern, searchMenu]);
+        const rows = pattern
+            ? buildMatchRows(searchMenu(pattern).slice(0, maxMatchCount))
+            : buildCategoryRows((menuItems ?? []).filter(item => category === null || item.category === category));
+        // A list renders a row again unless it keeps its identity.
+        previousRows.current = copyWithStructuralSharing(previousRows.current, rows);
+        return previousRows.current;
+    }, [category, maxMatchCount, menuItems, pattern, searchMenu]);
 }

@@ -1,4 +1,4 @@
-import {type ReactElement, type ReactNode, useMemo, useState} from 'react';
+import {type ReactElement, type ReactNode, useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {FilterChips} from '../../../components/controls/FilterChips';
@@ -14,6 +14,9 @@ import {useMenuRows} from '../../../hooks/useMenuRows';
 import {MenuPlaceholder} from './MenuPlaceholder';
 import {MenuSearchRow} from './MenuSearchRow';
 import {useHeaderAnchor} from './useHeaderAnchor';
+
+/** Each keystroke can replace every drawn row, so a search draws few rows beyond the screen. */
+const SEARCH_DRAW_DISTANCE = 30;
 
 interface MenuListProps {
     restaurantId: string;
@@ -41,24 +44,37 @@ export function MenuList({
     const query = useMenuQuery(restaurantId);
     const [searchText, setSearchText] = useState('');
     const [selectedCategory, setSelectedCategory] = useState<string | null>(null);
-    const {listRef, onHeaderLayout, anchorRows} = useHeaderAnchor<MenuRow>();
     const categories = useMemo(() => listCategories(query.currentData ?? []), [query.currentData]);
     const category = categories.find(name => name === selectedCategory) ?? null;
     const rows = useMenuRows(query.currentData, searchText, category);
     const pattern = searchText.trim();
     const isSearching = pattern !== '';
+    const {listProps, onHeaderLayout, anchorRows} = useHeaderAnchor<MenuRow>(!isSearching);
     const selectCustomItem = (): void => onSelect({customName: pattern});
     const categoryOptions = [
         {value: null, label: t('menu.allCategories')},
         ...categories.map(name => ({value: name, label: name})),
     ];
+    // Stable while the user types, so that a keystroke renders only the rows that it changes.
+    const renderRow = useCallback(
+        ({item, index}: {item: MenuRow; index: number}) => (
+            <MenuRowView
+                row={item}
+                index={index}
+                onPress={({id}) => onSelect({menuItemId: id})}
+                renderAction={menuItem => renderAction?.(menuItem, anchorRows)}
+            />
+        ),
+        [anchorRows, onSelect, renderAction],
+    );
     return (
         <ScreenList
-            ref={listRef}
+            {...listProps}
             data={rows}
             keyExtractor={row => row.key}
             getItemType={row => row.type}
             onRefresh={onRefresh}
+            drawDistance={isSearching ? SEARCH_DRAW_DISTANCE : undefined}
             ListHeaderComponent={
                 <Stack onLayout={onHeaderLayout}>
                     {notices}
@@ -76,14 +92,7 @@ export function MenuList({
             }
             ListEmptyComponent={<MenuPlaceholder query={query} searchText={pattern} onCustomItem={selectCustomItem} />}
             ListFooterComponent={<>{!isSearching && footer}</>}
-            renderItem={({item, index}) => (
-                <MenuRowView
-                    row={item}
-                    index={index}
-                    onPress={({id}) => onSelect({menuItemId: id})}
-                    renderAction={menuItem => renderAction?.(menuItem, () => !isSearching && anchorRows())}
-                />
-            )}
+            renderItem={renderRow}
         />
     );
 }

@@ -1,31 +1,43 @@
 import type {FlashListRef} from '@shopify/flash-list';
-import {type RefObject, useRef} from 'react';
-import type {LayoutChangeEvent} from 'react-native';
+import {type RefObject, useCallback, useRef} from 'react';
+import type {LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent} from 'react-native';
+
+import {useLatestRef} from '../../../hooks/useLatestRef';
+
+type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
 
 interface HeaderAnchor<Item> {
-    listRef: RefObject<FlashListRef<Item> | null>;
+    listProps: {ref: RefObject<FlashListRef<Item> | null>; onScroll: (event: ScrollEvent) => void};
     onHeaderLayout: (event: LayoutChangeEvent) => void;
     /** Keeps the rows in their position on the screen when the header's height changes next. */
     anchorRows: () => void;
 }
 
 /** A tap on a row can grow the list's header. Without the anchor, a second tap would hit another row. */
-export function useHeaderAnchor<Item>(): HeaderAnchor<Item> {
+export function useHeaderAnchor<Item>(isEnabled: boolean): HeaderAnchor<Item> {
     const listRef = useRef<FlashListRef<Item>>(null);
-    const header = useRef({height: 0, isAnchored: false});
+    const isEnabledRef = useLatestRef(isEnabled);
+    const scrollOffset = useRef(0);
+    const headerHeight = useRef(0);
+    // The scroll offset to restore, relative to the end of the header.
+    const anchorOffset = useRef<number>(undefined);
 
-    function onHeaderLayout({nativeEvent: {layout}}: LayoutChangeEvent): void {
-        const list = listRef.current;
-        if (list && header.current.isAnchored) {
-            const offset = list.getAbsoluteLastScrollOffset() + layout.height - header.current.height;
-            list.scrollToOffset({offset: Math.max(0, offset), animated: false});
+    function onScroll({nativeEvent}: ScrollEvent): void {
+        scrollOffset.current = nativeEvent.contentOffset.y;
+    }
+
+    function onHeaderLayout({nativeEvent}: LayoutChangeEvent): void {
+        headerHeight.current = nativeEvent.layout.height;
+        if (anchorOffset.current !== undefined) {
+            const offset = Math.max(0, headerHeight.current + anchorOffset.current);
+            listRef.current?.scrollToOffset({offset, animated: false});
+            anchorOffset.current = undefined;
         }
-        header.current = {height: layout.height, isAnchored: false};
     }
 
-    function anchorRows(): void {
-        header.current.isAnchored = true;
-    }
+    const anchorRows = useCallback(() => {
+        anchorOffset.current = isEnabledRef.current ? scrollOffset.current - headerHeight.current : undefined;
+    }, [isEnabledRef]);
 
-    return {listRef, onHeaderLayout, anchorRows};
+    return {listProps: {ref: listRef, onScroll}, onHeaderLayout, anchorRows};
 }
