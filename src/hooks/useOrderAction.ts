@@ -4,6 +4,7 @@ import type {ButtonProps} from '../components/buttons/LabeledButton';
 import type {Order} from '../definitions/api';
 import {getNextStep, type OrderStep} from '../entities/orderStep';
 import {api} from '../services/api/api';
+import {openLink} from '../services/links/openLink';
 import {useApiMutation} from './useApiMutation';
 import {useCurrentUser} from './useCurrentUser';
 import {useNavigator} from './useNavigator';
@@ -23,7 +24,8 @@ export function useOrderAction(order: Order): ButtonProps {
 
     async function confirmArrival(): Promise<void> {
         if (await confirmItems({orderId})) {
-            const action = {label: t('steps.changeArrival'), onPress: () => navigator.openDetail('Arrival', {orderId})};
+            // A link, because the snackbar can outlast this screen and its navigator.
+            const action = {label: t('steps.changeArrival'), onPress: () => openLink(`/orders/${orderId}/arrival`)};
             navigator.showSnackbar({message: t('steps.arrivalConfirmed'), action});
         }
     }

@@ -8,7 +8,8 @@ export type DishChoice = {menuItemId?: string; customName?: string};
 export type OrderScreenParams = {
     Order: OrderParams & {initialTab?: OrderTab};
     StartOrder: {restaurantId?: string};
-    Arrival: OrderParams;
+    /** With `isOpenedFromSettle`, the Settle button returns to the screen below, which holds the typed fees. */
+    Arrival: OrderParams & {isOpenedFromSettle?: boolean};
     OrderMessages: OrderParams;
     OrderHistory: undefined;
     AddOrderItem: OrderParams & DishChoice;

@@ -30,10 +30,9 @@ export function PickupTimeSheet({orderId, pickupTime}: ScreenParams['OrderPickup
             footerError={error}
             footer={<PrimaryButton title={t('common:actions.save')} busy={isSaving} onPress={() => saveTime(time)} />}>
             <DateTimeField
-                hideLabel
                 mode="time"
                 compact={false}
-                label={t('pickupTime.label')}
+                label={t('pickupTime.question')}
                 hint={t('pickupTime.hint')}
                 value={time}
                 onChange={setTime}

@@ -26,7 +26,7 @@ import {ArrivalSummary} from './ArrivalSummary';
 import {useArrivalCheck} from './useArrivalCheck';
 import {useArrivalFooter} from './useArrivalFooter';
 
-export function ArrivalScreen({orderId}: ScreenParams['Arrival']): ReactElement {
+export function ArrivalScreen({orderId, isOpenedFromSettle = false}: ScreenParams['Arrival']): ReactElement {
     const {t} = useTranslation('arrival');
     const query = useOrderQuery(orderId);
     useTopBar({title: t('title'), subtitle: query.currentData?.restaurant.name});
@@ -40,7 +40,7 @@ export function ArrivalScreen({orderId}: ScreenParams['Arrival']): ReactElement 
         <QueryScreen query={query} skeleton={skeleton}>
             {order =>
                 order.status === 'delivered' || order.status === 'settled' ? (
-                    <ArrivalList serverOrder={order} query={query} />
+                    <ArrivalList serverOrder={order} query={query} isOpenedFromSettle={isOpenedFromSettle} />
                 ) : (
                     <UndeliveredNotice order={order} />
                 )
@@ -49,10 +49,17 @@ export function ArrivalScreen({orderId}: ScreenParams['Arrival']): ReactElement 
     );
 }
 
-function ArrivalList({serverOrder, query}: {serverOrder: Order; query: QueryState<Order>}): ReactElement {
+interface ArrivalListProps {
+    serverOrder: Order;
+    query: QueryState<Order>;
+    isOpenedFromSettle: boolean;
+}
+
+function ArrivalList({serverOrder, query, isOpenedFromSettle}: ArrivalListProps): ReactElement {
     const userId = useCurrentUser().id;
-    const {order, isSaving, setArrival, confirmUncheckedItems} = useArrivalCheck(serverOrder);
-    const footerProps = useArrivalFooter(order, isSaving, confirmUncheckedItems);
+    const arrivalCheck = useArrivalCheck(serverOrder);
+    const {order, setArrival} = arrivalCheck;
+    const footerProps = useArrivalFooter(arrivalCheck, isOpenedFromSettle);
     const userNames = useUserNames(order.users);
     const items = groupByOwner(order.items, userId).flat();
     const checkableItems = listCheckableItems(order, userId);
@@ -68,7 +75,7 @@ function ArrivalList({serverOrder, query}: {serverOrder: Order; query: QueryStat
                         <ArrivalProgressCard order={order} />
                     </>
                 }
-                ListFooterComponent={<ArrivalSummary items={items} checkableItems={checkableItems} />}
+                ListFooterComponent={<ArrivalSummary order={order} />}
                 renderItem={({item, index}) => (
                     <CardRow isFirst={index === 0} isLast={index === items.length - 1}>
                         <ArrivalRow

@@ -3,24 +3,25 @@ import {useTranslation} from 'react-i18next';
 
 import {Banner} from '../../../components/feedback/Banner';
 import {IconLabel} from '../../../components/IconLabel';
-import type {OrderItem} from '../../../definitions/api';
-import {formatQuantityAndName, getTotalCents} from '../../../entities/order';
-import {listMissingItems, listUncheckedItems} from '../../../entities/orderArrival';
+import {RemindButton} from '../../../components/notifications/RemindButton';
+import type {Order} from '../../../definitions/api';
+import {formatQuantityAndName, getTotalCents, listOwnerIds} from '../../../entities/order';
+import {listCheckableItems, listMissingItems, listUncheckedItems} from '../../../entities/orderArrival';
+import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useFormatters} from '../../../hooks/useFormatters';
 
-interface ArrivalSummaryProps {
-    items: OrderItem[];
-    checkableItems: OrderItem[];
-}
-
-/** What comes off the bill, and how to report a part of an item. */
-export function ArrivalSummary({items, checkableItems}: ArrivalSummaryProps): ReactElement {
+/** What comes off the bill, and what can be done about the unchecked items. */
+export function ArrivalSummary({order}: {order: Order}): ReactElement {
     const {t} = useTranslation('arrival');
     const {formatAmount, formatList} = useFormatters();
-    const missingItems = listMissingItems(items);
+    const userId = useCurrentUser().id;
+    const missingItems = listMissingItems(order.items);
     const deductions = missingItems.map(
         item => `${formatQuantityAndName(item)} ${formatAmount(getTotalCents([item]))}`,
     );
+    const uncheckedItems = listUncheckedItems(listCheckableItems(order, userId));
+    const ownerIds = listOwnerIds(uncheckedItems);
+    const otherOwners = order.users.filter(({id}) => id !== userId && ownerIds.includes(id));
     return (
         <>
             {missingItems.length > 0 && (
@@ -30,9 +31,8 @@ export function ArrivalSummary({items, checkableItems}: ArrivalSummaryProps): Re
                     message={formatList(deductions)}
                 />
             )}
-            {listUncheckedItems(checkableItems).some(({quantity}) => quantity > 1) && (
-                <IconLabel icon="info" text={t('partialHint')} />
-            )}
+            {uncheckedItems.some(({quantity}) => quantity > 1) && <IconLabel icon="info" text={t('partialHint')} />}
+            {otherOwners.length > 0 && <RemindButton kind="order_update" orderId={order.id} recipients={otherOwners} />}
         </>
     );
 }

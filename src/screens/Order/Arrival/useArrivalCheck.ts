@@ -7,7 +7,7 @@ import {useApiMutation} from '../../../hooks/useApiMutation';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {api} from '../../../services/api/api';
 
-interface ArrivalCheck {
+export interface ArrivalCheck {
     /** The order with the changes that the server has not answered yet. */
     order: Order;
     isSaving: boolean;

@@ -2,8 +2,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {AvatarStack} from '../../../components/AvatarStack';
+import {CardSection} from '../../../components/layout/CardSection';
 import {ListCard} from '../../../components/layout/ListCard';
 import {ListItem} from '../../../components/layout/ListItem';
+import {RemindButton} from '../../../components/notifications/RemindButton';
 import type {Order} from '../../../definitions/api';
 import {listUndecidedMembers} from '../../../entities/order';
 import {useAppSelector} from '../../../hooks/useAppSelector';
@@ -31,6 +33,9 @@ export function WaitingMembers({order}: {order: Order}): ReactElement | null {
                 subtitle={t('overview.waiting', {names: formatList(names, MAX_NAME_COUNT)})}
                 trailing={<AvatarStack people={members} size="sm" />}
             />
+            <CardSection>
+                <RemindButton kind="deadline_reminder" orderId={order.id} recipients={members} />
+            </CardSection>
         </ListCard>
     );
 }
