@@ -3,6 +3,7 @@ from email.message import EmailMessage
 from email.policy import EmailPolicy, Policy
 from email.utils import formatdate, make_msgid
 
+from email_validator import validate_email
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
 
 from noonish.config import Settings
@@ -34,7 +35,8 @@ def build_email(
     """Build a multipart message from templates/<template_name>.txt and .html."""
     message = EmailMessage(_policy)
     message["From"] = settings.mail_from
-    message["To"] = recipient
+    # The ASCII form of an international domain needs no SMTPUTF8 extension on the mail server.
+    message["To"] = validate_email(recipient, check_deliverability=False).ascii_email or recipient
     # A subject contains users' names, in which "=?" would start an encoded word that can hold a line break.
     message["Subject"] = subject.replace("=?", "=\N{WORD JOINER}?")
     message["Date"] = formatdate()
