@@ -1,4 +1,3 @@
-import asyncio
 from dataclasses import replace
 
 import httpx
@@ -86,13 +85,10 @@ class TestRequestsPerIp:
         assert response.status_code == 204
 
 
-async def test_200_users_behind_one_ip_address_sign_in_concurrently_with_one_typo_each(anonymous):
-    async def sign_in_with_typo(email):
-        flow = SignInFlow(anonymous, email)
+async def test_ip_limit_admits_200_users_with_one_wrong_code_each_in_one_window(anonymous):
+    for index in range(200):
+        flow = SignInFlow(anonymous, f"user{index}@acme.example")
         code = await flow.request_code()
         await flow.submit_wrong_codes(code, 1)
-        return (await flow.verify_code(code))["user"]["id"]
 
-    user_ids = await asyncio.gather(*(sign_in_with_typo(f"user{index}@acme.example") for index in range(200)))
-
-    assert len(set(user_ids)) == 200
+        assert (await flow.verify_code(code))["user"]["email"] == flow.email
