@@ -2,15 +2,17 @@ import {Linking} from 'react-native';
 
 import type {RatingInput} from '../../../src/definitions/api';
 import {buildOrder, buildToday, GROUP_ID, pizzeria} from '../../../test/factories';
-import {overlay, press, pressTopBarButton, visibleScreen} from '../../../test/navigation';
-import {pressButton} from '../../../test/renderToday';
+import {
+    overlay,
+    press,
+    pressButton,
+    pressOverlayButton,
+    pressTopBarButton,
+    visibleScreen,
+} from '../../../test/navigation';
 import {InMemoryServer} from '../../../test/server/InMemoryServer';
 import type {RouteRequest} from '../../../test/server/routing';
 import {buildRestaurantServer, openRestaurant} from './openRestaurant';
-
-async function selectAction(name: string) {
-    await press(await overlay.findByRole('button', {name}));
-}
 
 test('the menu is grouped by category', async () => {
     await openRestaurant();
@@ -73,8 +75,8 @@ test('sharing copies the restaurant to the selected group', async () => {
     await openRestaurant(server);
 
     await pressTopBarButton('More');
-    await selectAction('Share with another group');
-    await selectAction('Our flat');
+    await pressOverlayButton('Share with another group');
+    await pressOverlayButton('Our flat');
 
     expect(await overlay.findByText('Pizzeria Lucia is now in Our flat too')).toBeOnTheScreen();
     expect(server.getRequestBodies('POST /restaurants/:id/copies')).toEqual([{targetGroupId: 'flat'}]);
@@ -84,7 +86,7 @@ test('sharing without another group says why it is not possible', async () => {
     await openRestaurant();
 
     await pressTopBarButton('More');
-    await selectAction('Share with another group');
+    await pressOverlayButton('Share with another group');
 
     expect(await overlay.findByText(/You’re not in another group yet/)).toBeOnTheScreen();
 });
@@ -95,11 +97,11 @@ test('archiving returns to the list and can be undone', async () => {
     server.setRoute('POST /restaurants/:id/restore', () => server.state.restaurants.push(pizzeria));
 
     await pressTopBarButton('More');
-    await selectAction('Archive');
+    await pressOverlayButton('Archive');
     await overlay.findByText('Archive Pizzeria Lucia?');
-    await selectAction('Archive');
+    await pressOverlayButton('Archive');
     await visibleScreen.findByText('No restaurants yet');
-    await selectAction('Undo');
+    await pressOverlayButton('Undo');
 
     expect(await visibleScreen.findByText('Pizzeria Lucia')).toBeOnTheScreen();
 });
