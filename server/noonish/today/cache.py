@@ -52,7 +52,8 @@ async def get_payload(services: Services, group_id: UUID, user_id: UUID, etag: s
         async with services.database.snapshot_session_factory() as session:
             today = await build_today(await GroupAuthorizer(session, user_id, services.clock).authorize_read(group_id))
         payload = TodayPayload(_build_etag(today.revision, today.date), today.model_dump_json(by_alias=True).encode())
-        _payloads_by_group[group_id] = payload
+        if len(payload.content) <= _payloads_by_group.maxsize:
+            _payloads_by_group[group_id] = payload
     return payload
 
 

@@ -1,4 +1,5 @@
 import pytest
+from cachetools import LRUCache
 
 from tests.support.database import record_statements
 from tests.support.office import create_office
@@ -91,3 +92,9 @@ async def test_cached_payload_is_not_served_to_a_former_member(office):
     await request_today(office, office.anna)
 
     assert (await request_today(office, office.ben)).status_code == 404
+
+
+async def test_payload_larger_than_the_cache_is_served(office, monkeypatch):
+    monkeypatch.setattr("noonish.today.cache._payloads_by_group", LRUCache(maxsize=0))
+
+    assert (await request_today(office, office.ben)).status_code == 200
