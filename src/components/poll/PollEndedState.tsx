@@ -11,7 +11,7 @@ export function PollEndedState(): ReactElement {
     const isOnline = useAppSelector(selectIsOnline);
     return (
         <EmptyState
-            illustration="pendingApproval"
+            illustration={isOnline ? 'other' : 'offline'}
             title={t('ended.title')}
             message={t(isOnline ? 'ended.online' : 'ended.offline')}
         />

@@ -7,7 +7,7 @@ import {useFormatters} from '../../hooks/useFormatters';
 import {useUserNames} from '../../hooks/useUserNames';
 import type {PollOptionProps} from './PollProps';
 
-const MAX_NAME_COUNT = 20;
+const MAX_NAME_COUNT = 30;
 
 export interface Voters {
     users: UserSummary[];

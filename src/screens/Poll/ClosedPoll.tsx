@@ -67,7 +67,6 @@ function ResultCard({today, poll, option}: PollOptionProps): ReactElement {
                 <ListItem
                     title={t('order:steps.viewOrder')}
                     titleColor="accentText"
-                    label={t('result.viewOrderLabel', {restaurant: option.restaurant.name})}
                     value={t(`order:status.${order.status}`)}
                     onPress={() => navigator.push('Order', {orderId: order.id})}
                 />

@@ -10,6 +10,9 @@ import {Stack} from '../../components/layout/Stack';
 import type {RestaurantSummary} from '../../definitions/api';
 import type {Voters} from '../../components/poll/useVoters';
 
+/** More names move below the row, where they have the card's full width. */
+const MAX_INLINE_NAME_COUNT = 3;
+
 interface OptionHeaderProps {
     restaurant: RestaurantSummary;
     voters: Voters;
@@ -18,6 +21,12 @@ interface OptionHeaderProps {
 }
 
 export function OptionHeader({restaurant, voters, isUnsent, trailing}: OptionHeaderProps): ReactElement {
+    const isInline = voters.users.length <= MAX_INLINE_NAME_COUNT;
+    const voterNames = (
+        <AppText variant="secondary" color="textSecondary">
+            {voters.text}
+        </AppText>
+    );
     return (
         <CardSection>
             <Row gap="md">
@@ -26,14 +35,13 @@ export function OptionHeader({restaurant, voters, isUnsent, trailing}: OptionHea
                     <AppText variant="heading">{restaurant.name}</AppText>
                     <Row wrap>
                         <AvatarStack people={voters.users} />
-                        <AppText variant="secondary" color="textSecondary">
-                            {voters.text}
-                        </AppText>
+                        {isInline && voterNames}
                     </Row>
                     {isUnsent && <UnsentLabel />}
                 </Stack>
                 {trailing}
             </Row>
+            {!isInline && voterNames}
         </CardSection>
     );
 }

@@ -30,16 +30,6 @@ export function TodayContent({today, query}: TodayContentProps): ReactElement {
     // The detail column has its own pinned button.
     const pinnedAction = isInDetailColumn ? undefined : action;
 
-    function renderSection(): ReactElement {
-        if (!lunch) {
-            return action.type === 'setup' ? <SetupGuide today={today} /> : <NoLunchSection today={today} />;
-        }
-        if (isPoll(lunch)) {
-            return <PollSection today={today} poll={lunch} />;
-        }
-        return <OrderSection key={lunch.id} today={today} order={lunch} isInDetailColumn={isInDetailColumn} />;
-    }
-
     return (
         <Screen footer={pinnedAction && <TodayFooter today={today} action={pinnedAction} />} onRefresh={query.refetch}>
             <OutboxBanners deadline={listOpenDeadlines(today)[0]} error={query.error} />
@@ -47,8 +37,12 @@ export function TodayContent({today, query}: TodayContentProps): ReactElement {
             {lunch && lunches.length > 1 && (
                 <LunchSwitcher lunches={lunches} selectedId={lunch.id} onSelect={selectLunch} />
             )}
-            {renderSection()}
+            {lunch && isPoll(lunch) && <PollSection today={today} poll={lunch} />}
+            {lunch && !isPoll(lunch) && (
+                <OrderSection key={lunch.id} today={today} order={lunch} isInDetailColumn={isInDetailColumn} />
+            )}
             <EarlierOrders today={today} pinnedAction={pinnedAction} />
+            {!lunch && (action.type === 'setup' ? <SetupGuide today={today} /> : <NoLunchSection today={today} />)}
             <SecondaryActions today={today} pinnedAction={pinnedAction} />
         </Screen>
     );

@@ -20,6 +20,10 @@ function getRoute(lunch: Lunch): Route {
     return isPoll(lunch) ? {name: 'Poll'} : {name: 'Order', params: {orderId: lunch.id}};
 }
 
+function isLunchRoute(route: Route | undefined, lunch: Lunch): boolean {
+    return isPoll(lunch) ? route?.name === 'Poll' : route?.name === 'Order' && route.params.orderId === lunch.id;
+}
+
 /**
  * The selection returns to the default only when a lunch or a hand-over offer appears or disappears. Other changes,
  * such as an opt-out, must not replace the lunch that the user is looking at.
@@ -36,8 +40,7 @@ export function useLunchSelection(today: Today): LunchSelection {
         setSelection(defaultSelection);
     }
     const lunch = lunches.find(({id}) => id === selection.lunchId);
-    const route = lunch && getRoute(lunch);
-    const detailRoute = useDefaultDetail(route);
+    const detailRoute = useDefaultDetail(lunch && getRoute(lunch));
 
     function selectLunch(lunchId: string): void {
         setSelection({resetKey, lunchId});
@@ -48,6 +51,6 @@ export function useLunchSelection(today: Today): LunchSelection {
         }
     }
 
-    const isInDetailColumn = route !== undefined && JSON.stringify(route) === JSON.stringify(detailRoute);
+    const isInDetailColumn = lunch !== undefined && isLunchRoute(detailRoute, lunch);
     return {lunches, lunch, isInDetailColumn, selectLunch};
 }

@@ -14,7 +14,7 @@ interface OrderHeadline {
 /** The title is the restaurant until the order is placed. From then on, its members see the status there. */
 export function useOrderHeadline(order: Order, status: OrderStatus): OrderHeadline {
     const {t} = useTranslation(['today', 'order']);
-    const {formatTime, formatTimeOfDay} = useFormatters();
+    const {formatTime} = useFormatters();
     const {getName} = useUserNames(order.users);
     const userId = useCurrentUser().id;
     const {restaurant, ordererId, mode, deliveredAt} = order;

@@ -9,6 +9,7 @@ import type {PollProps} from '../../../components/poll/PollProps';
 import {useParticipation} from '../../../components/poll/useParticipation';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 import {useUserNames} from '../../../hooks/useUserNames';
 
 const MAX_NAME_COUNT = 3;
@@ -18,6 +19,7 @@ export function ParticipationCard({today, poll}: PollProps): ReactElement {
     const {t} = useTranslation('poll');
     const {formatList} = useFormatters();
     const {getName} = useUserNames(today.members);
+    const isNarrow = useIsNarrowLayout();
     const userId = useCurrentUser().id;
     const {unansweredMembers: members, summary} = useParticipation({today, poll});
     const otherNames = members.filter(({id}) => id !== userId).map(({id}) => getName(id));
@@ -31,7 +33,12 @@ export function ParticipationCard({today, poll}: PollProps): ReactElement {
                     title={summary}
                     subtitle={t('participation.waiting', {names: formatList(names, MAX_NAME_COUNT)})}
                     trailing={
-                        <AvatarStack people={members} size={members.length > MAX_LARGE_AVATAR_COUNT ? 'sm' : 'md'} />
+                        !isNarrow && (
+                            <AvatarStack
+                                people={members}
+                                size={members.length > MAX_LARGE_AVATAR_COUNT ? 'sm' : 'md'}
+                            />
+                        )
                     }
                 />
             )}
