@@ -35,7 +35,7 @@ class OrderUpdate(PatchModel):
 
 class OrderStatusInput(ApiModel):
     status: OrderStatus
-    deadline: AwareDatetime | None = Field(None, description="Required for collecting, which extends or reopens")
+    deadline: Instant | None = Field(None, description="Required for collecting, which extends or reopens")
 
 
 class ItemInput(ApiModel):
