@@ -1,0 +1,87 @@
+import type {Order} from '../../../src/definitions/api';
+import {advanceTimers} from '../../../test/device';
+import {buildOrderItem, jonas, mia, priya} from '../../../test/factories';
+import {pressButton, visibleScreen} from '../../../test/navigation';
+import {openOrder, pickMember, pressControl, runCommand} from './orderApp';
+
+const OFFER_ROUTE = 'POST /orders/:orderId/handover';
+const handover = {offeredById: jonas.id, recipientId: mia.id, alreadyPaid: false, expiresAt: '2027-01-12T10:15:00Z'};
+const INCOMING_TITLE = 'Jonas asks you to take over this order';
+
+async function openHandoverSheet(fields: Partial<Order> = {}) {
+    const {server} = await openOrder({items: [buildOrderItem()], ...fields}, {user: jonas});
+    server.setRoute(OFFER_ROUTE, () => {});
+    await runCommand('Hand over');
+    await pickMember('Who takes over?', mia);
+    return server;
+}
+
+test.each([
+    ['the orderer', jonas],
+    ['an admin', priya],
+])('%s offers the order to a member', async (_role, orderer) => {
+    const server = await openHandoverSheet({ordererId: orderer.id});
+
+    await pressButton('Ask to take over');
+
+    expect(server.getRequestBodies(OFFER_ROUTE)).toEqual([{recipientId: mia.id}]);
+});
+
+test('a placed order is offered only after the payment question is answered', async () => {
+    const server = await openHandoverSheet({status: 'ordered'});
+    await pressButton('Ask to take over');
+    expect(visibleScreen.getByText(/Choose one/)).toBeVisible();
+
+    await pressControl('radio', 'Yes, it’s paid');
+    await pressButton('Ask to take over');
+
+    expect(server.getRequestBodies(OFFER_ROUTE)).toEqual([{recipientId: mia.id, alreadyPaid: true}]);
+});
+
+test('the payment question is omitted once a previous orderer has paid', async () => {
+    await openHandoverSheet({status: 'ordered', paidById: priya.id});
+
+    expect(visibleScreen.queryByRole('radio')).toBeNull();
+});
+
+test('the recipient accepts and gets the orderer’s tabs', async () => {
+    const {server, order} = await openOrder({handover});
+    server.setRoute(`${OFFER_ROUTE}/accept`, () => server.updateOrder(order.id, {ordererId: mia.id, handover: null}));
+
+    await pressButton('Accept');
+
+    expect(await visibleScreen.findByRole('tab', {name: 'By dish'})).toBeVisible();
+});
+
+test('the recipient learns that they will owe an orderer who has paid', async () => {
+    await openOrder({status: 'ordered', handover: {...handover, alreadyPaid: true}});
+
+    expect(visibleScreen.getByText(/Jonas has already paid the restaurant/)).toBeVisible();
+});
+
+test.each([
+    ['Decline', mia],
+    ['Withdraw offer', jonas],
+])('"%s" ends the offer', async (name, user) => {
+    const {server, order} = await openOrder({handover}, {user});
+    server.setRoute('DELETE /orders/:orderId/handover', () => server.updateOrder(order.id, {handover: null}));
+
+    await pressButton(name);
+
+    expect(visibleScreen.queryByRole('button', {name})).toBeNull();
+});
+
+test('the offer disappears when it expires', async () => {
+    await openOrder({handover: {...handover, expiresAt: '2027-01-12T10:00:02Z'}});
+    expect(visibleScreen.getByText(INCOMING_TITLE)).toBeVisible();
+
+    await advanceTimers(3000);
+
+    expect(visibleScreen.queryByText(INCOMING_TITLE)).toBeNull();
+});
+
+test('another member does not see the offer', async () => {
+    await openOrder({handover}, {user: priya});
+
+    expect(visibleScreen.queryByText(/take over/)).toBeNull();
+});
