@@ -12,6 +12,7 @@ jest.mock('@react-native-community/push-notification-ios', () => ({
     addEventListener: (type: string, listener: () => void) => mockListeners.set(type, listener),
     removeEventListener: (type: string) => mockListeners.delete(type),
     requestPermissions: jest.fn(async () => ({})),
+    abandonPermissions: jest.fn(),
 }));
 jest.useFakeTimers();
 
@@ -56,4 +57,13 @@ test('never triggers the permission prompt', async () => {
 test('returns null on Android', async () => {
     setPlatform('android');
     expect(await pushTokenSource.getToken()).toBeNull();
+});
+
+test.each([
+    ['ios', 1],
+    ['android', 0],
+])('revoking the token on %s unregisters from APNs %i times', (platform, expectedCount) => {
+    setPlatform(platform);
+    pushTokenSource.revokeToken();
+    expect(PushNotificationIOS.abandonPermissions).toHaveBeenCalledTimes(expectedCount);
 });
