@@ -21,6 +21,7 @@ type Column = (typeof COLUMNS)[number];
 
 export function NotificationMatrix(): ReactElement {
     const {t} = useTranslation('notifications');
+    const styles = useStyles();
     const {formatWeekday} = useFormatters();
     const navigator = useNavigator();
     const user = useCurrentUser();
@@ -36,18 +37,21 @@ export function NotificationMatrix(): ReactElement {
         <ListCard>
             <HeaderRow />
             {NOTIFICATION_KINDS.map(kind => (
-                <MatrixRow
-                    key={kind}
-                    title={<AppText variant="bodyStrong">{t(`kinds.${kind}`)}</AppText>}
-                    renderCell={column => (
-                        <Checkbox
-                            hideLabel
-                            label={t(`settings.checkbox.${column}`, {kind: t(`kinds.${kind}`)})}
-                            checked={user[column].includes(kind)}
-                            onChange={isEnabled => setKindEnabled(column, kind, isEnabled)}
-                        />
-                    )}
-                />
+                <Row key={kind} gap="none" style={styles.row}>
+                    <Stack grow>
+                        <AppText variant="bodyStrong">{t(`kinds.${kind}`)}</AppText>
+                    </Stack>
+                    <Cells
+                        renderCell={column => (
+                            <Checkbox
+                                hideLabel
+                                label={t(`settings.checkbox.${column}`, {kind: t(`kinds.${kind}`)})}
+                                checked={user[column].includes(kind)}
+                                onChange={isEnabled => setKindEnabled(column, kind, isEnabled)}
+                            />
+                        )}
+                    />
+                </Row>
             ))}
             <ListItem
                 title={t('quietDays.title')}
@@ -58,29 +62,30 @@ export function NotificationMatrix(): ReactElement {
     );
 }
 
+/** A heading that does not fit beside the column names moves above them. */
 function HeaderRow(): ReactElement {
     const {t} = useTranslation('notifications');
+    const styles = useStyles();
     return (
-        <MatrixRow
-            title={
-                <AppText variant="heading" role="heading">
-                    {t('settings.title')}
-                </AppText>
-            }
-            renderCell={column => (
-                <AppText variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
-                    {t(`settings.column.${column}`)}
-                </AppText>
-            )}
-        />
+        <Row wrap gap="none" style={[styles.row, styles.header]}>
+            <AppText variant="heading" role="heading">
+                {t('settings.title')}
+            </AppText>
+            <Cells
+                renderCell={column => (
+                    <AppText variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
+                        {t(`settings.column.${column}`)}
+                    </AppText>
+                )}
+            />
+        </Row>
     );
 }
 
-function MatrixRow({title, renderCell}: {title: ReactNode; renderCell: (column: Column) => ReactNode}): ReactElement {
+function Cells({renderCell}: {renderCell: (column: Column) => ReactNode}): ReactElement {
     const styles = useStyles();
     return (
-        <Row gap="none" style={styles.row}>
-            <Stack grow>{title}</Stack>
+        <Row gap="none" style={styles.cells}>
             {COLUMNS.map(column => (
                 <Stack key={column} style={styles.cell}>
                     {renderCell(column)}
@@ -97,5 +102,7 @@ const useStyles = makeStyles(({sizes, spacing}) => ({
         paddingLeft: spacing.cardPadding,
         paddingRight: spacing.sm,
     },
+    header: {alignContent: 'center', paddingVertical: spacing.sm},
+    cells: {marginLeft: 'auto'},
     cell: {width: sizes.touchTarget + spacing.sm},
 }));
