@@ -29,7 +29,7 @@ export function LabeledButton({title, label, icon, amount, size, ...buttonProps}
             radius={size === 'regular' ? 'lg' : 'md'}
             contentStyle={[styles[size], size === 'compact' && icon && styles.compactWithIcon]}>
             {icon && <Icon name={icon} color={foreground} size={size === 'text' ? 'sm' : 'md'} />}
-            <AppText variant={textVariant} color={foreground} align={amount ? 'left' : 'center'}>
+            <AppText variant={textVariant} color={foreground} align={amount ? 'left' : 'center'} style={styles.title}>
                 {title}
             </AppText>
             {amount ? (
@@ -46,5 +46,7 @@ const useStyles = makeStyles(({sizes, spacing}) => ({
     compact: {minHeight: sizes.buttonCompact, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs},
     compactWithIcon: {paddingHorizontal: spacing.md},
     text: {minHeight: sizes.touchTarget, paddingHorizontal: spacing.xs},
+    // Lets a browser break a word that is wider than the button.
+    title: {minWidth: 0},
     amount: {marginLeft: 'auto', flexShrink: 0, fontVariant: ['tabular-nums']},
 }));
