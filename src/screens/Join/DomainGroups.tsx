@@ -7,27 +7,35 @@ import {Banner} from '../../components/feedback/Banner';
 import {SkeletonRows} from '../../components/feedback/SkeletonRows';
 import {GroupTile} from '../../components/group/GroupTile';
 import {JoinRequestRow} from '../../components/group/JoinRequestRow';
+import {Illustration} from '../../components/illustrations/Illustration';
 import {ListCard} from '../../components/layout/ListCard';
 import {ListItem} from '../../components/layout/ListItem';
+import {Stack} from '../../components/layout/Stack';
 import type {GroupSummary} from '../../definitions/api';
 import type {QueryState} from '../../definitions/QueryState';
-import {hasJoinRequest, listJoinableGroups} from '../../entities/membership';
+import {hasJoinRequest} from '../../entities/membership';
 import {useApiMutation} from '../../hooks/useApiMutation';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useNavigator} from '../../hooks/useNavigator';
 import {api} from '../../services/api/api';
+import {useAppTheme} from '../../styles/useAppTheme';
 
 interface DomainGroupsProps {
     discoveryQuery: QueryState<GroupSummary[]>;
-    ownGroups: GroupSummary[];
+    groups: GroupSummary[];
 }
 
-export function DomainGroups({discoveryQuery, ownGroups}: DomainGroupsProps): ReactElement {
+export function DomainGroups({discoveryQuery, groups}: DomainGroupsProps): ReactElement {
     const navigator = useNavigator();
-    const groups = listJoinableGroups(discoveryQuery.currentData ?? [], ownGroups);
+    const {sizes} = useAppTheme();
     return (
         <>
             <DiscoveryStatus {...discoveryQuery} />
+            {groups.length === 0 && discoveryQuery.currentData && (
+                <Stack align="center" padding="sm">
+                    <Illustration name="signInHero" {...sizes.stateIllustration} />
+                </Stack>
+            )}
             {groups.length > 0 && (
                 <ListCard>
                     {groups.map(group => {

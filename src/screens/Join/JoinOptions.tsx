@@ -3,13 +3,14 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {AppText} from '../../components/AppText';
+import {PrimaryButton} from '../../components/buttons/PrimaryButton';
 import {SecondaryButton} from '../../components/buttons/SecondaryButton';
 import {ConnectionBanner} from '../../components/feedback/ConnectionBanner';
 import {QueryScreen} from '../../components/feedback/QueryScreen';
 import {SkeletonRows} from '../../components/feedback/SkeletonRows';
 import {Screen} from '../../components/layout/Screen';
 import type {GroupSummary} from '../../definitions/api';
-import {findInviteToken} from '../../entities/membership';
+import {findInviteToken, listJoinableGroups} from '../../entities/membership';
 import {useAppSelector} from '../../hooks/useAppSelector';
 import {useEnterGroup} from '../../hooks/useEnterGroup';
 import {useJoinApproval} from '../../hooks/useJoinApproval';
@@ -46,6 +47,7 @@ function JoinOptionsContent({ownGroups, refetchOwnGroups}: JoinOptionsContentPro
     const inviteToken = findInviteToken(linkText);
     const inviteQuery = api.endpoints.previewInvite.useQuery(inviteToken ? {inviteInput: {inviteToken}} : skipToken);
     const discoveryQuery = api.endpoints.listDiscoverableGroups.useQuery(undefined, {refetchOnMountOrArgChange: true});
+    const groups = listJoinableGroups(discoveryQuery.currentData ?? [], ownGroups);
     useJoinApproval(group => enterGroup(group.id));
 
     function openJoinedGroup({id: groupId, status}: GroupSummary): void {
@@ -56,9 +58,11 @@ function JoinOptionsContent({ownGroups, refetchOwnGroups}: JoinOptionsContentPro
         }
     }
 
+    const isCreateOnlyOption = discoveryQuery.currentData && groups.length === 0 && !inviteQuery.currentData;
+    const CreateButton = isCreateOnlyOption ? PrimaryButton : SecondaryButton;
     const footer = (
         <>
-            <SecondaryButton icon="plus" title={t('create.action')} onPress={() => navigator.push('CreateGroup')} />
+            <CreateButton icon="plus" title={t('create.action')} onPress={() => navigator.push('CreateGroup')} />
             {inviteToken && inviteQuery.currentData ? (
                 <JoinButton inviteToken={inviteToken} group={inviteQuery.currentData} onJoin={openJoinedGroup} />
             ) : null}
@@ -70,7 +74,7 @@ function JoinOptionsContent({ownGroups, refetchOwnGroups}: JoinOptionsContentPro
             <AppText role="heading" variant="display">
                 {t('heading')}
             </AppText>
-            <DomainGroups discoveryQuery={discoveryQuery} ownGroups={ownGroups} />
+            <DomainGroups discoveryQuery={discoveryQuery} groups={groups} />
             <InviteLinkField
                 text={linkText}
                 onChangeText={setLinkText}

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Avatar} from '../../../components/Avatar';
-import {Badge} from '../../../components/Badge';
+import {IconLabel} from '../../../components/IconLabel';
 import {ListItem} from '../../../components/layout/ListItem';
 import type {Member} from '../../../definitions/api';
 import {useCurrentGroup} from '../../../hooks/useCurrentGroup';
@@ -20,7 +20,7 @@ export function MemberRow({member}: {member: Member}): ReactElement {
         <ListItem
             leading={<Avatar person={member} />}
             title={isViewer ? t('members.ownName', {name}) : name}
-            trailing={member.role === 'admin' && <Badge text={t('members.admin')} />}
+            subtitle={member.role === 'admin' && <IconLabel icon="shield-check" text={t('members.admin')} />}
             action={isViewerAdmin && <MemberMenuButton member={member} name={name} isViewer={isViewer} />}
             onPress={isViewer ? undefined : () => navigator.push('MemberProfile', {userId: member.id})}
         />
