@@ -7,12 +7,13 @@ import {useAppDispatch} from './useAppDispatch';
 import {useNavigator} from './useNavigator';
 
 /** Returns a function that changes the current user at once. If saving fails, it reverts the change and says so. */
-export function useChangeSettings(): (values: Partial<Preferences>) => Promise<void> {
+export function useChangeSettings(): (values: Partial<Preferences>) => void {
     const {t} = useTranslation('profile');
     const dispatch = useAppDispatch();
     const navigator = useNavigator();
-    return values =>
+    return values => {
         dispatch(changePreferences(values)).catch(error =>
             navigator.showSnackbar({message: t('notSaved', {reason: getErrorMessage(error)})}),
         );
+    };
 }

@@ -16,7 +16,7 @@ interface ScreenIntroProps {
 /** The headline of a screen that is mostly text. */
 export function ScreenIntro({icon, tone, title, message}: ScreenIntroProps): ReactElement {
     return (
-        <Stack gap="sm">
+        <Stack gap="sm" align="flex-start">
             <IconTile icon={icon} tone={tone} />
             <AppText role="heading" variant="title">
                 {title}

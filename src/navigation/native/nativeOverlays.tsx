@@ -25,9 +25,11 @@ function createOverlayListener(
     name: 'Dialog' | 'Lock' | 'Snackbar',
     getOverlay: () => {id: string} | undefined,
 ): () => void {
-    const isModal = name !== 'Snackbar';
     // The lock keeps the default opaque background, which Android draws before React has rendered.
-    const options = {...(name !== 'Lock' && TRANSPARENT_OPTIONS), overlay: {interceptTouchOutside: isModal}};
+    const options = {
+        ...(name !== 'Lock' && TRANSPARENT_OPTIONS),
+        overlay: {interceptTouchOutside: name !== 'Snackbar'},
+    };
     let shownId: string | undefined;
 
     return () => {
@@ -37,7 +39,7 @@ function createOverlayListener(
         }
         shownId = overlay?.id;
         if (overlay) {
-            if (isModal) {
+            if (name === 'Dialog') {
                 Keyboard.dismiss();
             }
             Navigation.showOverlay({component: {id: overlay.id, name, passProps: {overlay}, options}});

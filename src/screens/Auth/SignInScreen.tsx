@@ -12,6 +12,7 @@ import {Checkbox} from '../../components/controls/Checkbox';
 import {Banner} from '../../components/feedback/Banner';
 import {FieldError} from '../../components/forms/FieldError';
 import {FormTextField} from '../../components/forms/FormTextField';
+import {Row} from '../../components/layout/Row';
 import {Screen} from '../../components/layout/Screen';
 import {Stack} from '../../components/layout/Stack';
 import {useApiMutation} from '../../hooks/useApiMutation';
@@ -79,13 +80,19 @@ export function SignInScreen(): ReactElement {
                 onSubmitEditing={() => submitForm()}
             />
             <Stack gap="none">
-                <Controller
-                    control={control}
-                    name="ageConfirmed"
-                    render={({field}) => (
-                        <Checkbox label={t('signIn.age')} checked={field.value} onChange={field.onChange} />
-                    )}
-                />
+                <Row wrap justify="space-between">
+                    <Controller
+                        control={control}
+                        name="ageConfirmed"
+                        render={({field}) => (
+                            <Checkbox label={t('signIn.age')} checked={field.value} onChange={field.onChange} />
+                        )}
+                    />
+                    <TextButton
+                        title={t('signIn.privacy')}
+                        onPress={() => navigator.push('HelpArticle', {articleId: 'privacy'})}
+                    />
+                </Row>
                 {ageError?.message ? <FieldError message={ageError.message} /> : null}
             </Stack>
         </Screen>

@@ -23,7 +23,7 @@ export function BiometricRow(): ReactElement {
             navigator.showSnackbar({message: t('biometrics.notConfirmed')});
             return;
         }
-        await changeSettings({biometricEnabled});
+        changeSettings({biometricEnabled});
     }
 
     return (

@@ -7,12 +7,14 @@ import {IconButton} from '../../components/buttons/IconButton';
 import {Row} from '../../components/layout/Row';
 import {Stack} from '../../components/layout/Stack';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
 import {useNavigator} from '../../hooks/useNavigator';
 
 export function ProfileHeader(): ReactElement {
     const {t} = useTranslation('profile');
     const navigator = useNavigator();
     const user = useCurrentUser();
+    const isNarrow = useIsNarrowLayout();
 
     function showEditActions(): void {
         navigator.showActions({
@@ -28,7 +30,7 @@ export function ProfileHeader(): ReactElement {
         <Row gap="md">
             <Avatar size="xl" person={user} />
             <Stack grow gap="none">
-                <AppText role="heading" variant="title">
+                <AppText role="heading" variant={isNarrow ? 'heading' : 'title'} numberOfLines={3}>
                     {user.displayName}
                 </AppText>
                 <AppText variant="secondary" color="textSecondary">

@@ -13,6 +13,7 @@ import {getBalanceColor, getBalanceSign} from '../../../entities/balanceSign';
 import {isPlaced} from '../../../entities/order';
 import {useAppSelector} from '../../../hooks/useAppSelector';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 import {useNavigator} from '../../../hooks/useNavigator';
 import {openLink} from '../../../services/links/openLink';
 import {selectAccessibleGroups, selectGroupId} from '../../../store/selectors';
@@ -26,10 +27,11 @@ export function OpenBalanceRow(balance: OpenBalance): ReactElement {
     const {groupId, groupName, userId, displayName, amountCents, hasUnconfirmedPayment} = balance;
     const {t} = useTranslation('profile', {keyPrefix: 'deletion.balances'});
     const navigator = useNavigator();
+    const isNarrow = useIsNarrowLayout();
     const openBalance = useOpenInGroup(groupId, `/members/${userId}`, () => navigator.push('MemberProfile', {userId}));
     return (
         <ListItem
-            leading={<Avatar size="lg" person={{id: userId, displayName}} />}
+            leading={!isNarrow && <Avatar size="lg" person={{id: userId, displayName}} />}
             title={displayName}
             subtitle={
                 <>

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {GroupSummary, Restaurant} from '../../../definitions/api';
 import {useApiMutation} from '../../../hooks/useApiMutation';
 import {useAppSelector} from '../../../hooks/useAppSelector';
+import {useModerationActions} from '../../../hooks/useModerationActions';
 import {useNavigator} from '../../../hooks/useNavigator';
 import {api} from '../../../services/api/api';
 import {selectAccessibleGroups} from '../../../store/selectors';
@@ -12,6 +13,7 @@ export function useRestaurantActions(): (restaurant: Restaurant) => void {
     const {t} = useTranslation(['restaurants', 'common']);
     const navigator = useNavigator();
     const groups = useAppSelector(selectAccessibleGroups);
+    const listModerationActions = useModerationActions();
     const [copyRestaurant] = useApiMutation(api.endpoints.copyRestaurant);
     const [archiveRestaurant] = useApiMutation(api.endpoints.archiveRestaurant);
     const [restoreRestaurant] = useApiMutation(api.endpoints.restoreRestaurant);
@@ -59,6 +61,12 @@ export function useRestaurantActions(): (restaurant: Restaurant) => void {
             title: restaurant.name,
             actions: [
                 {label: t('share.action'), icon: 'copy', onPress: () => chooseTargetGroup(restaurant)},
+                ...listModerationActions({
+                    targetType: 'restaurant',
+                    targetId: restaurant.id,
+                    text: restaurant.name,
+                    author: null,
+                }),
                 {
                     label: t('archive.action'),
                     icon: 'archive',
