@@ -22,9 +22,18 @@ export function findRequestByCreditor({paymentRequests}: Balances, creditorId: s
     return paymentRequests.find(request => request.creditorId === creditorId);
 }
 
+/** How far `debtorId` is with paying the user. It describes the net debt, because a payment belongs to no order. */
+export function getDebtStatus(ledger: Balances, debtorId: string): 'none' | 'open' | 'requested' | 'markedPaid' {
+    const request = findRequestByDebtor(ledger, debtorId);
+    if (request) {
+        return request.status === 'marked_paid' ? 'markedPaid' : 'requested';
+    }
+    return getBalanceCents(ledger, debtorId) > 0 ? 'open' : 'none';
+}
+
 /** What the user is owed and has not requested yet. */
 export function listRequestableBalances(ledger: Balances): Balance[] {
-    return ledger.balances.filter(({userId, amountCents}) => amountCents > 0 && !findRequestByDebtor(ledger, userId));
+    return ledger.balances.filter(({userId}) => getDebtStatus(ledger, userId) === 'open');
 }
 
 /** True if the user owes `creditorId`, and no payment to them waits for confirmation. */

@@ -1,5 +1,3 @@
-import {strToU8} from 'fflate';
-
 import type {PayLinkProvider, PaymentDetails} from '../definitions/api';
 
 const MAX_PAYLOAD_BYTES = 331;
@@ -26,7 +24,7 @@ function formatEuros(cents: number): string {
 }
 
 function countBytes(text: string): number {
-    return strToU8(text).length;
+    return new TextEncoder().encode(text).length;
 }
 
 /** One line of at most `maxLength` code points and `maxBytes` UTF-8 bytes. */

@@ -109,6 +109,12 @@ describe('a creditor', () => {
         expect(visibleScreen.getByLabelText('Amount')).toHaveDisplayValue('10');
     });
 
+    it('can remind a debtor of an open request', async () => {
+        await openProfile(600, [buildPaymentRequest({creditorId: mia.id, debtorId: jonas.id})]);
+
+        expect(await visibleScreen.findByRole('button', {name: 'Remind Jonas Weber'})).toBeEnabled();
+    });
+
     it('is told that cash replaces an unconfirmed payment', async () => {
         await openProfile(600, [buildPaymentRequest({creditorId: mia.id, debtorId: jonas.id, status: 'marked_paid'})]);
 

@@ -6,7 +6,7 @@ import type {PaymentInput, PaymentRequest} from '../../../src/definitions/api';
 import {setNetworkConnected} from '../../../test/device';
 import {jonas, mia, priya} from '../../../test/factories';
 import {buildBalance, buildPaymentRequest} from '../../../test/ledgerFactories';
-import {fillField, overlay, press, pressButton, visibleScreen} from '../../../test/navigation';
+import {fillField, overlay, press, pressButton, pressOverlayButton, visibleScreen} from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
 import type {RouteRequest} from '../../../test/server/routing';
 import {createLedgerServer, openLedger, setLedger, setProfileRoute, waitForPoll} from './ledgerServer';
@@ -116,6 +116,15 @@ describe('reporting a payment', () => {
         expect(await visibleScreen.findByText('You don’t owe Jonas anything.')).toBeOnTheScreen();
     });
 
+    it('shows the payment methods again for the reported amount', async () => {
+        await openPay();
+        await reportAmount('2,5');
+
+        await pressButton('Show the payment details again');
+
+        expect(await readQrCodeLines()).toContain('EUR2.50');
+    });
+
     it('reports a part payment', async () => {
         const {server} = await openPay();
 
@@ -132,7 +141,7 @@ describe('reporting a payment', () => {
 
         await reportAmount('10');
         await overlay.findByText(/Jonas would then owe you €4\.00/);
-        await press(overlay.getByRole('button', {name: answer}));
+        await pressOverlayButton(answer);
 
         expect(server.getRequestBodies(ROUTE)).toMatchObject(expectedBodies);
     });

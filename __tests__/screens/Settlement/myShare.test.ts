@@ -121,6 +121,24 @@ describe('the orderer', () => {
         expect(server.getRequestBodies(route)).toEqual([{debtorIds: [mia.id]}]);
     });
 
+    it('sees who still has to pay', async () => {
+        const paymentRequests = [buildPaymentRequest({amountCents: 950})];
+        await openOrderScreen('share', {}, {balances: {balances: [buildBalance(mia, 950)], paymentRequests}});
+
+        expect(await findLine('Mia')).toHaveTextContent(/requested/);
+        expect(await findLine('Priya')).toHaveTextContent(/nothing open/);
+    });
+
+    it('is offered to pay the member who paid the restaurant', async () => {
+        await openOrderScreen(
+            'share',
+            {paidById: mia.id},
+            {balances: {balances: [buildBalance(mia, -400)], paymentRequests: []}},
+        );
+
+        expect(await visibleScreen.findByRole('button', {name: 'Pay Mia €4.00'})).toBeEnabled();
+    });
+
     it('reaches the fees before delivery', async () => {
         await openOrderScreen('share', {status: 'ordered'});
 

@@ -1,6 +1,14 @@
 import type {Order, User} from '../../../src/definitions/api';
 import {mia, priya} from '../../../test/factories';
-import {overlay, press, pressButton, pressTopBarButton, topBar, visibleScreen} from '../../../test/navigation';
+import {
+    overlay,
+    press,
+    pressButton,
+    pressOverlayButton,
+    pressTopBarButton,
+    topBar,
+    visibleScreen,
+} from '../../../test/navigation';
 import {miaItem, openOrderScreen} from './openOrderScreen';
 
 const RECEIPT_PATH = '/orders/:orderId/receipts/:receiptId';
@@ -38,7 +46,7 @@ it('offers the library when the camera is denied', async () => {
 
     await takePhoto();
     await overlay.findByText('No access to the camera');
-    await press(overlay.getByRole('button', {name: 'Choose a photo'}));
+    await pressOverlayButton('Choose a photo');
 
     expect(await visibleScreen.findByText('1 receipt photo')).toBeOnTheScreen();
     expect(pickImage.mock.calls).toEqual([['camera'], ['library']]);
@@ -89,7 +97,7 @@ it('removes a photo after a confirmation', async () => {
     await pressTopBarButton('Receipt photos');
 
     await pressButton('Remove');
-    await press(await overlay.findByRole('button', {name: 'Remove'}));
+    await pressOverlayButton('Remove');
 
     expect(await visibleScreen.findByText('No receipt yet')).toBeOnTheScreen();
 });

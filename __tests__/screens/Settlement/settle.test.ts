@@ -112,6 +112,24 @@ it('names the members whose unchecked items block the settlement', async () => {
     expect(getSettleButton()).toBeDisabled();
 });
 
+it('returns from the arrival check with the entered fees', async () => {
+    const {server, order} = await openOrderScreen('settle', {items: [miaItem, {...priyaItem, arrivedQuantity: null}]});
+    await fillAndPreview('Tip', '4');
+    await pressButton('Check the dishes');
+    server.updateOrder(order.id, {itemsVersion: 1, items: [miaItem, priyaItem]});
+    await advanceTimers(POLL_INTERVAL_MS);
+
+    await pressButton('Settle the bill');
+
+    expect(await visibleScreen.findByRole('button', {name: 'Settle €17.50'})).toBeEnabled();
+});
+
+it('offers to remind the members with unchecked items', async () => {
+    await openOrderScreen('settle', {items: [miaItem, {...priyaItem, arrivedQuantity: null}]});
+
+    expect(visibleScreen.getByRole('button', {name: 'Remind Priya Nair'})).toBeEnabled();
+});
+
 it.each([
     ['Tip', '1,234', /Thousands or cents/],
     ['Discount', '13.51', 'The discount is larger than the whole order.'],

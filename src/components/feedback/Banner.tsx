@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {softColors, type Tone} from '../../styles/colors';
@@ -27,6 +27,8 @@ interface BannerProps {
     title?: string;
     message?: string;
     action?: {label: string; onPress: () => void};
+    /** A button beside `action`. */
+    secondaryAction?: ReactNode;
     onDismiss?: () => void;
 }
 
@@ -36,6 +38,7 @@ export function Banner({
     title,
     message,
     action,
+    secondaryAction,
     onDismiss,
 }: BannerProps): ReactElement {
     const {t} = useTranslation();
@@ -59,9 +62,10 @@ export function Banner({
                     ) : null}
                 </View>
                 {action && (
-                    <View style={styles.action}>
+                    <Row wrap style={styles.action}>
                         <CompactButton variant="surface" tone={tone} title={action.label} onPress={action.onPress} />
-                    </View>
+                        {secondaryAction}
+                    </Row>
                 )}
             </Stack>
             {onDismiss && (
@@ -75,6 +79,6 @@ export function Banner({
 
 const useStyles = makeStyles(theme => ({
     banner: getTileStyle(theme, 'lg'),
-    action: {alignItems: 'flex-start', marginTop: theme.spacing.sm},
+    action: {marginTop: theme.spacing.sm},
     dismiss: {margin: -theme.spacing.sm},
 }));

@@ -8,6 +8,8 @@ import {IconLabel} from '../../components/IconLabel';
 import {ListItem} from '../../components/layout/ListItem';
 import {Row} from '../../components/layout/Row';
 import {SecondaryContent} from '../../components/layout/SecondaryContent';
+import {Stack} from '../../components/layout/Stack';
+import {RemindButton} from '../../components/notifications/RemindButton';
 import type {PaymentRequest} from '../../definitions/api';
 import {useApiMutation} from '../../hooks/useApiMutation';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
@@ -21,6 +23,7 @@ import {useFormatDay} from './useFormatDay';
 export function PaymentRequestRow({request, names}: {request: PaymentRequest; names: UserNames}): ReactElement {
     const {t} = useTranslation('ledger');
     const navigator = useNavigator();
+    const styles = useStyles();
     const isCreditor = useCurrentUser().id === request.creditorId;
     const isMarkedPaid = request.status === 'marked_paid';
     const userId = isCreditor ? request.debtorId : request.creditorId;
@@ -39,6 +42,11 @@ export function PaymentRequestRow({request, names}: {request: PaymentRequest; na
                 onPress={isCreditor ? undefined : () => navigator.showModal('Pay', {userId})}
             />
             {isCreditor && isMarkedPaid && <ConfirmationButtons request={request} name={name} />}
+            {isCreditor && !isMarkedPaid && (
+                <Stack style={styles.buttons}>
+                    <RemindButton recipients={[names.getUser(userId)]} kind="payment_waiting" />
+                </Stack>
+            )}
         </>
     );
 }

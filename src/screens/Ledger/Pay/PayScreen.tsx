@@ -27,7 +27,11 @@ export function PayScreen({userId}: ScreenParams['Pay']): ReactElement {
                 const request = findRequestByCreditor(data.ledger, userId);
                 return request?.status === 'marked_paid' ? (
                     <ResultScreen error={query.error}>
-                        <UnconfirmedPayment request={request} names={data.names} />
+                        <UnconfirmedPayment
+                            request={request}
+                            names={data.names}
+                            details={data.profile.paymentDetails}
+                        />
                     </ResultScreen>
                 ) : (
                     <UnpaidDebt {...data} error={query.error} />

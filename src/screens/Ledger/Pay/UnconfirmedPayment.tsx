@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
@@ -6,14 +6,47 @@ import {Amount} from '../../../components/Amount';
 import {AppText} from '../../../components/AppText';
 import {Avatar} from '../../../components/Avatar';
 import {Badge} from '../../../components/Badge';
+import {TextButton} from '../../../components/buttons/TextButton';
 import {Icon} from '../../../components/Icon';
 import {Card} from '../../../components/layout/Card';
 import {Row} from '../../../components/layout/Row';
 import {Stack} from '../../../components/layout/Stack';
-import type {PaymentRequest} from '../../../definitions/api';
+import type {PaymentDetails, PaymentRequest} from '../../../definitions/api';
 import type {UserNames} from '../../../hooks/useUserNames';
+import {PaymentMethods} from './PaymentMethods';
 
-export function UnconfirmedPayment({request, names}: {request: PaymentRequest; names: UserNames}): ReactElement {
+interface UnconfirmedPaymentProps {
+    request: PaymentRequest;
+    names: UserNames;
+    details: PaymentDetails | null;
+}
+
+/** The payment methods stay available for a user who reported the payment before making it. */
+export function UnconfirmedPayment({request, names, details}: UnconfirmedPaymentProps): ReactElement {
+    const {t} = useTranslation('ledger');
+    const [areMethodsVisible, setAreMethodsVisible] = useState(false);
+    return (
+        <>
+            <PaymentSummary request={request} names={names} />
+            {details && !areMethodsVisible && (
+                <TextButton
+                    icon="qr-code"
+                    title={t('pay.waiting.showMethods')}
+                    onPress={() => setAreMethodsVisible(true)}
+                />
+            )}
+            {details && areMethodsVisible && (
+                <PaymentMethods
+                    name={names.getName(request.creditorId)}
+                    details={details}
+                    amountCents={request.amountCents}
+                />
+            )}
+        </>
+    );
+}
+
+function PaymentSummary({request, names}: Omit<UnconfirmedPaymentProps, 'details'>): ReactElement {
     const {t} = useTranslation('ledger');
     const name = names.getName(request.creditorId);
     return (

@@ -55,7 +55,7 @@ export function SettledShare({order, ordererId, query}: SettledShareProps): Reac
             {isOwedMoney && <PaymentDetailsPrompt />}
             <ReceiptCard order={order} userId={userId} totalLabel={t('myShare.title')} />
             <DifferenceExplanation order={order} ordererName={names.getName(ordererId)} isOrderer={isOrderer} />
-            {isOrderer && <OrdererSection order={order} />}
+            {isOrderer && <OrdererSection order={order} ledger={ledger} />}
             {!isOrderer && ledger && <PairBalanceSection order={order} ordererId={ordererId} ledger={ledger} />}
         </Screen>
     );
