@@ -1,7 +1,7 @@
 import type {ColorName} from '../styles/colors';
 
 /** `positive`: the user gets money. `negative`: the user owes money. */
-export type BalanceSign = 'positive' | 'negative' | 'zero';
+type BalanceSign = 'positive' | 'negative' | 'zero';
 
 export function getBalanceSign(cents: number): BalanceSign {
     if (cents === 0) {

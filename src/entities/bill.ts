@@ -3,7 +3,7 @@ import type {DiffMode, OrderItem, SettlementTerms} from '../definitions/api';
 import {getTotalCents} from './order';
 import {getChargedCents} from './orderArrival';
 
-export type BillAmounts = Required<Omit<SettlementTerms, 'splitMode' | 'diffMode'>>;
+type BillAmounts = Required<Omit<SettlementTerms, 'splitMode' | 'diffMode'>>;
 
 export interface Bill extends BillAmounts {
     missingItemsCents: number;
