@@ -52,7 +52,8 @@ async def _validate_headers(request: Request) -> int:
         _scheme, token = get_authorization_scheme_param(request.headers.get("Authorization"))
         decode_token(await get_services(request), ACCESS_AUDIENCE, token)
         max_byte_count = MAX_UPLOAD_BYTES
-    if int(request.headers.get("Content-Length", 0)) > max_byte_count:
+    # int() raises for more than 4,300 digits, which the HTTP parser admits as leading zeros.
+    if float(request.headers.get("Content-Length", 0)) > max_byte_count:
         raise ApiError(ErrorCode.PAYLOAD_TOO_LARGE, _describe_limit(max_byte_count))
     return max_byte_count
 

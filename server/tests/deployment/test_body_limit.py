@@ -60,3 +60,9 @@ async def test_upload_with_an_expired_token_is_not_read(http_client, sign_in, cl
     response = await http_client.post("/menus/import", content=body, headers=headers | MULTIPART_HEADERS)
 
     assert (response.json()["code"], body.read_byte_count) == ("unauthorized", 0)
+
+
+async def test_content_length_with_thousands_of_leading_zeros_is_accepted(http_client):
+    response = await http_client.get("/health", headers={"Content-Length": "0" * 5000})
+
+    assert response.status_code == 200
