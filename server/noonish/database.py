@@ -12,7 +12,7 @@ from sqlalchemy.pool import ConnectionPoolEntry
 
 TRANSACTION_POOL_SIZE = 15
 AUTOCOMMIT_POOL_SIZE = 5
-POOL_TIMEOUT_SECONDS = 3
+POOL_TIMEOUT_SECONDS = 5
 CONNECT_TIMEOUT_SECONDS = 5
 STATEMENT_TIMEOUT_SECONDS = 10
 # PostgreSQL ends the statements and releases the group locks of a connection that a process has abandoned.
@@ -69,9 +69,7 @@ def _convert_connection_error(context: ExceptionContext) -> None:
         raise DatabaseUnavailableError("the connection was lost")
 
 
-def _abort_unresponsive_connection(
-    _connection: object, entry: ConnectionPoolEntry, error: BaseException | None
-) -> None:
+def _abort_timed_out_connection(_connection: object, entry: ConnectionPoolEntry, error: BaseException | None) -> None:
     # After a timeout, asyncpg's graceful close waits without limit for PostgreSQL to confirm the cancellation.
     if isinstance(error, TimeoutError) and entry.driver_connection:
         entry.driver_connection.terminate()
@@ -93,7 +91,7 @@ def _create_engine(database_url: str, pool_size: int, isolation_level: str) -> A
     )
     event.listen(engine.sync_engine, "do_connect", _open_connection)
     event.listen(engine.sync_engine, "handle_error", _convert_connection_error)
-    event.listen(engine.sync_engine, "invalidate", _abort_unresponsive_connection)
+    event.listen(engine.sync_engine, "invalidate", _abort_timed_out_connection)
     return engine
 
 
