@@ -1,0 +1,72 @@
+import {Profiler} from 'react';
+
+import {todayScreens} from '../../../src/navigation/registry/today';
+import {TodayScreen} from '../../../src/screens/Today/TodayScreen';
+import {buildOrder, buildOrderItem, buildPoll, buildShare} from '../../../test/factories';
+import {advanceSeconds, renderToday} from '../../../test/renderToday';
+
+const TODAY_ROUTE = 'GET /groups/:groupId/today';
+const DEADLINE = '2027-01-12T10:30:20Z';
+const STATES = [
+    ['an open poll', {poll: buildPoll({deadline: DEADLINE})}, 'left to vote'],
+    [
+        'a collecting order',
+        {orders: [buildOrder({deadline: DEADLINE, items: [buildOrderItem()], shares: [buildShare()]})]},
+        'left',
+    ],
+];
+
+const onScreenRender = jest.fn();
+const mockOnTextRender = jest.fn();
+
+// A Profiler around each text shows which parts of the screen a commit contains.
+jest.mock('../../../src/components/AppText', () => {
+    const react = require('react');
+    const {AppText} = jest.requireActual('../../../src/components/AppText');
+    return {
+        AppText: props => (
+            <react.Profiler id="text" onRender={() => mockOnTextRender(props.children)}>
+                <AppText {...props} />
+            </react.Profiler>
+        ),
+    };
+});
+
+function ProfiledTodayScreen() {
+    return (
+        <Profiler id="screen" onRender={onScreenRender}>
+            <TodayScreen />
+        </Profiler>
+    );
+}
+
+async function renderProfiledToday(fields) {
+    jest.spyOn(todayScreens.Today, 'getComponent').mockReturnValue(ProfiledTodayScreen);
+    const {server} = await renderToday(fields);
+    await advanceSeconds(server, 5);
+    expect(onScreenRender).toHaveBeenCalled();
+    onScreenRender.mockClear();
+    mockOnTextRender.mockClear();
+    return server;
+}
+
+describe.each(STATES)('with %s', (_state, fields, countdownCaption) => {
+    test('unchanged responses render nothing', async () => {
+        const server = await renderProfiledToday(fields);
+        const requestCount = server.getRequestBodies(TODAY_ROUTE).length;
+
+        await advanceSeconds(server, 8);
+
+        expect(server.getRequestBodies(TODAY_ROUTE)).toHaveLength(requestCount + 2);
+        expect(onScreenRender).not.toHaveBeenCalled();
+    });
+
+    test('a countdown tick renders only the countdown', async () => {
+        const server = await renderProfiledToday(fields);
+
+        await advanceSeconds(server, 20);
+
+        expect(onScreenRender).toHaveBeenCalledTimes(1);
+        expect(mockOnTextRender.mock.calls.flat()).toEqual(['30 min', countdownCaption]);
+    });
+});

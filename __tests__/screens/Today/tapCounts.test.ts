@@ -1,0 +1,69 @@
+import {advanceTimers} from '../../../test/device';
+import {buildOrder, buildOrderItem, buildShare, jonas, mia} from '../../../test/factories';
+import {pressButton, topBar, visibleScreen} from '../../../test/navigation';
+import {renderToday} from '../../../test/renderToday';
+
+const CONFIRM_ROUTE = 'POST /orders/:orderId/arrivals/confirm';
+const SETTLE_ROUTE = 'POST /orders/:orderId/settlement';
+
+const item = buildOrderItem({note: 'Extra basil'});
+const order = buildOrder({status: 'delivered', items: [item], shares: [buildShare()]});
+const settlement = {
+    itemsVersion: 1,
+    itemsCents: 950,
+    missingItemsCents: 0,
+    feesCents: 0,
+    expectedTotalCents: 950,
+    differenceCents: 0,
+    totalCents: 950,
+    shares: order.shares,
+};
+
+async function renderDeliveredOrder(user) {
+    const {server} = await renderToday({orders: [order]}, {user});
+    server.setRoute(CONFIRM_ROUTE, () =>
+        server.updateOrder(order.id, {itemsVersion: 1, items: [{...item, arrivedQuantity: 1}]}),
+    );
+    server.setRoute(`${SETTLE_ROUTE}/preview`, () => settlement);
+    server.setRoute(SETTLE_ROUTE, () => server.updateOrder(order.id, {status: 'settled'}));
+    return server;
+}
+
+test('ordering the previous items takes one tap', async () => {
+    const {server} = await renderToday({orders: [buildOrder()]}, {serverState: {previousItems: [item]}});
+
+    await pressButton('Add my usual');
+    await advanceTimers(100);
+
+    expect(server.state.today.orders[0].items).toMatchObject([
+        {userId: mia.id, name: 'Margherita', note: 'Extra basil'},
+    ]);
+});
+
+test('confirming the arrival takes one tap', async () => {
+    await renderDeliveredOrder(mia);
+
+    await pressButton('Everything arrived');
+
+    expect(await visibleScreen.findByText('All items are ticked')).toBeOnTheScreen();
+});
+
+test('opening the arrival check to report a missing item takes one tap', async () => {
+    await renderDeliveredOrder(mia);
+
+    await pressButton('Something is missing');
+
+    expect(await topBar.findByText('Arrival check')).toBeOnTheScreen();
+});
+
+test('settling a delivered order takes three taps', async () => {
+    const server = await renderDeliveredOrder(jonas);
+
+    await pressButton('Everything arrived');
+    await pressButton('Settle the bill');
+    await advanceTimers(500);
+    await pressButton(/^Settle/);
+    await advanceTimers(100);
+
+    expect(server.state.today.orders[0].status).toBe('settled');
+});
