@@ -1,6 +1,8 @@
 import {useSyncExternalStore} from 'react';
 import {AppState} from 'react-native';
 
+import {selectIsLocked} from '../store/lockSelectors';
+import {useAppSelector} from './useAppSelector';
 import {useScreenContext} from './useScreenContext';
 
 function subscribeToAppState(listener: () => void): () => void {
@@ -8,9 +10,10 @@ function subscribeToAppState(listener: () => void): () => void {
     return () => subscription.remove();
 }
 
-/** False behind another screen, in an unselected tab, and while the app is in the background. */
+/** False behind another screen or the lock, in an unselected tab, and while the app is in the background. */
 export function useIsScreenVisible(): boolean {
     const {isVisible} = useScreenContext();
     const isInForeground = useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
-    return isVisible && isInForeground;
+    const isLocked = useAppSelector(selectIsLocked);
+    return isVisible && isInForeground && !isLocked;
 }

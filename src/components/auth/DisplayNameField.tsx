@@ -4,7 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {FormTextField} from '../forms/FormTextField';
 import type {DisplayNameForm} from './useDisplayNameForm';
 
-export function DisplayNameField({control, submitForm}: Pick<DisplayNameForm, 'control' | 'submitForm'>): ReactElement {
+interface DisplayNameFieldProps extends Pick<DisplayNameForm, 'control' | 'submitForm'> {
+    hint: string;
+}
+
+export function DisplayNameField({control, submitForm, hint}: DisplayNameFieldProps): ReactElement {
     const {t} = useTranslation('auth');
     return (
         <FormTextField
@@ -13,7 +17,7 @@ export function DisplayNameField({control, submitForm}: Pick<DisplayNameForm, 'c
             control={control}
             name="displayName"
             label={t('displayName.label')}
-            hint={t('displayName.hint')}
+            hint={hint}
             autoComplete="name"
             autoCapitalize="words"
             autoCorrect={false}

@@ -36,7 +36,7 @@ export function DisplayNameScreen(): ReactElement {
                     </AppText>
                     <AppText color="textSecondary">{t('displayName.message')}</AppText>
                 </Stack>
-                <DisplayNameField control={control} submitForm={submitForm} />
+                <DisplayNameField control={control} submitForm={submitForm} hint={t('displayName.hint')} />
             </Stack>
         </Screen>
     );

@@ -26,7 +26,7 @@ export function BlockedMembersScreen(): ReactElement {
                 <Screen onRefresh={query.refetch}>
                     <ConnectionBanner error={query.error} />
                     {users.length === 0 ? (
-                        <EmptyState illustration="allSettled" title={t('empty.title')} message={t('empty.message')} />
+                        <EmptyState illustration="signInHero" title={t('empty.title')} message={t('empty.message')} />
                     ) : (
                         <>
                             <AppText color="textSecondary">{t('message')}</AppText>

@@ -44,7 +44,7 @@ function ReportList({groupId}: {groupId: string}): ReactElement {
             <Screen onRefresh={query.refetch}>
                 <ConnectionBanner error={query.error} />
                 <EmptyState
-                    illustration="allSettled"
+                    illustration="noLunch"
                     title={t('reports.empty.title')}
                     message={t('reports.empty.message')}
                 />

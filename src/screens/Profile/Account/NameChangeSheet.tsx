@@ -21,7 +21,7 @@ export function NameChangeSheet(): ReactElement {
                 <PrimaryButton title={t('common:actions.save')} busy={formState.isSubmitting} onPress={submitForm} />
             }
             footerError={formState.errors.root?.message}>
-            <DisplayNameField control={control} submitForm={submitForm} />
+            <DisplayNameField control={control} submitForm={submitForm} hint={t('name.hint')} />
         </BottomSheet>
     );
 }
