@@ -1,3 +1,4 @@
+import {writeFile} from '@dr.pogodin/react-native-fs';
 import {zip} from 'react-native-zip-archive';
 import {createArchiveWriter} from '../../../src/platform/native/archiveWriter';
 import {createFakeAdapters} from '../../../test/fakeAdapters';
@@ -11,7 +12,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
     mkdir: async () => {},
     exists: async (directory: string) => mockListFiles(directory).length > 0,
     unlink: async (directory: string) => mockListFiles(directory).forEach(([path]) => mockFiles.delete(path)),
-    writeFile: async (path: string, text: string) => mockFiles.set(path, text),
+    writeFile: jest.fn(async (path: string, text: string) => mockFiles.set(path, text)),
 }));
 jest.mock('react-native-zip-archive', () => ({
     zip: jest.fn(async (source, target) => mockFiles.set(target, JSON.stringify(mockListFiles(source)))),
@@ -31,6 +32,12 @@ test('passes the ZIP file to the share sheet', async () => {
     expect(sharing.files).toEqual([
         {uri: `file://${ARCHIVE_PATH}`, fileName: 'export.zip', mimeType: 'application/zip'},
     ]);
+});
+
+test('writes a binary entry from base64', async () => {
+    const entries = [{fileName: 'photo.jpg', loadBase64: async () => '/9j/'}];
+    await createArchiveWriter(createFakeAdapters().sharing).shareArchive('export.zip', entries);
+    expect(writeFile).toHaveBeenCalledWith('/cache/archive/entries/photo.jpg', '/9j/', 'base64');
 });
 
 test('removes every file after sharing on iOS', async () => {
