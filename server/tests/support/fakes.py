@@ -32,7 +32,9 @@ class FakeMailer:
         self.messages.append(message)
 
     def get_last_code(self, email):
-        subjects = [message["Subject"] for message in self.messages if message["To"] == email]
+        local_part, domain = email.split("@")
+        recipients = (email, f"{local_part}@{domain.encode('idna').decode()}")
+        subjects = [message["Subject"] for message in self.messages if message["To"] in recipients]
         return re.search(r"\d{6}", subjects[-1])[0]
 
 
