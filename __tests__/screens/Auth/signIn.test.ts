@@ -2,9 +2,8 @@ import {findBestLanguageTag} from 'react-native-localize';
 
 import {advanceTimers} from '../../../test/device';
 import {buildGroup, mia} from '../../../test/factories';
-import {fillField, press, topBar, visibleScreen} from '../../../test/navigation';
+import {fillField, press, pressButton, topBar, visibleScreen} from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
-import {pressButton} from '../../../test/renderToday';
 
 async function requestCode(email = mia.email) {
     await fillField('E-mail address', email);
