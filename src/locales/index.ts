@@ -1,6 +1,7 @@
 import 'intl-pluralrules';
 import {createInstance} from 'i18next';
 import {initReactI18next} from 'react-i18next';
+import {de} from './de';
 import {en} from './en';
 
 declare module 'i18next' {
@@ -13,7 +14,7 @@ declare module 'i18next' {
 export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
-    resources: {en},
+    resources: {en, de},
     lng: 'en',
     fallbackLng: 'en',
     defaultNS: 'common',
