@@ -1,16 +1,16 @@
 import datetime as dt
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import Field
 
 from noonish.groups.models import VoteMode
 from noonish.polls.models import PollStatus
 from noonish.restaurants.schemas import RestaurantSummary
-from noonish.schemas import ApiModel
+from noonish.schemas import ApiModel, Instant
 
 
 class PollDeadlineInput(ApiModel):
-    deadline: AwareDatetime
+    deadline: Instant
 
 
 class PollOptionInput(ApiModel):
