@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 
 import {OutboxBanners} from '../../components/feedback/OutboxBanners';
 import {Screen} from '../../components/layout/Screen';
+import {PermissionPrompt} from '../../components/notifications/PermissionPrompt';
 import type {Today} from '../../definitions/api';
 import type {QueryState} from '../../definitions/QueryState';
 import {isPoll} from '../../entities/lunch';
@@ -34,6 +35,7 @@ export function TodayContent({today, query}: TodayContentProps): ReactElement {
         <Screen footer={pinnedAction && <TodayFooter today={today} action={pinnedAction} />} onRefresh={query.refetch}>
             <OutboxBanners deadline={listOpenDeadlines(today)[0]} error={query.error} />
             <PendingMembersCard today={today} />
+            <PermissionPrompt dismissible />
             {lunch && lunches.length > 1 && (
                 <LunchSwitcher lunches={lunches} selectedId={lunch.id} onSelect={selectLunch} />
             )}
