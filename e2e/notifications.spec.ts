@@ -1,16 +1,20 @@
 import type {User} from '../src/services/api/generated/client';
 import {expect, test} from './support/fixtures';
+import type {Inbox} from './support/Inbox';
+import type {Office} from './support/Office';
 
-async function receiveRequestEmail(office, inbox) {
+/** Returns the HTML part. */
+async function receiveRequestEmail(office: Office, inbox: Inbox): Promise<string> {
     await office.createSettledOrder(office.anna, [[office.ben, 800]]);
     await office.anna.post(`/groups/${office.group.id}/payment-requests`, {debtorIds: [office.ben.id]});
-    return inbox.readMessage(office.ben.email, /^Anna Berg asks you to pay €8\.00$/);
+    const {html} = await inbox.readMessage(office.ben.email, /^Anna Berg asks you to pay €8\.00$/);
+    return String(html);
 }
 
 test('the link in an e-mail opens its screen', async ({office, inbox, openApp}) => {
-    const message = await receiveRequestEmail(office, inbox);
+    const html = await receiveRequestEmail(office, inbox);
     const page = await (await openApp(office.ben)).context().newPage();
-    await page.setContent(message.html);
+    await page.setContent(html);
 
     await page.getByRole('link', {name: 'Open Noonish'}).click();
 
@@ -19,7 +23,7 @@ test('the link in an e-mail opens its screen', async ({office, inbox, openApp}) 
 
 test('a signed-out recipient unsubscribes after confirming', async ({office, inbox, page}) => {
     const getEmailKinds = async () => (await office.ben.get<User>('/me')).emailKinds;
-    await page.setContent((await receiveRequestEmail(office, inbox)).html);
+    await page.setContent(await receiveRequestEmail(office, inbox));
 
     await page.getByRole('link', {name: 'Unsubscribe'}).click();
     await expect(page.getByRole('heading', {name: 'Stop these e-mails?'})).toBeVisible();
