@@ -1,8 +1,13 @@
 import 'intl-pluralrules';
 import {createInstance} from 'i18next';
 import {initReactI18next} from 'react-i18next';
+import type {Locale} from '../definitions/api';
 import {de} from './de';
 import {en} from './en';
+import {es} from './es';
+import {fr} from './fr';
+import {it} from './it';
+import {nl} from './nl';
 
 declare module 'i18next' {
     interface CustomTypeOptions {
@@ -14,7 +19,7 @@ declare module 'i18next' {
 export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
-    resources: {en, de},
+    resources: {en, de, fr, es, it, nl} satisfies Record<Locale, typeof en>,
     lng: 'en',
     fallbackLng: 'en',
     defaultNS: 'common',
