@@ -1,3 +1,4 @@
+import re
 from typing import Annotated, Literal
 
 from pydantic import AfterValidator, EmailStr, Field, StrictBool
@@ -6,7 +7,16 @@ from noonish.localization import Locale
 from noonish.schemas import ApiModel
 from noonish.users.schemas import User
 
-Email = Annotated[EmailStr, AfterValidator(lambda email: email.lower())]
+
+def _normalize_email(email: str) -> str:
+    # The email package decodes "=?" as an encoded word, and mail servers route by "%" and "!". Each can deliver the
+    # code to another domain than the one that it would verify.
+    if re.search(r"=\?|[%!]", email):
+        raise ValueError('expected an address without "=?", "%" and "!"')
+    return email.lower()
+
+
+Email = Annotated[EmailStr, AfterValidator(_normalize_email)]
 
 
 class CodeRequest(ApiModel):

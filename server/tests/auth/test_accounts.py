@@ -50,6 +50,16 @@ async def test_malformed_address_is_rejected(flow, email):
         await flow.request_code(email=email)
 
 
+@pytest.mark.parametrize(
+    "local_part", ["=?utf-8?q?nora=40other.example=2c?=x", "=?utf-8?q?a=0d=0a?=", "nora%other.example", "other!nora"]
+)
+async def test_address_that_can_route_to_another_domain_gets_no_code(anonymous, mailer, local_part):
+    with expect_error("invalid_request"):
+        await anonymous.post("/auth/code", {"email": f"{local_part}@acme.example", "ageConfirmed": True})
+
+    assert mailer.messages == []
+
+
 async def test_responses_do_not_reveal_whether_an_account_exists(flow, http_client, mailer):
     async def collect_responses(email):
         code_response = await http_client.post("/auth/code", json={"email": email, "ageConfirmed": True})
