@@ -93,4 +93,6 @@ class PaymentRequest(Base):
     status: Mapped[PaymentRequestStatus]
     # The creditor did not receive the last payment that was marked as paid.
     was_rejected: Mapped[bool] = mapped_column(default=False)
+    # The clientId of the debtor's last report of a payment.
+    client_id: Mapped[UUID | None] = mapped_column(index=True)
     updated_at: Mapped[datetime]

@@ -45,9 +45,12 @@ async def report_payment(context: MemberContext, values: PaymentInput) -> Paymen
     if not await context.session.get(PairBalance, (context.actor_id, context.group.id, values.creditor_id)):
         raise ApiError(ErrorCode.NO_DEBT, f"the caller has no ledger entry with user {values.creditor_id}")
     await require_existing_account(context.session, values.creditor_id)
+    if resolved_request := await _find_resolved_request(context, values):
+        return resolved_request
     request = (await _get_open_requests_by_debtor(context, values.creditor_id)).get(context.actor_id)
     request = request or _create_request(context, values.creditor_id, context.actor_id, values.amount_cents)
     _mark_paid(context, request, values.amount_cents)
+    request.client_id = values.client_id
     await context.session.flush()
     return request
 
@@ -147,6 +150,15 @@ async def _get_open_requests_by_debtor(context: GroupContext, creditor_id: UUID)
         .where(PaymentRequest.status.in_(OPEN_REQUEST_STATUSES))
     )
     return {request.debtor_id: request for request in requests}
+
+
+async def _find_resolved_request(context: MemberContext, values: PaymentInput) -> PaymentRequest | None:
+    """Detect a report that is repeated after the creditor has confirmed it or recorded cash instead."""
+    return await context.session.scalar(
+        select(PaymentRequest)
+        .filter_by(group_id=context.group.id, debtor_id=context.actor_id, **values.model_dump())
+        .where(PaymentRequest.status.not_in(OPEN_REQUEST_STATUSES))
+    )
 
 
 def _notify_other_party(context: MemberContext, event: NotificationEvent, request: PaymentRequest) -> None:

@@ -1,6 +1,6 @@
 import datetime as dt
 from typing import Literal
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field
 
@@ -16,6 +16,7 @@ class PaymentRequestsInput(ApiModel):
 
 
 class PaymentInput(ApiModel):
+    client_id: UUID = Field(default_factory=uuid4, description="With amountCents, identifies a repeated request")
     creditor_id: UUID
     amount_cents: PositiveCents
 

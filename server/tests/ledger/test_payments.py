@@ -1,4 +1,5 @@
 import asyncio
+from uuid import uuid4
 
 import pytest
 
@@ -64,6 +65,27 @@ async def test_repeated_report_notifies_the_creditor_once(office, services):
     await report_payment(office, office.ben, office.anna, 400)
 
     assert await list_notified_amounts(services, "payment_marked_paid") == [(office.anna.id, 400)]
+
+
+@pytest.mark.parametrize(("amount_cents", "expected_requests"), [(400, []), (600, [("marked_paid", 600)])])
+async def test_report_repeated_after_its_confirmation_is_a_new_payment_only_with_another_amount(
+    office, amount_cents, expected_requests
+):
+    client_id = str(uuid4())
+    payment = await report_payment(office, office.ben, office.anna, 400, clientId=client_id)
+    await set_request_status(office.anna, payment, "confirmed")
+
+    await report_payment(office, office.ben, office.anna, amount_cents, clientId=client_id)
+
+    assert await list_open_requests(office, office.anna) == expected_requests
+
+
+async def test_second_payment_can_have_the_amount_of_the_first(office, payment):
+    await set_request_status(office.anna, payment, "confirmed")
+
+    await report_payment(office, office.ben, office.anna, 400)
+
+    assert await list_open_requests(office, office.anna) == [("marked_paid", 400)]
 
 
 @pytest.mark.usefixtures("payment")

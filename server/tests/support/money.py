@@ -55,8 +55,9 @@ async def request_payment(office, creditor, debtor):
     return request
 
 
-async def report_payment(office, debtor, creditor, amount_cents):
-    return await debtor.post(f"{office.path}/payments", {"creditorId": creditor.id, "amountCents": amount_cents})
+async def report_payment(office, debtor, creditor, amount_cents, **fields):
+    body = {"creditorId": creditor.id, "amountCents": amount_cents, **fields}
+    return await debtor.post(f"{office.path}/payments", body)
 
 
 async def set_request_status(member, request, status, **fields):
