@@ -69,6 +69,9 @@ class Group(Base):
     def get_instant(self, local_date: dt.date, local_time: dt.time) -> dt.datetime:
         return dt.datetime.combine(local_date, local_time, ZoneInfo(self.timezone)).astimezone(dt.UTC)
 
+    def get_next_midnight(self, instant: dt.datetime) -> dt.datetime:
+        return self.get_instant(get_local_date(instant, self.timezone) + dt.timedelta(days=1), dt.time.min)
+
 
 class Membership(Base):
     __tablename__ = "memberships"

@@ -1,6 +1,6 @@
 from datetime import date
 from typing import Annotated, ClassVar
-from uuid import UUID
+from uuid import UUID, uuid4
 from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, Field, StrictBool
@@ -27,6 +27,7 @@ SkippedDates = Annotated[list[date], Field(max_length=limits.MAX_SKIPPED_DATES),
 
 
 class GroupCreate(ApiModel):
+    client_id: UUID = Field(default_factory=uuid4, description="The group's id. A repeated request returns that group")
     name: Name
     timezone: Timezone
     domain_discovery: StrictBool = False

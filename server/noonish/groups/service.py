@@ -13,7 +13,10 @@ from noonish.users.public_domains import is_public_domain
 
 
 async def create_group(session: AsyncSession, creator: User, values: GroupCreate, now: datetime) -> Group:
-    group = Group(name=values.name, timezone=values.timezone, domain_discovery=values.domain_discovery)
+    membership = await session.get(Membership, (values.client_id, creator.id))
+    if membership and membership.is_active:
+        return await session.get_one(Group, values.client_id)
+    group = Group(id=values.client_id, **values.model_dump(exclude={"client_id"}))
     if group.domain_discovery:
         _set_discovery_domain(group, creator, requested_domain=None)
     session.add(group)

@@ -1,7 +1,9 @@
+from uuid import uuid4
+
 import pytest
 
 from tests.support.api_client import expect_error
-from tests.support.members import get_discoverable_names
+from tests.support.members import get_discoverable_names, update_member
 
 NEW_GROUP = {"name": "Design team", "timezone": "Europe/Berlin"}
 
@@ -13,6 +15,21 @@ async def test_creator_is_the_only_member_and_an_admin(sign_in):
 
     [group] = await anna.get("/groups")
     assert (group["status"], group["role"], group["memberCount"]) == ("active", "admin", 1)
+
+
+async def test_repeated_request_creates_one_group(sign_in):
+    anna = await sign_in("anna@acme.com")
+    body = NEW_GROUP | {"clientId": str(uuid4())}
+    group = await anna.post("/groups", body)
+
+    assert await anna.post("/groups", body) == group
+
+
+async def test_client_id_does_not_return_a_group_to_its_former_member(office):
+    await update_member(office, office.ben, status="removed")
+
+    with expect_error("conflict"):
+        await office.ben.post("/groups", NEW_GROUP | {"clientId": office.group["id"]})
 
 
 @pytest.mark.parametrize(("fields", "expected_names"), [({}, []), ({"domainDiscovery": True}, ["Design team"])])
