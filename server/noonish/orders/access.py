@@ -11,7 +11,9 @@ from sqlalchemy.orm import joinedload
 
 from noonish.errors import ApiError, ErrorCode
 from noonish.groups.access import Authorizer, GroupContext, MemberContext
+from noonish.groups.memberships import require_active_member
 from noonish.orders.models import PLACED_STATUSES, Order, OrderItem, OrderStatus
+from noonish.users.service import require_existing_account
 
 
 @dataclass(frozen=True)
@@ -40,6 +42,15 @@ def require_status(order: Order, statuses: Collection[OrderStatus]) -> None:
         codes = {OrderStatus.SETTLED: ErrorCode.ORDER_SETTLED, OrderStatus.CANCELLED: ErrorCode.ORDER_CANCELLED}
         detail = f"order {order.id} has status {order.status}; expected one of: {', '.join(statuses)}"
         raise ApiError(codes.get(order.status, ErrorCode.ORDER_STATUS_INVALID), detail)
+
+
+async def require_chargeable_user(context: OrderContext, user_id: UUID) -> None:
+    """Check the target of the orderer's item or correction. A former member can target only the order's members."""
+    if user_id in context.order.member_ids:
+        await require_existing_account(context.session, user_id)
+    else:
+        context.require_active()
+        await require_active_member(context, user_id)
 
 
 def _select_orders() -> Select[Order]:

@@ -2,10 +2,9 @@
 
 from uuid import UUID
 
-from noonish.groups.memberships import require_active_member
 from noonish.notifications.kinds import NotificationEvent
 from noonish.notifications.queue import enqueue_notification
-from noonish.orders.access import OrderContext, require_status
+from noonish.orders.access import OrderContext, require_chargeable_user, require_status
 from noonish.orders.models import UNSETTLED_STATUSES, ItemChangeKind, OrderItem, OrderItemChange
 from noonish.orders.own_items import create_item
 from noonish.orders.schemas import ItemPriceInput, MemberItemInput
@@ -15,7 +14,7 @@ async def add_member_item(context: OrderContext, values: MemberItemInput) -> Non
     _require_editable(context)
     if any(item.id == values.client_id for item in context.order.items):
         return
-    await require_active_member(context, values.user_id)
+    await require_chargeable_user(context, values.user_id)
     item = await create_item(context, context.order, values.client_id, values.user_id, values)
     _record_changes(context, ItemChangeKind.ADDED, [item])
 

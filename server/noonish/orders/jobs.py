@@ -6,7 +6,7 @@ from noonish.groups.jobs import process_due_groups
 from noonish.orders.access import list_orders_by_status
 from noonish.orders.handovers import expire_handover_if_due
 from noonish.orders.models import UNSETTLED_STATUSES, Order, OrderHandover, OrderStatus
-from noonish.orders.service import cancel_order, lock_order_if_due
+from noonish.orders.transitions import cancel_order, lock_order_if_due
 
 
 async def lock_due_orders(services: Services) -> None:

@@ -147,6 +147,7 @@ class Order(Base):
     items_version: Mapped[int] = mapped_column(default=0)
 
     date: Mapped[dt.date]
+    # The group's first midnight after deadline.
     date_ends_at: Mapped[dt.datetime]
     deadline: Mapped[dt.datetime]
     created_at: Mapped[dt.datetime]

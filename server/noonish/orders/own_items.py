@@ -44,11 +44,8 @@ async def create_item(
         menu_item = await context.session.get(MenuItem, values.menu_item_id)
         if menu_item is None or menu_item.restaurant_id != order.restaurant_id or not menu_item.active:
             raise ApiError(ErrorCode.MENU_ITEM_UNAVAILABLE, f"the menu has no item {values.menu_item_id}")
-        item.name, item.dish_number, item.unit_price_cents = (
-            menu_item.name,
-            menu_item.dish_number,
-            menu_item.price_cents,
-        )
+        item.name, item.unit_price_cents = menu_item.name, menu_item.price_cents
+        item.dish_number = menu_item.dish_number
     elif values.custom_name and values.unit_price_cents is not None:
         item.name, item.unit_price_cents = values.custom_name, values.unit_price_cents
     else:
@@ -80,24 +77,25 @@ async def remove_own_item(context: MemberContext, order: Order, item_id: UUID) -
 
 async def add_order_opt_out(context: MemberContext, order: Order) -> None:
     await context.session.refresh(order, ["items"])
-    _remove_member_items(order, context.actor_id)
+    remove_user_items(order, context.actor_id)
     order.opted_out_user_ids = sorted({*order.opted_out_user_ids, context.actor_id})
 
 
 async def remove_opt_outs(context: GroupContext, order: Order, user_id: UUID) -> None:
-    """End the member's opt-out of order, and of the current date."""
+    """End the member's opt-out of order, and of the current date unless order is from an earlier one."""
     if user_id in order.opted_out_user_ids:
         order.opted_out_user_ids = [other_id for other_id in order.opted_out_user_ids if other_id != user_id]
-    await remove_day_opt_out(context, user_id)
+    if context.now < order.date_ends_at:
+        await remove_day_opt_out(context, user_id)
 
 
 async def remove_items_from_collecting_orders(context: GroupContext, user_id: UUID) -> None:
     for order in await list_orders_by_status(context, [OrderStatus.COLLECTING]):
         if order.is_collecting(context.now):
-            _remove_member_items(order, user_id)
+            remove_user_items(order, user_id)
 
 
-def _remove_member_items(order: Order, user_id: UUID) -> None:
+def remove_user_items(order: Order, user_id: UUID) -> None:
     order.items = [item for item in order.items if item.user_id != user_id]
     order.items_version += 1
 

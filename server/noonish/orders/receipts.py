@@ -3,6 +3,7 @@
 import asyncio
 from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
+from typing import BinaryIO
 from uuid import UUID
 
 from fastapi import UploadFile
@@ -11,27 +12,27 @@ from sqlalchemy import delete, func, select
 from noonish.errors import ApiError, ErrorCode, require_within_limit
 from noonish.groups.access import build_not_found_error
 from noonish.images import decode_image
-from noonish.limits import MAX_ORDER_RECEIPTS, MAX_UPLOAD_BYTES
+from noonish.limits import MAX_ORDER_RECEIPTS
 from noonish.orders.access import OrderContext
 from noonish.orders.models import OrderReceipt
 
 MAX_SIDE_PIXELS = 2_000
 JPEG_QUALITY = 80
 
-# One thread bounds the memory that decoded images use.
+# One thread bounds the memory that uploads and decoded images use.
 _image_executor = ThreadPoolExecutor(1, thread_name_prefix="receipt")
 
 
 async def encode_receipt(photo: UploadFile) -> bytes:
     """Re-encode an upload as JPEG, which drops its metadata, including the location."""
-    content = await photo.read(MAX_UPLOAD_BYTES + 1)
-    if len(content) > MAX_UPLOAD_BYTES:
-        raise ApiError(ErrorCode.PAYLOAD_TOO_LARGE, f"photo exceeds the limit of {MAX_UPLOAD_BYTES} bytes")
-    return await asyncio.get_running_loop().run_in_executor(_image_executor, _encode_jpeg, content)
+    return await asyncio.get_running_loop().run_in_executor(_image_executor, _encode_jpeg, photo.file)
 
 
 async def add_receipt(context: OrderContext, jpeg_content: bytes) -> OrderReceipt:
     context.require_orderer()
+    repeat_query = select(OrderReceipt).filter_by(order_id=context.order.id, jpeg_content=jpeg_content)
+    if existing_receipt := await context.session.scalar(repeat_query):
+        return existing_receipt
     count_query = select(func.count()).where(OrderReceipt.order_id == context.order.id)
     require_within_limit((await context.session.scalars(count_query)).one() + 1, MAX_ORDER_RECEIPTS, "receipt")
     receipt = OrderReceipt(
@@ -57,7 +58,7 @@ async def remove_receipt(context: OrderContext, receipt_id: UUID) -> None:
     await context.session.execute(delete(OrderReceipt).filter_by(id=receipt_id, order_id=context.order.id))
 
 
-def _encode_jpeg(content: bytes) -> bytes:
+def _encode_jpeg(file: BinaryIO) -> bytes:
     output = BytesIO()
-    decode_image(content, MAX_SIDE_PIXELS).save(output, "JPEG", quality=JPEG_QUALITY)
+    decode_image(file.read(), MAX_SIDE_PIXELS).save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()

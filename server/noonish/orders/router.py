@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, UploadFile
 
 from noonish.groups.access import Authorizer
-from noonish.orders import arrivals, handovers, history, item_changes, messages, receipts, schemas, service
+from noonish.orders import arrivals, handovers, history, item_changes, messages, receipts, schemas, service, transitions
 from noonish.orders.access import OrderReadContext, OrderWriteContext, authorize_order_write
 from noonish.orders.documents import get_order_document
 from noonish.pagination import Cursor
@@ -44,7 +44,7 @@ async def update_order(context: OrderWriteContext, body: schemas.OrderUpdate) ->
 
 @router.put("/orders/{order_id}/status")
 async def set_order_status(context: OrderWriteContext, body: schemas.OrderStatusInput) -> schemas.Order:
-    service.set_order_status(context, body)
+    transitions.set_order_status(context, body)
     return await get_order_document(context.session, context.order.id)
 
 

@@ -1,6 +1,6 @@
 import datetime as dt
 from typing import Annotated, ClassVar
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field, StrictBool
 
@@ -13,7 +13,7 @@ from noonish.users.schemas import UserSummary
 
 
 class OrderCreate(ApiModel):
-    client_id: UUID | None = Field(None, description="The id of the order. A repeated request returns that order")
+    client_id: UUID = Field(default_factory=uuid4, description="The order's id. A repeated request returns that order")
     restaurant_id: UUID
     deadline: Instant
     mode: OrderMode

@@ -1,4 +1,4 @@
-"""Creating an order, and the transitions of its status up to delivered."""
+"""Creating an order, editing its settings, and claiming it."""
 
 import datetime as dt
 from uuid import UUID, uuid4
@@ -13,9 +13,10 @@ from noonish.limits import MAX_ORDERS_PER_DAY
 from noonish.notifications.kinds import NotificationEvent
 from noonish.notifications.queue import enqueue_notification
 from noonish.orders.access import OrderContext, require_status
-from noonish.orders.models import PLACED_STATUSES, UNPLACED_STATUSES, UNSETTLED_STATUSES, Order, OrderMode, OrderStatus
+from noonish.orders.models import PLACED_STATUSES, UNPLACED_STATUSES, UNSETTLED_STATUSES, Order, OrderMode
 from noonish.orders.own_items import remove_opt_outs
-from noonish.orders.schemas import OrderCreate, OrderStatusInput, OrderUpdate
+from noonish.orders.schemas import OrderCreate, OrderUpdate
+from noonish.orders.transitions import set_order_deadline
 from noonish.restaurants.service import get_available_restaurant
 
 
@@ -39,7 +40,7 @@ async def create_order(
         orderer_id=orderer_id,
         mode=mode,
         date=context.local_date,
-        date_ends_at=group.get_instant(context.local_date + dt.timedelta(days=1), dt.time.min),
+        date_ends_at=group.get_next_midnight(deadline),
         deadline=deadline,
         created_at=context.now,
     )
@@ -83,13 +84,13 @@ async def update_order(context: OrderContext, changes: OrderUpdate) -> None:
     context.require_orderer()
     require_status(order, UNSETTLED_STATUSES)
     if changes.deadline:
-        validate_deadline(changes.deadline, context.now)
         if not order.is_collecting(context.now):
             raise ApiError(ErrorCode.ORDER_LOCKED, f"order {order.id} is locked; reopen it to set a deadline")
+        set_order_deadline(context, changes.deadline)
     if changes.mode and changes.mode != order.mode:
         order.mode = changes.mode
         await _copy_previous_fees(context, order)
-    changes.apply_to(order)
+    changes.apply_to(order, exclude={"deadline"})
 
 
 async def claim_order(context: OrderContext) -> None:
@@ -100,85 +101,6 @@ async def claim_order(context: OrderContext) -> None:
         raise ApiError(ErrorCode.ORDERER_ALREADY_SET, f"order {order.id} already has an orderer")
     order.orderer_id = context.actor_id
     await remove_opt_outs(context, order, context.actor_id)
-
-
-def set_order_status(context: OrderContext, values: OrderStatusInput) -> None:
-    order = context.order
-    is_open_to_admins = values.status == OrderStatus.CANCELLED and order.status in UNPLACED_STATUSES
-    if not (is_open_to_admins and context.membership.is_admin):
-        context.require_orderer()
-    if values.status == OrderStatus.COLLECTING:
-        _open_order(context, values.deadline)
-        return
-    lock_order_if_due(context, order)
-    match values.status:
-        case order.status:
-            pass  # A repeated request succeeds.
-        case OrderStatus.LOCKED:
-            _lock_order(context, order)
-        case OrderStatus.ORDERED:
-            _place_order(order)
-        case OrderStatus.DELIVERED:
-            _deliver_order(context, order)
-        case OrderStatus.CANCELLED:
-            cancel_order(context, order)
-        case OrderStatus.SETTLED:
-            raise ApiError(ErrorCode.ORDER_STATUS_INVALID, "status settled is set by POST /orders/{id}/settlement")
-
-
-def lock_order_if_due(context: GroupContext, order: Order) -> None:
-    """Lock a collecting order whose deadline has passed, or cancel it if it has no items."""
-    if order.status != OrderStatus.COLLECTING or context.now < order.deadline:
-        return
-    if order.items:
-        _lock_order(context, order)
-    else:
-        cancel_order(context, order)
-
-
-def cancel_order(context: GroupContext, order: Order) -> None:
-    require_status(order, UNSETTLED_STATUSES)
-    order.status = OrderStatus.CANCELLED
-    order.handover = None
-    enqueue_notification(context, NotificationEvent.ORDER_CANCELLED, order.member_ids, order_id=order.id)
-
-
-def _require_items(order: Order) -> None:
-    if not order.items:
-        raise ApiError(ErrorCode.ORDER_EMPTY, f"order {order.id} has no items")
-
-
-def _lock_order(context: GroupContext, order: Order) -> None:
-    require_status(order, [OrderStatus.COLLECTING])
-    _require_items(order)
-    order.status = OrderStatus.LOCKED
-    enqueue_notification(context, NotificationEvent.ORDER_LOCKED, order.member_ids, order_id=order.id)
-
-
-def _open_order(context: OrderContext, deadline: dt.datetime | None) -> None:
-    """Extend a collecting order, or reopen a locked one."""
-    require_status(context.order, UNPLACED_STATUSES)
-    if deadline is None:
-        raise ApiError(ErrorCode.DEADLINE_INVALID, "status collecting requires a deadline")
-    validate_deadline(deadline, context.now)
-    context.order.status = OrderStatus.COLLECTING
-    context.order.deadline = deadline
-
-
-def _place_order(order: Order) -> None:
-    require_status(order, [OrderStatus.LOCKED])
-    _require_items(order)
-    order.status = OrderStatus.ORDERED
-    # An earlier offer does not say whether the orderer has paid, so accepting it could leave them unreimbursed.
-    order.handover = None
-
-
-def _deliver_order(context: GroupContext, order: Order) -> None:
-    if order.status != OrderStatus.ORDERED:
-        _place_order(order)
-    order.status = OrderStatus.DELIVERED
-    order.delivered_at = context.now
-    enqueue_notification(context, NotificationEvent.ORDER_DELIVERED, order.member_ids, order_id=order.id)
 
 
 async def _copy_previous_fees(context: GroupContext, order: Order) -> None:

@@ -3,17 +3,15 @@ from uuid import UUID
 from sqlalchemy import func, insert, select
 
 from noonish.errors import ApiError, ErrorCode
-from noonish.groups.memberships import require_active_member
 from noonish.ledger.entries import append_entries, build_entry, get_debt_cents, is_entry_recorded
 from noonish.ledger.models import EntryKind, LedgerEntry
 from noonish.notifications.kinds import NotificationEvent
 from noonish.notifications.queue import enqueue_notification
-from noonish.orders.access import OrderContext, require_status
+from noonish.orders.access import OrderContext, require_chargeable_user, require_status
 from noonish.orders.models import UNSETTLED_STATUSES, DiffMode, Order, OrderItem, OrderStatus
 from noonish.settlement.calculation import calculate_settlement
 from noonish.settlement.models import OrderShare
 from noonish.settlement.schemas import CorrectionInput, Settlement, SettlementInput, SettlementTerms
-from noonish.users.service import require_existing_account
 
 
 def preview_settlement(context: OrderContext, terms: SettlementTerms) -> Settlement:
@@ -84,10 +82,7 @@ async def _validate_correction(context: OrderContext, values: CorrectionInput) -
         raise ApiError(ErrorCode.INVALID_REQUEST, "amountCents is 0, or userId is the orderer")
     if values.item_id:
         await _validate_refund(context, context.get_item(values.item_id), values.user_id)
-    if values.user_id in context.order.member_ids:
-        await require_existing_account(context.session, values.user_id)
-    else:
-        await require_active_member(context, values.user_id)
+    await require_chargeable_user(context, values.user_id)
 
 
 async def _validate_refund(context: OrderContext, item: OrderItem, user_id: UUID) -> None:

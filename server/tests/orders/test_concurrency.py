@@ -5,17 +5,11 @@ from dataclasses import replace
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import text
 
 from noonish.groups.access import lock_group
 from noonish.orders.jobs import expire_handovers, lock_due_orders
 from tests.support.api_client import ProblemError
-from tests.support.database import get_notified_user_ids
-
-BLOCKED_COUNT_QUERY = text(
-    "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
-BLOCK_TIMEOUT_SECONDS = 30
+from tests.support.database import get_notified_user_ids, wait_until_blocked
 
 
 async def get_error_code(request):
@@ -24,12 +18,6 @@ async def get_error_code(request):
     except ProblemError as error:
         return error.code
     return None
-
-
-async def wait_until_blocked(services, connection_count):
-    async with asyncio.timeout(BLOCK_TIMEOUT_SECONDS), services.database.autocommit_engine.connect() as connection:
-        while await connection.scalar(BLOCKED_COUNT_QUERY) < connection_count:
-            pass
 
 
 @pytest.fixture

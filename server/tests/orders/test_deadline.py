@@ -1,8 +1,9 @@
 import pytest
 
-from noonish.orders.jobs import lock_due_orders
+from noonish.orders.jobs import cancel_unclaimed_orders, lock_due_orders
 from tests.support.api_client import expect_error
 from tests.support.database import get_notified_user_ids
+from tests.support.members import leave_group
 
 
 @pytest.mark.usefixtures("item_id")
@@ -74,3 +75,16 @@ async def test_reopening_before_the_job_has_run_keeps_an_empty_order(office, ord
     order = await office.ben.put(f"{order_path}/status", {"status": "collecting", "deadline": "2027-01-11T08:45:00Z"})
 
     assert (order["status"], order["deadline"]) == ("collecting", "2027-01-11T08:45:00Z")
+
+
+async def test_order_that_closes_after_midnight_can_be_claimed_on_that_date(office, services, clock):
+    clock.set_time("2027-01-11T23:50:00+01:00")
+    order = await office.start_order(office.ben)
+    await office.add_item(office.cara, order)
+    await leave_group(office, office.ben)
+
+    clock.set_time("2027-01-12T00:21:00+01:00")
+    await lock_due_orders(services)
+    await cancel_unclaimed_orders(services)
+
+    assert (await office.cara.get(f"/orders/{order['id']}"))["status"] == "locked"

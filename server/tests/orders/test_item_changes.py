@@ -1,15 +1,12 @@
-from uuid import uuid4
-
 import pytest
 
 from tests.support.api_client import expect_error
 from tests.support.database import get_notified_user_ids
+from tests.support.members import leave_group
+from tests.support.office import build_member_item
+from tests.support.polls import set_opt_out
 
 CHANGE_KINDS = ["added", "removed", "price_changed"]
-
-
-def build_member_item(member):
-    return {"clientId": str(uuid4()), "userId": member.id, "customName": "Soup", "unitPriceCents": 800, "quantity": 1}
 
 
 @pytest.fixture
@@ -91,3 +88,22 @@ async def test_item_of_another_order_cannot_be_changed(office, item_id):
 
     with expect_error("item_removed"):
         await office.anna.delete(f"/orders/{other_order['id']}/items/{item_id}")
+
+
+async def test_item_can_be_added_for_a_former_member_who_is_part_of_the_order(office, order, change_item, get_order):
+    await office.set_status(office.ben, order, "locked", "delivered")
+    await leave_group(office, office.cara)
+
+    await change_item(office.ben, "added")
+
+    assert len((await get_order())["items"]) == 2
+
+
+async def test_item_added_to_an_order_of_an_earlier_date_keeps_the_day_opt_out(office, order, change_item, clock):
+    await office.set_status(office.ben, order, "locked", "delivered")
+    clock.advance_time(days=1)
+    await set_opt_out(office, office.cara, date="2027-01-12")
+
+    await change_item(office.ben, "added")
+
+    assert (await office.get_today())["optedOutUserIds"] == [office.cara.id]

@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.api_client import expect_error
 from tests.support.database import get_notified_user_ids
+from tests.support.members import update_member
 
 pytestmark = pytest.mark.usefixtures("item_id")
 
@@ -56,3 +57,14 @@ async def test_message_count_is_limited(office, send_message, monkeypatch):
 
     with expect_error("limit_exceeded"):
         await send_message(office.cara, "Second")
+
+
+async def test_removed_member_writes_only_until_the_settlement(office, order, send_message):
+    await office.set_status(office.ben, order, "locked", "delivered")
+    await update_member(office, office.cara, status="removed")
+    await send_message(office.cara, "My soup was missing")
+
+    await office.settle_order(office.ben, order)
+
+    with expect_error("order_settled"):
+        await send_message(office.cara, "Hello again")

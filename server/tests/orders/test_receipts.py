@@ -105,9 +105,15 @@ async def test_receipt_can_be_added_after_settlement(office, order, upload_recei
     assert len((await get_order())["receipts"]) == 1
 
 
+async def test_repeated_upload_returns_the_stored_receipt(office, upload_receipt):
+    receipt_path = await upload_receipt(office.ben)
+
+    assert await upload_receipt(office.ben) == receipt_path
+
+
 async def test_receipt_count_is_limited(office, upload_receipt):
-    for _ in range(MAX_ORDER_RECEIPTS):
-        await upload_receipt(office.ben)
+    for width in range(1, MAX_ORDER_RECEIPTS + 1):
+        await upload_receipt(office.ben, encode_image((width, 20)))
 
     with expect_error("limit_exceeded"):
         await upload_receipt(office.ben)

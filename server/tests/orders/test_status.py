@@ -82,6 +82,12 @@ async def test_admin_cancels_an_unplaced_order(office, order, get_order):
     assert (await get_order())["status"] == "cancelled"
 
 
+async def test_repeated_cancellation_by_an_admin_succeeds(office, order, get_order):
+    await office.set_status(office.anna, order, "cancelled", "cancelled")
+
+    assert (await get_order())["status"] == "cancelled"
+
+
 async def test_admin_cannot_cancel_a_placed_order(office, order):
     await office.set_status(office.ben, order, "locked", "ordered")
 

@@ -1,8 +1,14 @@
+import asyncio
 from contextlib import contextmanager
 
-from sqlalchemy import Engine, event, select
+from sqlalchemy import Engine, event, select, text
 
 from noonish.notifications.models import Notification
+
+BLOCKED_COUNT_QUERY = text(
+    "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
+)
+BLOCK_TIMEOUT_SECONDS = 30
 
 
 async def get_notified_user_ids(services, notification_event):
@@ -25,3 +31,10 @@ def record_statements():
         yield statements
     finally:
         event.remove(Engine, "before_cursor_execute", record_statement)
+
+
+async def wait_until_blocked(services, connection_count):
+    """Wait until connection_count connections are waiting for a lock."""
+    async with asyncio.timeout(BLOCK_TIMEOUT_SECONDS), services.database.autocommit_engine.connect() as connection:
+        while await connection.scalar(BLOCKED_COUNT_QUERY) < connection_count:
+            pass

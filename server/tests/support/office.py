@@ -12,6 +12,10 @@ MENU_ITEMS = [
 ]
 
 
+def build_member_item(member):
+    return {"clientId": str(uuid4()), "userId": member.id, "customName": "Soup", "unitPriceCents": 800, "quantity": 1}
+
+
 @dataclass
 class Office:
     """anna is the admin; ben and cara are members."""
