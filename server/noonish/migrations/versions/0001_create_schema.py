@@ -192,12 +192,14 @@ def upgrade() -> None:
         sa.Column("amount_cents", sa.BigInteger(), nullable=False),
         sa.Column("status", sa.String(length=32), nullable=False),
         sa.Column("was_rejected", sa.Boolean(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["creditor_id"], ["users.id"], name=op.f("fk_payment_requests_creditor_id")),
         sa.ForeignKeyConstraint(["debtor_id"], ["users.id"], name=op.f("fk_payment_requests_debtor_id")),
         sa.ForeignKeyConstraint(["group_id"], ["groups.id"], name=op.f("fk_payment_requests_group_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_payment_requests")),
     )
+    op.create_index(op.f("ix_payment_requests_client_id"), "payment_requests", ["client_id"], unique=False)
     op.create_index(
         op.f("ix_payment_requests_group_id_status"), "payment_requests", ["group_id", "status"], unique=False
     )

@@ -1424,6 +1424,8 @@ export type PaymentRequestsInput = {
     debtorIds: string[];
 };
 export type PaymentInput = {
+    /** With amountCents, identifies a repeated request */
+    clientId?: string;
     creditorId: string;
     amountCents: number;
 };
@@ -1452,8 +1454,8 @@ export type OrderHistoryPage = {
     nextCursor: number | null;
 };
 export type OrderCreate = {
-    /** The id of the order. A repeated request returns that order */
-    clientId?: string | null;
+    /** The order's id. A repeated request returns that order */
+    clientId?: string;
     restaurantId: string;
     deadline: string;
     mode: OrderMode;
@@ -1598,6 +1600,8 @@ export type Group = {
     inviteUrl: string;
 };
 export type GroupCreate = {
+    /** The group's id. A repeated request returns that group */
+    clientId?: string;
     name: string;
     timezone: string;
     domainDiscovery?: boolean;
