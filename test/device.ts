@@ -5,6 +5,8 @@ import {AppState, type AppStateStatus} from 'react-native';
 
 import type {InMemoryServer} from './server/InMemoryServer';
 
+export const POLL_INTERVAL_MS = 4000;
+
 const appStateListeners = new Set<(status: AppStateStatus) => void>();
 
 export function resetDevice(): void {

@@ -3,6 +3,7 @@ import {randomUUID} from 'node:crypto';
 
 import type {
     Group,
+    GroupSummary,
     MenuItem,
     Order,
     OrderItem,
@@ -71,6 +72,20 @@ export function buildGroup(fields: Partial<Group> = {}): Group {
         ...fields,
     };
 }
+
+export function buildGroupSummary(fields: Partial<GroupSummary> = {}): GroupSummary {
+    return {
+        id: GROUP_ID,
+        name: 'Studio Nord',
+        memberCount: 3,
+        status: 'active',
+        role: 'member',
+        hasOpenAmounts: false,
+        ...fields,
+    };
+}
+
+export const formerGroup = buildGroupSummary({status: 'removed', hasOpenAmounts: true});
 
 export function buildMenuItem(fields: Partial<MenuItem> = {}): MenuItem {
     return {id: randomUUID(), name: 'Margherita', priceCents: 950, category: 'Pizza', dishNumber: null, ...fields};

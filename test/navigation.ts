@@ -42,8 +42,12 @@ export async function press(element: Element): Promise<void> {
     await fireEventAsync.press(element);
 }
 
+export async function pressControl(role: string, name: string | RegExp): Promise<void> {
+    await press(await visibleScreen.findByRole(role, {name}));
+}
+
 export async function pressButton(name: string | RegExp): Promise<void> {
-    await press(await visibleScreen.findByRole('button', {name}));
+    await pressControl('button', name);
 }
 
 export async function pressOverlayButton(name: string | RegExp): Promise<void> {

@@ -1,11 +1,9 @@
 import type {Today} from '../src/definitions/api';
-import {advanceTimers} from './device';
+import {advanceTimers, POLL_INTERVAL_MS} from './device';
 import {buildRestaurant, buildToday, pizzeria} from './factories';
 import {renderApp} from './renderApp';
 import {InMemoryServer} from './server/InMemoryServer';
 import type {ServerState} from './server/ServerState';
-
-const POLL_INTERVAL_SECONDS = 4;
 
 export const sushiBar = buildRestaurant({name: 'Sushi Kaito', cuisine: 'sushi'});
 export const saladBar = buildRestaurant({name: 'Green Bowl', cuisine: 'salad'});
@@ -32,5 +30,5 @@ export async function advanceSeconds(server: InMemoryServer, seconds: number): P
 /** Changes Today on the server, and waits until the app has polled it. */
 export async function publishToday(server: InMemoryServer, changes: Partial<Today>): Promise<void> {
     server.updateToday(changes);
-    await advanceSeconds(server, POLL_INTERVAL_SECONDS);
+    await advanceSeconds(server, POLL_INTERVAL_MS / 1000);
 }

@@ -1,9 +1,9 @@
 import {buildOrder, buildOrderItem, buildToday, jonas, mia, priya} from '../../test/factories';
 import {buildBalance, buildPaymentRequest} from '../../test/ledgerFactories';
-import {overlay, press, pressButton, visibleScreen} from '../../test/navigation';
+import {setProfileRoute} from '../../test/ledgerServer';
+import {overlay, pressButton, pressControl} from '../../test/navigation';
 import {renderApp} from '../../test/renderApp';
 import {InMemoryServer} from '../../test/server/InMemoryServer';
-import {setProfileRoute} from '../screens/Ledger/ledgerServer';
 
 const ROUTE = 'POST /groups/:groupId/reminders';
 const balances = {balances: [buildBalance(mia, 600)], paymentRequests: [buildPaymentRequest()]};
@@ -36,7 +36,7 @@ test('a repeated reminder says that one was already sent', async () => {
 test('an orderer reminds all members without items', async () => {
     const order = buildOrder({items: [buildOrderItem({userId: jonas.id})]});
     await renderAsJonas({today: buildToday({orders: [order]})}, `/orders/${order.id}`);
-    await press(await visibleScreen.findByRole('tab', {name: 'By person'}));
+    await pressControl('tab', 'By person');
 
     await pressButton('Remind Mia Keller and Priya Nair');
 

@@ -7,7 +7,7 @@ function buildBill(receiptTotalCents: number | null) {
     return calculateBill(items, buildOrder({tipCents: 200, receiptTotalCents}));
 }
 
-it.each([
+test.each([
     [null, 'split'],
     [900, 'split'],
     [1400, 'explain'],
@@ -16,7 +16,7 @@ it.each([
     expect(getDefaultDiffMode(buildBill(receiptTotalCents))).toBe(expected);
 });
 
-it.each([
+test.each([
     [1400, 0],
     [1800, 0],
     [1850, 50],
@@ -24,7 +24,7 @@ it.each([
     expect(getRemainingDifferenceCents(buildBill(receiptTotalCents))).toBe(expected);
 });
 
-it.each([
+test.each([
     [800, true],
     [1600, true],
     [801, false],

@@ -12,18 +12,18 @@ function buildRefundedOrder(refundCount: number) {
     });
 }
 
-it('refunds only the unit price while the member has another unit', () => {
+test('refunds only the unit price while the member has another unit', () => {
     expect(getRefundCents(buildRefundedOrder(0), item)).toBe(400);
 });
 
-it('refunds the fees and the split difference with the last unit', () => {
+test('refunds the fees and the split difference with the last unit', () => {
     expect(getRefundCents(buildRefundedOrder(1), item)).toBe(575);
 });
 
-it('does not list an item whose arrived units are all refunded', () => {
+test('does not list an item whose arrived units are all refunded', () => {
     expect(listRefundableItems(buildRefundedOrder(2), mia.id)).toEqual([]);
 });
 
-it('adds a refund to the share of the orderer', () => {
+test('adds a refund to the share of the orderer', () => {
     expect(getCorrectedShareCents(buildRefundedOrder(1), jonas.id)).toBe(400);
 });

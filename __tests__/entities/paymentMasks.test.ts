@@ -2,7 +2,7 @@ import {formatWithMask} from 'react-native-mask-input';
 
 import {formatIban, getWalletMask, removeWalletMask} from '../../src/entities/paymentMasks';
 
-it.each([
+test.each([
     ['NL91ABNA0417164300', 'NL91 ABNA 0417 1643 00'],
     ['FR14-2004-1010-0505-0001-3M02-606', 'FR14 2004 1010 0505 0001 3M02 606'],
     ['DE89 37040044 0532013000', 'DE89 3704 0044 0532 0130 00'],
@@ -11,7 +11,7 @@ it.each([
     expect(formatIban(text)).toBe(expected);
 });
 
-it.each([
+test.each([
     ['+4915123456789', '+49 151 234 567 89'],
     ['+352621123456', '+352 621 123 456'],
     ['612-345-678', '612 345 678'],
@@ -19,6 +19,6 @@ it.each([
     expect(formatWithMask({text, mask: getWalletMask}).masked).toBe(expected);
 });
 
-it.each(['+', '@zoë.m', '42@studionord.example', '+49 (0)151 234'])('keeps the wallet alias %s as typed', text => {
+test.each(['+', '@zoë.m', '42@studionord.example', '+49 (0)151 234'])('keeps the wallet alias %s as typed', text => {
     expect(removeWalletMask(formatWithMask({text, mask: getWalletMask}).masked)).toBe(text);
 });

@@ -9,13 +9,13 @@ function parsePayload(payload: string) {
 }
 
 describe('buildEpcPayload', () => {
-    it('writes the fields in order with nothing after the last', () => {
+    test('writes the fields in order with nothing after the last', () => {
         expect(buildEpcPayload(account, transfer)).toBe(
             'BCD\n002\n1\nSCT\n\nZoë Müller\nDE89370400440532013000\nEUR12.50\n\n\nLunch 2027-01-08',
         );
     });
 
-    it.each([
+    test.each([
         [1, 'EUR0.01'],
         [1005, 'EUR10.05'],
         [123450, 'EUR1234.50'],
@@ -23,7 +23,7 @@ describe('buildEpcPayload', () => {
         expect(parsePayload(buildEpcPayload(account, {...transfer, amountCents})).amount).toBe(expected);
     });
 
-    it('replaces line breaks and control characters in a field', () => {
+    test('replaces line breaks and control characters in a field', () => {
         const payload = buildEpcPayload(
             {...account, accountHolder: 'Zoë\r\nMüller'},
             {...transfer, reference: 'a\u0085b\u2028c\n'},
@@ -32,13 +32,13 @@ describe('buildEpcPayload', () => {
         expect(parsePayload(payload)).toMatchObject({lineCount: 11, holder: 'Zoë Müller', reference: 'a b c'});
     });
 
-    it('limits the reference to 140 characters', () => {
+    test('limits the reference to 140 characters', () => {
         expect(
             parsePayload(buildEpcPayload(account, {...transfer, reference: 'x'.repeat(141)})).reference,
         ).toHaveLength(140);
     });
 
-    it('stays within 331 bytes by removing whole characters from the reference first', () => {
+    test('stays within 331 bytes by removing whole characters from the reference first', () => {
         const accountHolder = 'ü'.repeat(70);
         const payload = buildEpcPayload({...account, accountHolder}, {...transfer, reference: '🍕'.repeat(140)});
 
@@ -46,7 +46,7 @@ describe('buildEpcPayload', () => {
         expect(parsePayload(payload)).toMatchObject({holder: accountHolder, reference: '🍕'.repeat(35)});
     });
 
-    it('shortens a holder that exceeds 331 bytes without a reference', () => {
+    test('shortens a holder that exceeds 331 bytes without a reference', () => {
         const longAccount = {accountHolder: '𠮷'.repeat(70), iban: 'FR1420041010050500013M02606'};
         const payload = buildEpcPayload(longAccount, transfer);
 
@@ -56,7 +56,7 @@ describe('buildEpcPayload', () => {
 });
 
 describe('buildPayLink', () => {
-    it.each([
+    test.each([
         ['paypal', 'https://paypal.me/zoe', '/12.50EUR'],
         ['bunq', 'https://bunq.me/zoe', '/12.50/B%C3%BCro%2F2%20%231'],
         ['revolut', 'https://revolut.me/zoe', ''],

@@ -3,7 +3,7 @@ import {act} from '@testing-library/react-native';
 import {refreshQueries} from '../../src/services/api/refreshQueries';
 import {buildPoll, buildToday} from '../../test/factories';
 import {createFakeAdapters} from '../../test/fakeAdapters';
-import {overlay, press, pressTopBarButton, visibleScreen} from '../../test/navigation';
+import {overlay, pressControl, pressOverlayButton, pressTopBarButton, visibleScreen} from '../../test/navigation';
 import {renderApp} from '../../test/renderApp';
 import {InMemoryServer} from '../../test/server/InMemoryServer';
 
@@ -25,13 +25,13 @@ test('signing out with an empty outbox does not ask', async () => {
 test('signing out with an unsent entry asks first, and can be cancelled', async () => {
     const {server, store} = await renderApp({server: new InMemoryServer({today: buildToday({poll: buildPoll()})})});
     server.setRouteError('POST /outbox', 503, 'server_busy');
-    await press(await visibleScreen.findByRole('switch', {name: /Not joining/}));
+    await pressControl('switch', /Not joining/);
     server.setRoute('GET /groups', () => []);
     await act(() => store.dispatch(refreshQueries(['groups'])));
 
     await pressTopBarButton('Sign out');
     await overlay.findByText(/1 change hasn’t been sent yet/);
-    await press(overlay.getByRole('button', {name: 'Cancel'}));
+    await pressOverlayButton('Cancel');
 
     expect(server.getRequestBodies('POST /auth/logout')).toEqual([]);
 });

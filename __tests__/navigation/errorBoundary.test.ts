@@ -1,6 +1,6 @@
 import {openSample, renderSampleApp} from './renderSampleApp';
 import {fireEvent} from '@testing-library/react-native';
-import {press, pressBack, visibleScreen} from '../../test/navigation';
+import {pressBack, pressButton, visibleScreen} from '../../test/navigation';
 
 let recordError;
 
@@ -19,7 +19,7 @@ test('a render error goes to the crash reporter', () => {
 });
 
 test('Try again renders the screen anew', async () => {
-    await press(visibleScreen.getByRole('button', {name: 'Try again'}));
+    await pressButton('Try again');
     expect(visibleScreen.getByText('first is visible')).toBeOnTheScreen();
 });
 

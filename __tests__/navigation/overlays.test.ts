@@ -1,7 +1,7 @@
 import {navigateFrom, renderSampleApp} from './renderSampleApp';
 import {act} from '@testing-library/react-native';
 import {durationsMs} from '../../src/styles/metrics';
-import {overlay, press, pressHardwareBack} from '../../test/navigation';
+import {overlay, press, pressHardwareBack, pressOverlayButton} from '../../test/navigation';
 
 let app;
 
@@ -21,7 +21,7 @@ async function showConfirmation() {
 
 test('confirm resolves to true when the user confirms', async () => {
     const onResult = await showConfirmation();
-    await press(overlay.getByRole('button', {name: 'Lock'}));
+    await pressOverlayButton('Lock');
     expect(onResult).toHaveBeenCalledWith(true);
     expect(overlay.queryByText('Lock order?')).toBeNull();
 });

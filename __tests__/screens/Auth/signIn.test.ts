@@ -2,14 +2,9 @@ import {findBestLanguageTag} from 'react-native-localize';
 
 import {advanceTimers} from '../../../test/device';
 import {buildGroup, mia} from '../../../test/factories';
-import {fillField, press, pressButton, topBar, visibleScreen} from '../../../test/navigation';
+import {fillField, pressButton, topBar, visibleScreen} from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
-
-async function requestCode(email = mia.email) {
-    await fillField('E-mail address', email);
-    await press(visibleScreen.getByRole('checkbox', {name: 'I am 16 or older'}));
-    await pressButton('Send me a code');
-}
+import {requestCode} from '../../../test/requestCode';
 
 async function openCodeEntry(email = mia.email) {
     const {server} = await renderApp({user: null});

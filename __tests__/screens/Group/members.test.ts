@@ -3,11 +3,11 @@ import {fireEvent} from '@testing-library/react-native';
 import type {Member} from '../../../src/definitions/api';
 import {advanceTimers, setNetworkConnected} from '../../../test/device';
 import {jonas, mia, priya} from '../../../test/factories';
+import {POLL_INTERVAL_MS} from '../../../test/joinServer';
 import {overlay, pressButton, pressOverlayButton, visibleScreen} from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
 import {InMemoryServer} from '../../../test/server/InMemoryServer';
 import {requireFound} from '../../../test/server/routing';
-import {POLL_INTERVAL_MS} from '../Join/joinServer';
 
 const UPDATE_ROUTE = 'PATCH /groups/:groupId/members/:userId';
 

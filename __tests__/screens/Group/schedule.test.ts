@@ -1,7 +1,7 @@
 import {within} from '@testing-library/react-native';
 
 import {buildRestaurant, pizzeria} from '../../../test/factories';
-import {fillField, press, pressButton, visibleScreen} from '../../../test/navigation';
+import {fillField, press, pressButton, pressControl, visibleScreen} from '../../../test/navigation';
 import {renderSettings, saveChanges} from './renderSettings';
 
 const PREVIEW_ROUTE = 'POST /groups/:groupId/schedule/preview';
@@ -21,7 +21,7 @@ test('saving sends only the changed settings', async () => {
 
     await toggleWeekday('Tuesday');
     await fillField('Poll opens', '09:30');
-    await press(visibleScreen.getByRole('radio', {name: 'Several'}));
+    await pressControl('radio', 'Several');
 
     expect(await saveChanges(server)).toEqual({orderWeekdays: [2, 5], pollOpenTime: '09:30', voteMode: 'multi'});
 });
@@ -39,7 +39,7 @@ test('the order window is chosen from a list', async () => {
     const {server} = await renderSettings();
 
     await pressButton(/Time to order/);
-    await press(await visibleScreen.findByRole('radio', {name: '45 min'}));
+    await pressControl('radio', '45 min');
 
     expect(await saveChanges(server)).toEqual({orderWindowMinutes: 45});
 });

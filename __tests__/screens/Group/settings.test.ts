@@ -1,12 +1,15 @@
 import {fireEvent} from '@testing-library/react-native';
 
-import {advanceTimers, setNetworkConnected} from '../../../test/device';
-import {buildGroup, GROUP_ID, jonas, mia} from '../../../test/factories';
+import {advanceTimers, POLL_INTERVAL_MS, setNetworkConnected} from '../../../test/device';
+import {expectTodayOf} from '../../../test/expectTodayOf';
+import {buildGroup, buildGroupSummary, formerGroup, jonas, mia} from '../../../test/factories';
+import {CLUB_ID, createJoinServer} from '../../../test/joinServer';
 import {
     fillField,
     overlay,
     press,
     pressButton,
+    pressControl,
     pressHardwareBack,
     pressOverlayButton,
     pressTopBarButton,
@@ -15,19 +18,10 @@ import {
 } from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
 import {InMemoryServer} from '../../../test/server/InMemoryServer';
-import {CLUB_ID, createJoinServer, POLL_INTERVAL_MS} from '../Join/joinServer';
 import {renderSettings, saveChanges, UPDATE_ROUTE} from './renderSettings';
-import {expectTodayOf} from './expectTodayOf';
 
 const {inviteUrl} = buildGroup();
-const studio = {
-    id: GROUP_ID,
-    name: 'Studio Nord',
-    memberCount: 3,
-    status: 'active',
-    role: 'admin',
-    hasOpenAmounts: false,
-};
+
 const findMultiVoteOption = () => visibleScreen.findByRole('radio', {name: 'Several'});
 
 test('a member sees the settings without controls', async () => {
@@ -101,10 +95,13 @@ describe('unsaved changes', () => {
 
     test('on a tablet make the group switcher ask first', async () => {
         const server = await changeVoteMode(TABLET_WIDTH);
-        server.setRoute('GET /groups', () => [studio, {...studio, id: CLUB_ID, name: 'Friday club'}]);
+        server.setRoute('GET /groups', () => [
+            buildGroupSummary({role: 'admin'}),
+            buildGroupSummary({id: CLUB_ID, name: 'Friday club'}),
+        ]);
 
         await pressButton('Switch group');
-        await press(await visibleScreen.findByRole('radio', {name: 'Friday club'}));
+        await pressControl('radio', 'Friday club');
 
         expect(await overlay.findByText('Discard your changes?')).toBeOnTheScreen();
     });
@@ -185,7 +182,7 @@ describe('leaving', () => {
 
     async function leaveGroup() {
         // `press` would wait for the row's handler, which waits for the dialog.
-        fireEvent.press(await visibleScreen.findByRole('button', {name: 'Leave group'}));
+        fireEvent.pressButton('Leave group');
         await pressOverlayButton('Leave');
     }
 
@@ -211,7 +208,6 @@ describe('leaving', () => {
 
     test('with open amounts closes the settings and keeps the tabs', async () => {
         const {server} = await renderSettings({user: mia});
-        const formerGroup = {...studio, status: 'removed', role: 'member', hasOpenAmounts: true};
         server.setRoute(LEAVE_ROUTE, () => server.setRoute('GET /groups', () => [formerGroup]));
 
         await leaveGroup();

@@ -1,8 +1,10 @@
-import {advanceTimers} from '../../../test/device';
+import {advanceTimers, POLL_INTERVAL_MS} from '../../../test/device';
+import {expectTodayOf} from '../../../test/expectTodayOf';
 import {buildRestaurant} from '../../../test/factories';
+import {CLUB_ID, createJoinServer} from '../../../test/joinServer';
 import {
-    press,
     pressButton,
+    pressControl,
     pressOverlayButton,
     pressTab,
     pressTopBarButton,
@@ -10,13 +12,11 @@ import {
     visibleScreen,
 } from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
-import {CLUB_ID, createJoinServer, POLL_INTERVAL_MS} from '../Join/joinServer';
-import {expectTodayOf} from './expectTodayOf';
 
 async function switchToClub() {
     const app = await renderApp(createJoinServer({studioStatus: 'active', clubStatus: 'active'}));
     await pressTopBarButton('Switch group');
-    await press(await visibleScreen.findByRole('radio', {name: 'Friday club'}));
+    await pressControl('radio', 'Friday club');
     await expectTodayOf('Friday club');
     return app;
 }

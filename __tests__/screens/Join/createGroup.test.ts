@@ -1,11 +1,11 @@
 import {getTimeZone} from 'react-native-localize';
 
 import {setNetworkConnected} from '../../../test/device';
+import {expectTodayOf} from '../../../test/expectTodayOf';
 import {mia} from '../../../test/factories';
-import {fillField, press, pressButton, visibleScreen} from '../../../test/navigation';
+import {createJoinServer} from '../../../test/joinServer';
+import {fillField, pressButton, pressControl, visibleScreen} from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
-import {expectTodayOf} from '../Group/expectTodayOf';
-import {createJoinServer} from './joinServer';
 
 async function enterGroupName(name: string, user = mia) {
     const {server} = createJoinServer();
@@ -30,7 +30,7 @@ test('a new group gets the device’s time zone and opens on Today', async () =>
 test('discovery is offered on a company domain', async () => {
     const server = await enterGroupName('Friday club');
 
-    await press(visibleScreen.getByRole('switch', {name: 'Let colleagues find it'}));
+    await pressControl('switch', 'Let colleagues find it');
     await pressButton('Create group');
 
     await expectTodayOf('Friday club');

@@ -1,9 +1,9 @@
 import {advanceTimers, setNetworkConnected} from '../../../test/device';
+import {expectTodayOf} from '../../../test/expectTodayOf';
 import {mia} from '../../../test/factories';
+import {createJoinServer, POLL_INTERVAL_MS} from '../../../test/joinServer';
 import {overlay, pressButton, pressTopBarButton, visibleScreen} from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
-import {expectTodayOf} from '../Group/expectTodayOf';
-import {createJoinServer, POLL_INTERVAL_MS} from './joinServer';
 
 test('a user without a group sees the groups on their domain', async () => {
     await renderApp(createJoinServer());

@@ -1,37 +1,32 @@
-import {fireEvent} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
+import {expectTodayOf} from '../../../test/expectTodayOf';
 import {mia} from '../../../test/factories';
+import {createJoinServer, inviteUrl} from '../../../test/joinServer';
 import {
     fillField,
     followLink,
     overlay,
-    press,
     pressButton,
     pressOverlayButton,
     pressTopBarButton,
     visibleScreen,
 } from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
-import {expectTodayOf} from '../Group/expectTodayOf';
-import {createJoinServer, inviteUrl} from './joinServer';
+import {requestCode} from '../../../test/requestCode';
 
 const REPLACED_URL = 'https://noonish.example/j/ffffffffffffffffffffffff';
 
 describe('an opened link', () => {
-    async function requestCode() {
-        await fillField('E-mail address', mia.email);
-        await press(visibleScreen.getByRole('checkbox', {name: 'I am 16 or older'}));
-        await pressButton('Send me a code');
-        return visibleScreen.findByLabelText('Six-digit code');
-    }
-
     test('survives sign-in with a restart before the code is entered', async () => {
         const app = await renderApp({...createJoinServer({studioStatus: 'active'}), user: null, link: inviteUrl});
         await requestCode();
+        await visibleScreen.findByLabelText('Six-digit code');
 
         await renderApp({...app, user: null});
-        fireEvent.changeText(await requestCode(), app.server.authentication.getCode(mia.email));
+        await requestCode();
+        await visibleScreen.findByLabelText('Six-digit code');
+        await fillField('Six-digit code', app.server.authentication.getCode(mia.email) ?? '');
         await pressButton('Join Friday club');
 
         await expectTodayOf('Friday club');

@@ -1,23 +1,23 @@
-import type {GroupSummary, OrderHistoryPage} from '../../../src/definitions/api';
-import {setNetworkConnected} from '../../../test/device';
-import {buildOrder, buildOrderItem, GROUP_ID, jonas, mia, priya} from '../../../test/factories';
+import type {OrderHistoryPage} from '../../../src/definitions/api';
+import {advanceTimers, POLL_INTERVAL_MS, setNetworkConnected} from '../../../test/device';
+import {buildOrder, buildOrderItem, formerGroup, jonas, mia, priya} from '../../../test/factories';
 import {buildBalance, buildPaymentRequest} from '../../../test/ledgerFactories';
-import {overlay, press, pressButton, topBar, visibleScreen} from '../../../test/navigation';
+import {createLedgerServer, openLedger, setLedger} from '../../../test/ledgerServer';
+import {overlay, pressButton, pressControl, topBar, visibleScreen} from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
-import {createLedgerServer, openLedger, setLedger, waitForPoll} from './ledgerServer';
 
 const BALANCES_ROUTE = 'GET /groups/:groupId/balances';
 const STATUS_ROUTE = 'PUT /payment-requests/:requestId/status';
 const REQUEST_ROUTE = 'POST /groups/:groupId/payment-requests';
 
-it('nets what the user gets against what they owe', async () => {
+test('nets what the user gets against what they owe', async () => {
     await openLedger([buildBalance(jonas, -600), buildBalance(priya, 1280)]);
 
     expect(await visibleScreen.findByText('Overall you get')).toBeOnTheScreen();
     expect(visibleScreen.getByText('€6.80')).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
     ['Received', 'confirmed', '€12.80 received from Priya'],
     ['Not received', 'rejected', 'The €12.80 from Priya is marked as not received'],
 ])('answers a payment with one press of %s', async (buttonName, status, expectedMessage) => {
@@ -36,14 +36,14 @@ it.each([
     expect(server.getRequestBodies(STATUS_ROUTE)).toEqual([{status, amountCents: 1280}]);
 });
 
-it('offers to pay a requested debt before a larger one', async () => {
+test('offers to pay a requested debt before a larger one', async () => {
     await openLedger([buildBalance(priya, -2000), buildBalance(jonas, -600)], [buildPaymentRequest()]);
 
     expect(await visibleScreen.findByText('Jonas asks you to pay')).toBeOnTheScreen();
     expect(visibleScreen.getByRole('button', {name: 'Pay Jonas €6.00'})).toBeEnabled();
 });
 
-it('requests payment from all debtors at once', async () => {
+test('requests payment from all debtors at once', async () => {
     const {server} = await openLedger([buildBalance(jonas, 600), buildBalance(priya, 400)]);
     server.setRoute(REQUEST_ROUTE, () => []);
 
@@ -52,22 +52,22 @@ it('requests payment from all debtors at once', async () => {
     expect(server.getRequestBodies(REQUEST_ROUTE)).toEqual([{debtorIds: [jonas.id, priya.id]}]);
 });
 
-it('names a deleted account "Former member"', async () => {
+test('names a deleted account "Former member"', async () => {
     await openLedger([{...buildBalance(jonas, 600), displayName: null}]);
 
     expect(await visibleScreen.findByText('Former member')).toBeOnTheScreen();
 });
 
-it('shows a new balance without a refresh', async () => {
+test('shows a new balance without a refresh', async () => {
     const {server} = await openLedger([]);
 
     setLedger(server, [buildBalance(jonas, -600)]);
-    await waitForPoll();
+    await advanceTimers(POLL_INTERVAL_MS);
 
     expect(await visibleScreen.findByText('Jonas Weber')).toBeOnTheScreen();
 });
 
-it('shows the spending of the chosen month', async () => {
+test('shows the spending of the chosen month', async () => {
     const server = createLedgerServer([]);
     server.setRoute('GET /groups/:groupId/monthly-spending', () => [
         {month: '2026-12', amountCents: 8450},
@@ -75,12 +75,12 @@ it('shows the spending of the chosen month', async () => {
     ]);
     await renderApp({server, link: '/ledger'});
 
-    await press(await visibleScreen.findByRole('radio', {name: 'December 2026: €84.50'}));
+    await pressControl('radio', 'December 2026: €84.50');
 
     expect(visibleScreen.getByText('€84.50')).toBeOnTheScreen();
 });
 
-it('leads from the empty state to the past lunches', async () => {
+test('leads from the empty state to the past lunches', async () => {
     await openLedger([]);
     await visibleScreen.findByText('All settled');
 
@@ -89,7 +89,7 @@ it('leads from the empty state to the past lunches', async () => {
     expect(await topBar.findByText('Past lunches')).toBeOnTheScreen();
 });
 
-it('shows a skeleton while loading', async () => {
+test('shows a skeleton while loading', async () => {
     const server = createLedgerServer([]);
     server.setRoute(BALANCES_ROUTE, () => new Promise(() => {}));
 
@@ -98,7 +98,7 @@ it('shows a skeleton while loading', async () => {
     expect(await visibleScreen.findByRole('progressbar', {name: 'Loading'})).toBeOnTheScreen();
 });
 
-it('recovers from a failed load', async () => {
+test('recovers from a failed load', async () => {
     const server = createLedgerServer([]);
     server.setRouteError(BALANCES_ROUTE, 500, 'internal_error');
     await renderApp({server, link: '/ledger'});
@@ -110,7 +110,7 @@ it('recovers from a failed load', async () => {
     expect(await visibleScreen.findByText('All settled')).toBeOnTheScreen();
 });
 
-it('keeps the balances on screen offline', async () => {
+test('keeps the balances on screen offline', async () => {
     const {server} = await openLedger([buildBalance(jonas, -600)]);
 
     await setNetworkConnected(server, false);
@@ -125,16 +125,7 @@ describe('a former member', () => {
         const server = createLedgerServer([buildBalance(jonas, -600)]);
         server.state.pastOrders = [order];
         server.setRouteError('GET /groups/:groupId/today', 404, 'not_found');
-        server.setRoute('GET /groups', (): GroupSummary[] => [
-            {
-                id: GROUP_ID,
-                name: 'Studio Nord',
-                memberCount: 2,
-                status: 'removed',
-                role: 'member',
-                hasOpenAmounts: true,
-            },
-        ]);
+        server.setRoute('GET /groups', () => [formerGroup]);
         server.setRoute('GET /groups/:groupId/orders', (): OrderHistoryPage => ({
             orders: [{...order, orderer: jonas, memberCount: 1, ownTotalCents: null}],
             nextCursor: null,
@@ -142,7 +133,7 @@ describe('a former member', () => {
         return renderApp({server, link: '/ledger'});
     }
 
-    it('opens an unsettled order', async () => {
+    test('opens an unsettled order', async () => {
         await openAsFormerMember();
 
         await pressButton(/Pizzeria Lucia/);
@@ -150,11 +141,11 @@ describe('a former member', () => {
         expect(await topBar.findByText('Pizzeria Lucia')).toBeOnTheScreen();
     });
 
-    it('sees a changed balance without a refresh', async () => {
+    test('sees a changed balance without a refresh', async () => {
         const {server} = await openAsFormerMember();
 
         setLedger(server, [buildBalance(jonas, -500)]);
-        await waitForPoll();
+        await advanceTimers(POLL_INTERVAL_MS);
 
         expect(await visibleScreen.findByRole('button', {name: 'Pay Jonas €5.00'})).toBeEnabled();
     });

@@ -1,9 +1,10 @@
 import type {LedgerEntryPage, PaymentRequest} from '../../../src/definitions/api';
+import {advanceTimers, POLL_INTERVAL_MS} from '../../../test/device';
 import {jonas, mia} from '../../../test/factories';
 import {buildBalance, buildLedgerEntry, buildPaymentRequest} from '../../../test/ledgerFactories';
+import {createLedgerServer, openLedger, setLedger} from '../../../test/ledgerServer';
 import {fillField, pressButton, pressTopBarButton, visibleScreen} from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
-import {createLedgerServer, openLedger, setLedger, waitForPoll} from './ledgerServer';
 
 const ENTRIES_ROUTE = 'GET /groups/:groupId/ledger-entries';
 const CASH_ROUTE = 'POST /groups/:groupId/cash-payments';
@@ -19,7 +20,7 @@ function openProfile(balanceCents: number, requests: PaymentRequest[] = []) {
 }
 
 describe('entries', () => {
-    it('open from a balance, limited to that member', async () => {
+    test('open from a balance, limited to that member', async () => {
         const {server} = await openLedger([buildBalance(jonas, -600)]);
         server.setRoute(ENTRIES_ROUTE, ({query}): LedgerEntryPage => ({
             entries: query.get('counterpartId') === jonas.id ? [payment, share] : [],
@@ -32,7 +33,7 @@ describe('entries', () => {
         expect(visibleScreen.getByText('+€4.00')).toBeOnTheScreen();
     });
 
-    it('load page by page in the history', async () => {
+    test('load page by page in the history', async () => {
         const {server} = await openLedger([]);
         server.setRoute(ENTRIES_ROUTE, ({query}): LedgerEntryPage =>
             query.has('cursor') ? {entries: [share], nextCursor: null} : {entries: [payment], nextCursor: 2},
@@ -44,7 +45,7 @@ describe('entries', () => {
         expect(await visibleScreen.findByText('Jonas paid for you')).toBeOnTheScreen();
     });
 
-    it('offer a retry when they do not load', async () => {
+    test('offer a retry when they do not load', async () => {
         const {server} = await openLedger([]);
         server.setRouteError(ENTRIES_ROUTE, 500, 'internal_error');
 
@@ -55,19 +56,19 @@ describe('entries', () => {
 });
 
 describe('bank details', () => {
-    it('are hidden without a debt', async () => {
+    test('are hidden without a debt', async () => {
         await openProfile(0);
 
         expect(await visibleScreen.findByText('You and Jonas are even')).toBeOnTheScreen();
         expect(visibleScreen.queryByText(IBAN)).toBeNull();
     });
 
-    it('disappear once the debt is paid', async () => {
+    test('disappear once the debt is paid', async () => {
         const {server} = await openProfile(-600);
         await visibleScreen.findByText(IBAN);
 
         setLedger(server, []);
-        await waitForPoll();
+        await advanceTimers(POLL_INTERVAL_MS);
 
         await visibleScreen.findByText('You and Jonas are even');
         expect(visibleScreen.queryByText(IBAN)).toBeNull();
@@ -75,7 +76,7 @@ describe('bank details', () => {
 });
 
 describe('a creditor', () => {
-    it('records part of the debt as cash', async () => {
+    test('records part of the debt as cash', async () => {
         const {server} = await openProfile(600);
         server.setRoute(CASH_ROUTE, () => setLedger(server, [buildBalance(jonas, 350)]));
 
@@ -87,7 +88,7 @@ describe('a creditor', () => {
         expect(server.getRequestBodies(CASH_ROUTE)).toMatchObject([{debtorId: jonas.id, amountCents: 250}]);
     });
 
-    it('waives the whole debt by default', async () => {
+    test('waives the whole debt by default', async () => {
         const {server} = await openProfile(600);
         server.setRoute('POST /groups/:groupId/write-offs', () => setLedger(server, []));
 
@@ -97,7 +98,7 @@ describe('a creditor', () => {
         expect(server.getRequestBodies('POST /groups/:groupId/write-offs')).toMatchObject([{amountCents: 600}]);
     });
 
-    it('keeps a refused amount and sees the reason', async () => {
+    test('keeps a refused amount and sees the reason', async () => {
         const {server} = await openProfile(600);
         server.setRouteError(CASH_ROUTE, 409, 'amount_exceeds_debt');
 
@@ -109,13 +110,13 @@ describe('a creditor', () => {
         expect(visibleScreen.getByLabelText('Amount')).toHaveDisplayValue('10');
     });
 
-    it('can remind a debtor of an open request', async () => {
+    test('can remind a debtor of an open request', async () => {
         await openProfile(600, [buildPaymentRequest({creditorId: mia.id, debtorId: jonas.id})]);
 
         expect(await visibleScreen.findByRole('button', {name: 'Remind Jonas Weber'})).toBeEnabled();
     });
 
-    it('is told that cash replaces an unconfirmed payment', async () => {
+    test('is told that cash replaces an unconfirmed payment', async () => {
         await openProfile(600, [buildPaymentRequest({creditorId: mia.id, debtorId: jonas.id, status: 'marked_paid'})]);
 
         await pressButton(/Record cash/);

@@ -3,13 +3,13 @@ import QRCode from 'react-native-qrcode-svg';
 import {captureRef} from 'react-native-view-shot';
 
 import type {PaymentInput, PaymentRequest} from '../../../src/definitions/api';
-import {setNetworkConnected} from '../../../test/device';
+import {advanceTimers, POLL_INTERVAL_MS, setNetworkConnected} from '../../../test/device';
 import {jonas, mia, priya} from '../../../test/factories';
 import {buildBalance, buildPaymentRequest} from '../../../test/ledgerFactories';
+import {createLedgerServer, openLedger, setLedger, setProfileRoute} from '../../../test/ledgerServer';
 import {fillField, overlay, press, pressButton, pressOverlayButton, visibleScreen} from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
 import type {RouteRequest} from '../../../test/server/routing';
-import {createLedgerServer, openLedger, setLedger, setProfileRoute, waitForPoll} from './ledgerServer';
 
 jest.mock('react-native-view-shot', () => ({captureRef: jest.fn()}));
 
@@ -31,13 +31,13 @@ async function readQrCodeLines() {
 }
 
 describe('payment methods', () => {
-    it('encodes the account holder and the net debt', async () => {
+    test('encodes the account holder and the net debt', async () => {
         await openPay();
 
         expect((await readQrCodeLines()).slice(5, 8)).toEqual(['Jonas K. Weber', 'DE89370400440532013000', 'EUR6.00']);
     });
 
-    it('encodes the amount with a decimal point in German', async () => {
+    test('encodes the amount with a decimal point in German', async () => {
         const server = createLedgerServer([buildBalance(jonas, -123450)]);
         server.state.users = [jonas, {...mia, locale: 'de'}];
         await renderApp({server, link: '/ledger'});
@@ -47,7 +47,7 @@ describe('payment methods', () => {
         expect(await readQrCodeLines()).toContain('EUR1234.50');
     });
 
-    it('shares the QR code as an image', async () => {
+    test('shares the QR code as an image', async () => {
         jest.mocked(captureRef).mockResolvedValue('data:image/png;base64,AA==');
         const {adapters} = await openPay();
 
@@ -56,7 +56,7 @@ describe('payment methods', () => {
         expect(adapters.sharing.images).toMatchObject([{dataUri: 'data:image/png;base64,AA=='}]);
     });
 
-    it('reports a failed capture', async () => {
+    test('reports a failed capture', async () => {
         jest.mocked(captureRef).mockRejectedValue(new Error('out of memory'));
         await openPay();
 
@@ -65,7 +65,7 @@ describe('payment methods', () => {
         expect(await overlay.findByText(/We couldn’t share the code/)).toBeOnTheScreen();
     });
 
-    it.each([
+    test.each([
         ['Account holder', 'Jonas K. Weber'],
         ['IBAN', 'DE89370400440532013000'],
         ['Amount', '6.00'],
@@ -79,7 +79,7 @@ describe('payment methods', () => {
         expect(adapters.clipboard.text).toBe(expectedText);
     });
 
-    it('opens the payment link with the net debt', async () => {
+    test('opens the payment link with the net debt', async () => {
         jest.mocked(Linking.openURL).mockResolvedValue(undefined);
         await openPay();
 
@@ -88,7 +88,7 @@ describe('payment methods', () => {
         expect(Linking.openURL).toHaveBeenCalledWith('https://paypal.me/jonas/6.00EUR');
     });
 
-    it('says what to do when the creditor has no details', async () => {
+    test('says what to do when the creditor has no details', async () => {
         const {server} = await openLedger([buildBalance(priya, -600)]);
         setProfileRoute(server, priya);
 
@@ -105,18 +105,18 @@ describe('reporting a payment', () => {
         await pressButton('I paid');
     }
 
-    it('waits for the creditor, and then shows that nothing is owed', async () => {
+    test('waits for the creditor, and then shows that nothing is owed', async () => {
         const {server} = await openPay();
 
         await pressButton('I paid');
         await visibleScreen.findByText('Waiting for Jonas');
         setLedger(server, []);
-        await waitForPoll();
+        await advanceTimers(POLL_INTERVAL_MS);
 
         expect(await visibleScreen.findByText('You don’t owe Jonas anything.')).toBeOnTheScreen();
     });
 
-    it('shows the payment methods again for the reported amount', async () => {
+    test('shows the payment methods again for the reported amount', async () => {
         await openPay();
         await reportAmount('2,5');
 
@@ -125,7 +125,7 @@ describe('reporting a payment', () => {
         expect(await readQrCodeLines()).toContain('EUR2.50');
     });
 
-    it('reports a part payment', async () => {
+    test('reports a part payment', async () => {
         const {server} = await openPay();
 
         await reportAmount('2,5');
@@ -133,7 +133,7 @@ describe('reporting a payment', () => {
         expect(server.getRequestBodies(ROUTE)).toEqual([{creditorId: jonas.id, amountCents: 250}]);
     });
 
-    it.each([
+    test.each([
         ['Yes, I paid that', [{amountCents: 1000}]],
         ['Cancel', []],
     ])('asks about an amount above the debt, and follows "%s"', async (answer, expectedBodies) => {
@@ -146,10 +146,10 @@ describe('reporting a payment', () => {
         expect(server.getRequestBodies(ROUTE)).toMatchObject(expectedBodies);
     });
 
-    it('reports the amount that was shown when the debt has grown since', async () => {
+    test('reports the amount that was shown when the debt has grown since', async () => {
         const {server} = await openPay();
         setLedger(server, [buildBalance(jonas, -1500)]);
-        await waitForPoll();
+        await advanceTimers(POLL_INTERVAL_MS);
         await visibleScreen.findByText('You owe Jonas €15.00.');
 
         await pressButton('I paid');
@@ -157,13 +157,13 @@ describe('reporting a payment', () => {
         expect(server.getRequestBodies(ROUTE)).toMatchObject([{amountCents: 600}]);
     });
 
-    it('says that the last payment was not received', async () => {
+    test('says that the last payment was not received', async () => {
         await openPay([buildPaymentRequest({wasRejected: true})]);
 
         expect(visibleScreen.getByText('Jonas hasn’t received your payment.')).toBeOnTheScreen();
     });
 
-    it('needs a connection', async () => {
+    test('needs a connection', async () => {
         const {server} = await openPay();
         await setNetworkConnected(server, false);
 

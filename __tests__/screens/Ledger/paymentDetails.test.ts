@@ -1,9 +1,9 @@
 import {jonas, mia} from '../../../test/factories';
 import {buildBalance, paymentDetails} from '../../../test/ledgerFactories';
+import {createLedgerServer, openLedger} from '../../../test/ledgerServer';
 import {fillField, overlay, pressButton, pressTopBarButton, visibleScreen} from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
 import {selectOption} from '../../../test/selectOption';
-import {createLedgerServer, openLedger} from './ledgerServer';
 
 async function openFromPrompt() {
     const {server} = await openLedger([buildBalance(jonas, 600)]);
@@ -11,7 +11,7 @@ async function openFromPrompt() {
     return server;
 }
 
-it('stops prompting a creditor once they have saved a bank account', async () => {
+test('stops prompting a creditor once they have saved a bank account', async () => {
     await openFromPrompt();
 
     await fillField('Account holder', 'Mia Keller');
@@ -22,14 +22,14 @@ it('stops prompting a creditor once they have saved a bank account', async () =>
     expect(visibleScreen.queryByText('Add payment details')).toBeNull();
 });
 
-it('does not prompt a user who is owed nothing', async () => {
+test('does not prompt a user who is owed nothing', async () => {
     await openLedger([buildBalance(jonas, -600)]);
 
     await visibleScreen.findByText('Balances');
     expect(visibleScreen.queryByText('Add payment details')).toBeNull();
 });
 
-it('saves a wallet with its masked phone number', async () => {
+test('saves a wallet with its masked phone number', async () => {
     const server = await openFromPrompt();
 
     await selectOption('Instant wallet', 'Bizum');
@@ -41,7 +41,7 @@ it('saves a wallet with its masked phone number', async () => {
     ]);
 });
 
-it('requires a user name for the chosen link provider', async () => {
+test('requires a user name for the chosen link provider', async () => {
     await openFromPrompt();
 
     await selectOption('Payment link', 'PayPal');
@@ -50,7 +50,7 @@ it('requires a user name for the chosen link provider', async () => {
     expect(await visibleScreen.findByText('Fill this in')).toBeOnTheScreen();
 });
 
-it('removes the link when no provider is chosen', async () => {
+test('removes the link when no provider is chosen', async () => {
     const server = createLedgerServer([buildBalance(jonas, 600)]);
     server.state.users = [jonas, {...mia, ...paymentDetails}];
     await renderApp({server, link: '/ledger'});
@@ -64,7 +64,7 @@ it('removes the link when no provider is chosen', async () => {
     ]);
 });
 
-it('keeps a refused IBAN and says why', async () => {
+test('keeps a refused IBAN and says why', async () => {
     (await openFromPrompt()).setRouteError('PATCH /me', 422, 'iban_invalid');
 
     await fillField('IBAN', 'DE89370400440532013001');
@@ -74,7 +74,7 @@ it('keeps a refused IBAN and says why', async () => {
     expect(visibleScreen.getByLabelText('IBAN')).toHaveDisplayValue('DE89 3704 0044 0532 0130 01');
 });
 
-it('asks before discarding typed details', async () => {
+test('asks before discarding typed details', async () => {
     await openFromPrompt();
     await fillField('IBAN', 'DE89');
 

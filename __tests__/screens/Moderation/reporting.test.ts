@@ -3,8 +3,8 @@ import {pizzeria, priya} from '../../../test/factories';
 import {
     fillField,
     overlay,
-    press,
     pressButton,
+    pressControl,
     pressOverlayButton,
     pressTopBarButton,
     visibleScreen,
@@ -21,7 +21,7 @@ async function openMessageReport(text = /Buy my course/) {
 }
 
 async function sendReport() {
-    await press(await visibleScreen.findByRole('radio', {name: 'Spam or advertising'}));
+    await pressControl('radio', 'Spam or advertising');
     await fillField('Comment (optional)', 'Third time');
     await pressButton('Send report');
 }

@@ -2,7 +2,7 @@ import {fireEventAsync} from '@testing-library/react-native';
 
 import type {Order, Today, User} from '../../../src/definitions/api';
 import {buildOrder, buildToday} from '../../../test/factories';
-import {press, pressOverlayButton, pressTopBarButton, visibleScreen} from '../../../test/navigation';
+import {pressOverlayButton, pressTopBarButton, visibleScreen} from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
 import {InMemoryServer} from '../../../test/server/InMemoryServer';
 import type {ServerState} from '../../../test/server/ServerState';
@@ -15,7 +15,6 @@ interface OpenOrderOptions extends Partial<Omit<ServerState, 'today'>> {
 }
 
 export const STATUS_ROUTE = 'PUT /orders/:orderId/status';
-export const POLL_INTERVAL_MS = 4000;
 
 /** Starts the app on one order. Its server applies status and field changes without checking them. */
 export async function openOrder(
@@ -28,10 +27,6 @@ export async function openOrder(
         server.setRoute(route, ({body}) => server.updateOrder(order.id, body));
     }
     return {order, ...(await renderApp({server, user, link: `/orders/${order.id}${subpath}`}))};
-}
-
-export async function pressControl(role: string, name: string | RegExp) {
-    await press(await visibleScreen.findByRole(role, {name}));
 }
 
 export async function runCommand(name: string) {

@@ -1,9 +1,9 @@
 import {waitFor} from '@testing-library/react-native';
 
 import {advanceTimers, setAppState} from '../../../test/device';
-import {pressButton} from '../../../test/navigation';
+import {pressButton, pressControl} from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
-import {pressSwitch, renderProfile} from './renderProfile';
+import {renderProfile} from './renderProfile';
 
 const SEND_TIMEOUT_MS = 5000;
 
@@ -11,7 +11,7 @@ describe('crash reports', () => {
     test.each([false, true])('follow their toggle, starting from %s', async crashReportsEnabled => {
         const {adapters} = await renderProfile({crashReportsEnabled});
         expect(adapters.crashReporter.isEnabled).toBe(crashReportsEnabled);
-        await pressSwitch('Crash reports');
+        await pressControl('switch', 'Crash reports');
         expect(adapters.crashReporter.isEnabled).toBe(!crashReportsEnabled);
     });
 
@@ -42,7 +42,7 @@ describe('usage statistics', () => {
         async analyticsEnabled => {
             const {server} = await renderProfile({analyticsEnabled});
             await setAppState('active');
-            await pressSwitch('Usage statistics');
+            await pressControl('switch', 'Usage statistics');
             await advanceTimers(SEND_TIMEOUT_MS);
             expect(server.getRequestBodies('POST /usage-events')).toEqual([]);
         },

@@ -7,15 +7,16 @@ import {createFakeAdapters} from '../../../test/fakeAdapters';
 import {
     fillField,
     overlay,
-    press,
     pressButton,
-    pressOverlayButton,
+    pressControl,
     pressHardwareBack,
+    pressOverlayButton,
     topBar,
     visibleScreen,
 } from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
-import {getSwitch, pressSwitch, renderProfile} from './renderProfile';
+import {requestCode} from '../../../test/requestCode';
+import {getSwitch, renderProfile} from './renderProfile';
 
 async function returnFromBackground() {
     await setAppState('background');
@@ -36,7 +37,7 @@ async function unlock({biometrics}: ReturnType<typeof createFakeAdapters>) {
 
 test('enabling asks for biometrics once and leaves the app open', async () => {
     const {adapters} = await renderProfile();
-    await pressSwitch('Biometric unlock');
+    await pressControl('switch', 'Biometric unlock');
     await waitFor(() => expect(getSwitch('Biometric unlock')).toBeChecked());
     expect(adapters.biometrics.prompts).toHaveLength(1);
 });
@@ -44,7 +45,7 @@ test('enabling asks for biometrics once and leaves the app open', async () => {
 test('stays off if the user is not recognized', async () => {
     const {adapters} = await renderProfile();
     adapters.biometrics.isUserRecognized = false;
-    await pressSwitch('Biometric unlock');
+    await pressControl('switch', 'Biometric unlock');
     expect(await overlay.findByText(/the lock stays off/)).toBeOnTheScreen();
     expect(getSwitch('Biometric unlock')).not.toBeChecked();
 });
@@ -135,9 +136,7 @@ test('a user who is not recognized signs in again by e-mail', async () => {
     const {server} = await renderWithFailingSensor();
     await returnFromBackground();
     await pressOverlayButton('Sign in again by e-mail');
-    await fillField('E-mail address', mia.email);
-    await press(visibleScreen.getByRole('checkbox'));
-    await pressButton('Send me a code');
+    await requestCode();
     await visibleScreen.findByLabelText('Six-digit code');
     await returnFromBackground();
     await fillField('Six-digit code', server.authentication.getCode(mia.email) ?? '');

@@ -3,18 +3,14 @@ import {act} from '@testing-library/react-native';
 import {advanceTimers, setAppState} from '../../../test/device';
 import {GROUP_ID, mia} from '../../../test/factories';
 import {createFakeAdapters} from '../../../test/fakeAdapters';
-import {press, pressButton, visibleScreen} from '../../../test/navigation';
+import {buildContent, publishFeed} from '../../../test/feedFactories';
+import {pressButton, pressControl, visibleScreen} from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
-import {buildContent, publishFeed} from '../../services/notifications/feedFactories';
 
 function renderWithPermission(permission) {
     const adapters = createFakeAdapters();
     adapters.notifications.permission = permission;
     return renderApp({adapters, link: '/profile'});
-}
-
-async function toggleCheckbox(name) {
-    await press(await visibleScreen.findByRole('checkbox', {name}));
 }
 
 async function getSavedUser(server) {
@@ -25,8 +21,8 @@ async function getSavedUser(server) {
 test('the matrix saves each kind separately for push and e-mail', async () => {
     const {server} = await renderWithPermission('granted');
 
-    await toggleCheckbox('Poll starts: push');
-    await toggleCheckbox('Poll starts: e-mail');
+    await pressControl('checkbox', 'Poll starts: push');
+    await pressControl('checkbox', 'Poll starts: e-mail');
 
     const {pushKinds, emailKinds} = await getSavedUser(server);
     expect(pushKinds).toEqual(mia.pushKinds.filter(kind => kind !== 'poll_start'));
@@ -37,8 +33,8 @@ test('quiet days are saved and listed', async () => {
     const {server} = await renderWithPermission('granted');
 
     await pressButton(/Quiet days/);
-    await toggleCheckbox('Saturday');
-    await toggleCheckbox('Sunday');
+    await pressControl('checkbox', 'Saturday');
+    await pressControl('checkbox', 'Sunday');
     await pressButton('Done');
 
     expect(await visibleScreen.findByText('Sat, Sun')).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import type {User} from '../../../src/definitions/api';
 import {jonas, mia} from '../../../test/factories';
 import {createFakeAdapters} from '../../../test/fakeAdapters';
-import {press, visibleScreen} from '../../../test/navigation';
+import {visibleScreen} from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
 import {InMemoryServer} from '../../../test/server/InMemoryServer';
 
@@ -15,8 +15,4 @@ export async function renderProfile(fields: Partial<User> = {}, adapters = creat
 
 export function getSwitch(name: string) {
     return visibleScreen.getByRole('switch', {name});
-}
-
-export async function pressSwitch(name: string) {
-    await press(getSwitch(name));
 }

@@ -2,9 +2,9 @@ import {waitFor} from '@testing-library/react-native';
 
 import {i18n} from '../../../src/locales';
 import {advanceTimers, setNetworkConnected} from '../../../test/device';
-import {overlay, press, pressButton, topBar, visibleScreen} from '../../../test/navigation';
+import {overlay, press, pressButton, pressControl, topBar, visibleScreen} from '../../../test/navigation';
 import type {InMemoryServer} from '../../../test/server/InMemoryServer';
-import {getSwitch, pressSwitch, renderProfile} from './renderProfile';
+import {getSwitch, renderProfile} from './renderProfile';
 
 const LATENCY_MS = 1000;
 
@@ -46,7 +46,7 @@ test('saves quick changes in order and shows the last one throughout', async () 
 test('reverts a change that cannot be saved and says why', async () => {
     const {server} = await renderProfile();
     await setNetworkConnected(server, false);
-    await pressSwitch('Usage statistics');
+    await pressControl('switch', 'Usage statistics');
     expect(await overlay.findByText(/Your change wasn’t saved. This needs a connection/)).toBeOnTheScreen();
     expect(getSwitch('Usage statistics')).not.toBeChecked();
 });
@@ -54,8 +54,8 @@ test('reverts a change that cannot be saved and says why', async () => {
 test('saves a change that follows a failed one', async () => {
     await renderProfile();
     jest.mocked(fetch).mockImplementationOnce(() => new Promise((_resolve, reject) => setTimeout(reject, LATENCY_MS)));
-    await pressSwitch('Usage statistics');
-    await pressSwitch('Crash reports');
+    await pressControl('switch', 'Usage statistics');
+    await pressControl('switch', 'Crash reports');
     await advanceTimers(2 * LATENCY_MS);
     expect(getSwitch('Usage statistics')).not.toBeChecked();
     expect(getSwitch('Crash reports')).toBeChecked();
@@ -63,7 +63,7 @@ test('saves a change that follows a failed one', async () => {
 
 test('returns to the theme of the device', async () => {
     const {server} = await renderProfile({theme: 'retro'});
-    await pressSwitch('Use my device’s theme');
+    await pressControl('switch', 'Use my device’s theme');
     expect(getRadio('Light')).toBeChecked();
     await waitFor(() => expect(server.getRequestBodies('PATCH /me')).toEqual([{theme: null}]));
 });

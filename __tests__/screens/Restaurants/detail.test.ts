@@ -1,11 +1,11 @@
 import {Linking} from 'react-native';
 
 import type {RatingInput} from '../../../src/definitions/api';
-import {buildOrder, buildToday, GROUP_ID, pizzeria} from '../../../test/factories';
+import {buildGroupSummary, buildOrder, buildToday, pizzeria} from '../../../test/factories';
 import {
     overlay,
-    press,
     pressButton,
+    pressControl,
     pressOverlayButton,
     pressTopBarButton,
     visibleScreen,
@@ -46,7 +46,7 @@ test('a rating is saved and updates the average', async () => {
         server.state.restaurants = [{...pizzeria, ownRating: stars, averageRating: stars, ratingCount: 1}];
     });
 
-    await press(await visibleScreen.findByRole('radio', {name: '4 stars'}));
+    await pressControl('radio', '4 stars');
 
     expect(await visibleScreen.findByText('4.0 (1) · No minimum')).toBeOnTheScreen();
     expect(visibleScreen.getByRole('radio', {name: '4 stars'})).toBeChecked();
@@ -69,8 +69,7 @@ test('a collecting order is offered instead of a second order', async () => {
 
 test('sharing copies the restaurant to the selected group', async () => {
     const server = buildRestaurantServer();
-    const group = {id: GROUP_ID, name: 'Studio Nord', memberCount: 3, role: 'member', status: 'active'};
-    server.setRoute('GET /groups', () => [group, {...group, id: 'flat', name: 'Our flat'}]);
+    server.setRoute('GET /groups', () => [buildGroupSummary(), buildGroupSummary({id: 'flat', name: 'Our flat'})]);
     server.setRoute('POST /restaurants/:id/copies', () => pizzeria);
     await openRestaurant(server);
 

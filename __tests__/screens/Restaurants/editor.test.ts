@@ -1,7 +1,13 @@
 import {pizzeria} from '../../../test/factories';
-import {fillField, overlay, press, pressTopBarButton, visibleScreen} from '../../../test/navigation';
+import {
+    fillField,
+    overlay,
+    pressButton,
+    pressControl,
+    pressTopBarButton,
+    visibleScreen,
+} from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
-import {pressButton} from '../../../test/renderToday';
 import {buildRestaurantServer, CREATE_ROUTE, openRestaurant, saveEditor, UPDATE_ROUTE} from './openRestaurant';
 
 async function openNewRestaurant() {
@@ -20,11 +26,11 @@ test('a new restaurant is created with all fields, as a favourite', async () => 
     const server = await openNewRestaurant();
 
     await fillField('Restaurant name', 'Curry Corner');
-    await press(visibleScreen.getByRole('radio', {name: 'Curry'}));
+    await pressControl('radio', 'Curry');
     await fillField('Website', 'curry.example');
     await fillField('Phone', '040 123456');
     await fillField('Minimum order', '12,5');
-    await press(visibleScreen.getByRole('checkbox', {name: 'Monday'}));
+    await pressControl('checkbox', 'Monday');
     await pressButton('Continue to the menu');
 
     expect(await saveEditor(server, {route: CREATE_ROUTE})).toEqual({
@@ -74,7 +80,7 @@ test('a refused website is reported at its field, also from the menu tab', async
     const server = await openDetailsEditor();
     server.setRouteError(UPDATE_ROUTE, 422, 'website_invalid');
     await fillField('Website', 'lucia');
-    await press(visibleScreen.getByRole('tab', {name: 'Menu (2)'}));
+    await pressControl('tab', 'Menu (2)');
 
     await pressButton('Save restaurant');
 

@@ -1,8 +1,16 @@
 import {setNetworkConnected} from '../../../test/device';
-import {buildRestaurant, GROUP_ID, pizzeria} from '../../../test/factories';
-import {fillField, overlay, press, pressTab, TABLET_WIDTH, visibleScreen} from '../../../test/navigation';
+import {buildRestaurant, formerGroup, pizzeria} from '../../../test/factories';
+import {
+    fillField,
+    overlay,
+    press,
+    pressButton,
+    pressControl,
+    pressTab,
+    TABLET_WIDTH,
+    visibleScreen,
+} from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
-import {pressButton} from '../../../test/renderToday';
 import {InMemoryServer} from '../../../test/server/InMemoryServer';
 
 const taqueria = buildRestaurant({
@@ -53,7 +61,7 @@ test('a search without matches says so', async () => {
 test.each(['Favourites', 'Top rated'])('the %s filter hides the other restaurants', async name => {
     await openList();
 
-    await press(await visibleScreen.findByRole('radio', {name}));
+    await pressControl('radio', name);
 
     expect(visibleScreen.getByText('Taquería Sol')).toBeOnTheScreen();
     expect(visibleScreen.queryByText('Pizzeria Lucia')).toBeNull();
@@ -123,9 +131,7 @@ test('the loaded list stays visible offline', async () => {
 
 test('a former member sees a notice instead of the list', async () => {
     const server = buildServer();
-    server.setRoute('GET /groups', () => [
-        {id: GROUP_ID, name: 'Studio Nord', memberCount: 2, role: 'member', status: 'removed', hasOpenAmounts: true},
-    ]);
+    server.setRoute('GET /groups', () => [formerGroup]);
 
     await openList(server);
 

@@ -1,6 +1,13 @@
 import {buildMenuItem, margherita, tiramisu} from '../../../test/factories';
-import {fillField, overlay, press, pressTopBarButton, visibleScreen} from '../../../test/navigation';
-import {pressButton} from '../../../test/renderToday';
+import {
+    fillField,
+    overlay,
+    pressButton,
+    pressControl,
+    pressOverlayButton,
+    pressTopBarButton,
+    visibleScreen,
+} from '../../../test/navigation';
 import {buildRestaurantServer, openMenuEditor, saveEditor, UPDATE_ROUTE} from './openRestaurant';
 
 async function fillDish(name: string, price: string) {
@@ -37,7 +44,7 @@ test('a dish without a price blocks saving', async () => {
     const server = await openMenuEditor();
     await pressButton('Type dishes');
     await fillField('Dish', 'Cola');
-    await press(visibleScreen.getByRole('tab', {name: 'Details'}));
+    await pressControl('tab', 'Details');
 
     await pressButton('Save restaurant');
 
@@ -67,7 +74,7 @@ test('removing a dish can be undone', async () => {
     await pressButton('Remove');
     expect(visibleScreen.queryByText('Margherita')).toBeNull();
 
-    await press(await overlay.findByRole('button', {name: 'Undo'}));
+    await pressOverlayButton('Undo');
 
     expect(visibleScreen.getByText('Margherita')).toBeOnTheScreen();
 });
@@ -78,7 +85,7 @@ test('a category can be renamed for all its dishes', async () => {
     await pressButton(/Margherita/);
 
     await fillField('Category', 'Pizze');
-    await press(visibleScreen.getByRole('checkbox', {name: 'Change it for all dishes in “Pizza”'}));
+    await pressControl('checkbox', 'Change it for all dishes in “Pizza”');
 
     expect(await saveEditor(server)).toMatchObject({
         menuItems: [

@@ -1,7 +1,15 @@
 import {advanceTimers} from '../../../test/device';
 import {margherita} from '../../../test/factories';
-import {fillField, overlay, press, pressTopBarButton, topBar, visibleScreen} from '../../../test/navigation';
-import {pressButton} from '../../../test/renderToday';
+import {
+    fillField,
+    overlay,
+    pressButton,
+    pressControl,
+    pressOverlayButton,
+    pressTopBarButton,
+    topBar,
+    visibleScreen,
+} from '../../../test/navigation';
 import {buildRestaurantServer, openMenuEditor, saveEditor, UPDATE_ROUTE} from './openRestaurant';
 
 const IMPORT_ROUTE = 'POST /menus/import';
@@ -113,7 +121,7 @@ describe('the review', () => {
     test('neither validates nor saves a deselected dish', async () => {
         const server = await openReview({Diavola: 1150, Voucher: null});
 
-        await press(visibleScreen.getByRole('checkbox', {name: 'Voucher'}));
+        await pressControl('checkbox', 'Voucher');
 
         expect(await saveEditor(server, {buttonName: 'Save 1 dish'})).toMatchObject({menuItems: [{name: 'Diavola'}]});
     });
@@ -190,7 +198,7 @@ describe('the review', () => {
         await openReview({Diavola: 1150});
 
         await pressTopBarButton('Discard suggestions');
-        await press(await overlay.findByRole('button', {name: 'Discard'}));
+        await pressOverlayButton('Discard');
 
         expect(await visibleScreen.findByRole('tab', {name: 'Menu (2)'})).toBeOnTheScreen();
         expect(topBar.queryByRole('button', {name: 'Discard suggestions'})).toBeNull();

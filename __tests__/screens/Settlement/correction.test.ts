@@ -1,5 +1,5 @@
 import {buildShare, mia, priya} from '../../../test/factories';
-import {fillField, press, pressButton, visibleScreen} from '../../../test/navigation';
+import {fillField, pressButton, pressControl, visibleScreen} from '../../../test/navigation';
 import {selectOption} from '../../../test/selectOption';
 import {miaItem, openOrderScreen} from './openOrderScreen';
 
@@ -18,10 +18,10 @@ async function saveCorrection(amountText: string) {
     await pressButton('Save correction');
 }
 
-it('fills in the refund of a missing dish', async () => {
+test('fills in the refund of a missing dish', async () => {
     const server = await openCorrection();
 
-    await press(await visibleScreen.findByRole('checkbox', {name: 'Margherita'}));
+    await pressControl('checkbox', 'Margherita');
     await pressButton('Save correction');
 
     expect(server.getRequestBodies(ROUTE)).toMatchObject([
@@ -29,16 +29,16 @@ it('fills in the refund of a missing dish', async () => {
     ]);
 });
 
-it('keeps a typed reason when a missing dish is chosen', async () => {
+test('keeps a typed reason when a missing dish is chosen', async () => {
     await openCorrection();
     await fillField('Reason', 'Never came');
 
-    await press(visibleScreen.getByRole('checkbox', {name: 'Margherita'}));
+    await pressControl('checkbox', 'Margherita');
 
     expect(visibleScreen.getByLabelText('Reason')).toHaveDisplayValue('Never came');
 });
 
-it.each([
+test.each([
     ['Pays less', '0,50', -50],
     ['Pays less', '-0,50', -50],
     ['Pays more', '2', 200],
@@ -47,13 +47,13 @@ it.each([
 ])('with "%s" selected, saves %s as %i cents', async (direction, amountText, amountCents) => {
     const server = await openCorrection();
 
-    await press(await visibleScreen.findByRole('radio', {name: direction}));
+    await pressControl('radio', direction);
     await saveCorrection(amountText);
 
     expect(server.getRequestBodies(ROUTE)).toMatchObject([{amountCents}]);
 });
 
-it('states the share after the correction', async () => {
+test('states the share after the correction', async () => {
     await openCorrection();
 
     await fillField('Amount', '1');
@@ -61,9 +61,9 @@ it('states the share after the correction', async () => {
     expect(visibleScreen.getByText('Mia will pay €10.00 instead of €11.00.')).toBeOnTheScreen();
 });
 
-it('drops the chosen dish when another member is chosen', async () => {
+test('drops the chosen dish when another member is chosen', async () => {
     const server = await openCorrection();
-    await press(await visibleScreen.findByRole('checkbox', {name: 'Margherita'}));
+    await pressControl('checkbox', 'Margherita');
 
     await selectOption('Whose share?', 'Priya Nair');
     await saveCorrection('1');
@@ -71,7 +71,7 @@ it('drops the chosen dish when another member is chosen', async () => {
     expect(server.getRequestBodies(ROUTE)).toMatchObject([{userId: priya.id, itemId: null}]);
 });
 
-it('repeats the same request after a failure', async () => {
+test('repeats the same request after a failure', async () => {
     const server = await openCorrection();
     server.setRouteError(ROUTE, 500, 'internal_error');
     await saveCorrection('1');

@@ -22,21 +22,21 @@ async function findLine(title: string) {
 }
 
 describe('a member', () => {
-    it('sees the discount apart from the fees', async () => {
+    test('sees the discount apart from the fees', async () => {
         await openAsMember({shares: [buildShare({feesCents: 150, discountCents: 50, totalCents: 1100})]});
 
         expect(await findLine('Delivery, service and tip')).toHaveTextContent(/€2\.00$/);
         expect(await findLine('Discount')).toHaveTextContent(/-€0\.50$/);
     });
 
-    it('sees a missing unit at no cost', async () => {
+    test('sees a missing unit at no cost', async () => {
         await openAsMember({items: [{...miaItem, quantity: 3, arrivedQuantity: 2}]});
 
         expect(await findLine('2× Margherita')).toHaveTextContent(/€19\.00$/);
         expect(await findLine('1× Margherita · Didn’t arrive')).toHaveTextContent(/€0\.00$/);
     });
 
-    it('sees a correction and the corrected total', async () => {
+    test('sees a correction and the corrected total', async () => {
         await openAsMember({
             corrections: [{id: 1, userId: mia.id, amountCents: -5, note: 'Cold', itemId: null, createdAt: START_TIME}],
         });
@@ -45,21 +45,21 @@ describe('a member', () => {
         expect(await findLine('This lunch')).toHaveTextContent(/€9\.45$/);
     });
 
-    it('sees the explanation of a difference', async () => {
+    test('sees the explanation of a difference', async () => {
         await openAsMember({receiptTotalCents: 1450, diffMode: 'explain', diffNote: 'Bag fee'});
 
         expect(visibleScreen.getByText('The receipt was €1.00 higher. Jonas covers that.')).toBeOnTheScreen();
         expect(visibleScreen.getByText('Bag fee')).toBeOnTheScreen();
     });
 
-    it('is offered to pay the net debt', async () => {
+    test('is offered to pay the net debt', async () => {
         await openAsMember({}, {balances: [buildBalance(jonas, -550)]});
 
         expect(await findLine('Other lunches and payments')).toHaveTextContent(/-€4\.00$/);
         expect(visibleScreen.getByRole('button', {name: 'Pay Jonas €5.50'})).toBeEnabled();
     });
 
-    it('is not offered to pay twice', async () => {
+    test('is not offered to pay twice', async () => {
         const paymentRequests = [buildPaymentRequest({status: 'marked_paid', amountCents: 950})];
         await openAsMember({}, {balances: [buildBalance(jonas, -950)], paymentRequests});
 
@@ -67,20 +67,20 @@ describe('a member', () => {
         expect(visibleScreen.queryByRole('button', {name: /^Pay/})).toBeNull();
     });
 
-    it('who paid the restaurant sees the total as owed to them', async () => {
+    test('who paid the restaurant sees the total as owed to them', async () => {
         await openAsMember({paidById: mia.id}, {balances: [buildBalance(jonas, 400)]});
 
         expect(await findLine('You paid the restaurant')).toHaveTextContent(/-€13\.50$/);
         expect(await findLine('Jonas owes you')).toHaveTextContent(/€4\.00/);
     });
 
-    it('sees an estimate before the settlement', async () => {
+    test('sees an estimate before the settlement', async () => {
         await openAsMember({status: 'ordered'});
 
         expect(await findLine('My share so far')).toHaveTextContent(/€9\.50$/);
     });
 
-    it('sees no total while an item is unsent', async () => {
+    test('sees no total while an item is unsent', async () => {
         const {server, store, order} = await openAsMember({status: 'collecting'});
         await setNetworkConnected(server, false);
 
@@ -90,7 +90,7 @@ describe('a member', () => {
         expect(visibleScreen.queryByText('My share so far')).toBeNull();
     });
 
-    it.each<[Partial<Order>, string]>([
+    test.each<[Partial<Order>, string]>([
         [{status: 'cancelled'}, 'This order was cancelled.'],
         [{items: []}, 'You have no dishes in this order.'],
     ])('has nothing to pay for an order with %j', async (fields, expectedMessage) => {
@@ -101,7 +101,7 @@ describe('a member', () => {
 });
 
 describe('the orderer', () => {
-    it('opens the share of another member', async () => {
+    test('opens the share of another member', async () => {
         await openOrderScreen('share');
 
         await pressButton(/Priya/);
@@ -109,7 +109,7 @@ describe('the orderer', () => {
         expect(await findLine('1× Tiramisù')).toHaveTextContent(/€4\.00$/);
     });
 
-    it('requests payment from the members of the order', async () => {
+    test('requests payment from the members of the order', async () => {
         const route = 'POST /groups/:groupId/payment-requests';
         const balances = {balances: [buildBalance(mia, 950), buildBalance(priya, 400)], paymentRequests: []};
         const {server} = await openOrderScreen('share', {items: [miaItem], shares: [buildShare()]}, {balances});
@@ -121,7 +121,7 @@ describe('the orderer', () => {
         expect(server.getRequestBodies(route)).toEqual([{debtorIds: [mia.id]}]);
     });
 
-    it('sees who still has to pay', async () => {
+    test('sees who still has to pay', async () => {
         const paymentRequests = [buildPaymentRequest({amountCents: 950})];
         await openOrderScreen('share', {}, {balances: {balances: [buildBalance(mia, 950)], paymentRequests}});
 
@@ -129,7 +129,7 @@ describe('the orderer', () => {
         expect(await findLine('Priya')).toHaveTextContent(/nothing open/);
     });
 
-    it('is offered to pay the member who paid the restaurant', async () => {
+    test('is offered to pay the member who paid the restaurant', async () => {
         await openOrderScreen(
             'share',
             {paidById: mia.id},
@@ -139,7 +139,7 @@ describe('the orderer', () => {
         expect(await visibleScreen.findByRole('button', {name: 'Pay Mia €4.00'})).toBeEnabled();
     });
 
-    it('reaches the fees before delivery', async () => {
+    test('reaches the fees before delivery', async () => {
         await openOrderScreen('share', {status: 'ordered'});
 
         await pressButton('Edit fees');

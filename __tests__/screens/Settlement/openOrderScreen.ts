@@ -10,7 +10,6 @@ import type {ServerState} from '../../../test/server/ServerState';
 export const PREVIEW_ROUTE = 'POST /orders/:orderId/settlement/preview';
 export const SETTLE_ROUTE = 'POST /orders/:orderId/settlement';
 export const DEBOUNCE_MS = 300;
-export const POLL_INTERVAL_MS = 4100;
 
 export const miaItem = buildOrderItem({arrivedQuantity: 1});
 export const priyaItem = buildOrderItem({userId: priya.id, name: 'Tiramisù', unitPriceCents: 400, arrivedQuantity: 1});

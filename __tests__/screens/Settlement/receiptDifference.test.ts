@@ -1,4 +1,4 @@
-import {fillField, press, pressButton, visibleScreen} from '../../../test/navigation';
+import {fillField, pressButton, pressControl, visibleScreen} from '../../../test/navigation';
 import {fillAndPreview, miaItem, openOrderScreen, priyaItem, SETTLE_ROUTE} from './openOrderScreen';
 
 const TOTAL_LABEL = 'Total paid, including tip';
@@ -7,11 +7,11 @@ const withMissingItem = {items: [miaItem, {...priyaItem, arrivedQuantity: 0}]};
 async function explainDifference() {
     const app = await openOrderScreen('settle');
     await fillField(TOTAL_LABEL, '14.50');
-    await press(visibleScreen.getByRole('radio', {name: 'Explain'}));
+    await pressControl('radio', 'Explain');
     return app;
 }
 
-it('splits a difference by default', async () => {
+test('splits a difference by default', async () => {
     await openOrderScreen('settle');
 
     await fillAndPreview(TOTAL_LABEL, '14.50');
@@ -20,7 +20,7 @@ it('splits a difference by default', async () => {
     expect(visibleScreen.getByRole('radio', {name: 'Split'})).toBeChecked();
 });
 
-it('requires a note to explain a difference', async () => {
+test('requires a note to explain a difference', async () => {
     const {server} = await explainDifference();
 
     await pressButton('Settle €14.50');
@@ -29,7 +29,7 @@ it('requires a note to explain a difference', async () => {
     expect(server.getRequestBodies(SETTLE_ROUTE)).toEqual([]);
 });
 
-it('settles with the explanation', async () => {
+test('settles with the explanation', async () => {
     const {server} = await explainDifference();
 
     await fillAndPreview('Your explanation', ' Bag fee ');
@@ -38,7 +38,7 @@ it('settles with the explanation', async () => {
     expect(server.getRequestBodies(SETTLE_ROUTE)).toMatchObject([{diffMode: 'explain', diffNote: 'Bag fee'}]);
 });
 
-it('explains a difference from missing items unless the orderer chooses otherwise', async () => {
+test('explains a difference from missing items unless the orderer chooses otherwise', async () => {
     const {server} = await openOrderScreen('settle', withMissingItem);
 
     await fillAndPreview(TOTAL_LABEL, '13.50');
@@ -50,17 +50,17 @@ it('explains a difference from missing items unless the orderer chooses otherwis
     ]);
 });
 
-it('keeps a chosen Split when the receipt total is edited', async () => {
+test('keeps a chosen Split when the receipt total is edited', async () => {
     await openOrderScreen('settle', withMissingItem);
     await fillAndPreview(TOTAL_LABEL, '13.50');
 
-    await press(visibleScreen.getByRole('radio', {name: 'Split'}));
+    await pressControl('radio', 'Split');
     await fillAndPreview(TOTAL_LABEL, '14');
 
     expect(visibleScreen.getByRole('radio', {name: 'Split'})).toBeChecked();
 });
 
-it('moves the difference beyond the missing items into the service fee', async () => {
+test('moves the difference beyond the missing items into the service fee', async () => {
     await openOrderScreen('settle', {...withMissingItem, serviceFeeCents: 100});
     await fillAndPreview(TOTAL_LABEL, '15');
 
@@ -70,7 +70,7 @@ it('moves the difference beyond the missing items into the service fee', async (
     expect(visibleScreen.getByText('+€4.00')).toBeOnTheScreen();
 });
 
-it('offers to add a tip that the receipt total omits', async () => {
+test('offers to add a tip that the receipt total omits', async () => {
     await openOrderScreen('settle', {tipCents: 200});
     await fillAndPreview(TOTAL_LABEL, '13.50');
 

@@ -32,7 +32,7 @@ async function openWithReceipt(user?: User, fields: Partial<Order> = {}) {
     return server;
 }
 
-it('attaches a photo from the camera', async () => {
+test('attaches a photo from the camera', async () => {
     await openSettle();
 
     await takePhoto();
@@ -40,7 +40,7 @@ it('attaches a photo from the camera', async () => {
     expect(await visibleScreen.findByText('1 receipt photo')).toBeOnTheScreen();
 });
 
-it('offers the library when the camera is denied', async () => {
+test('offers the library when the camera is denied', async () => {
     const {adapters} = await openSettle();
     const pickImage = jest.spyOn(adapters.imagePicker, 'pickImage').mockResolvedValueOnce({status: 'permissionDenied'});
 
@@ -52,7 +52,7 @@ it('offers the library when the camera is denied', async () => {
     expect(pickImage.mock.calls).toEqual([['camera'], ['library']]);
 });
 
-it('reports a failure of the picker', async () => {
+test('reports a failure of the picker', async () => {
     const {adapters} = await openSettle();
     jest.spyOn(adapters.imagePicker, 'pickImage').mockRejectedValue(new Error('disk full'));
 
@@ -61,7 +61,7 @@ it('reports a failure of the picker', async () => {
     expect(await overlay.findByText(/We couldn’t get that photo/)).toBeOnTheScreen();
 });
 
-it('names the limit instead of taking a sixth photo', async () => {
+test('names the limit instead of taking a sixth photo', async () => {
     await openOrderScreen('settle', {receipts: ['1', '2', '3', '4', '5'].map(id => ({id}))});
 
     await pressButton('Add a receipt photo');
@@ -69,7 +69,7 @@ it('names the limit instead of taking a sixth photo', async () => {
     expect(await overlay.findByText(/up to 5 photos/)).toBeOnTheScreen();
 });
 
-it('shows a member the photo without the orderer’s controls', async () => {
+test('shows a member the photo without the orderer’s controls', async () => {
     await openWithReceipt(mia);
 
     await pressTopBarButton('Receipt photos');
@@ -78,13 +78,13 @@ it('shows a member the photo without the orderer’s controls', async () => {
     expect(visibleScreen.queryByRole('button', {name: /Remove|Add/})).toBeNull();
 });
 
-it('does not offer the photos to a user outside the order', async () => {
+test('does not offer the photos to a user outside the order', async () => {
     await openWithReceipt(priya, {items: [miaItem]});
 
     expect(topBar.queryByRole('button', {name: 'Receipt photos'})).toBeNull();
 });
 
-it('offers a retry when a photo does not load', async () => {
+test('offers a retry when a photo does not load', async () => {
     (await openWithReceipt(mia)).setRouteError(`GET ${RECEIPT_PATH}`, 500, 'internal_error');
 
     await pressTopBarButton('Receipt photos');
@@ -92,7 +92,7 @@ it('offers a retry when a photo does not load', async () => {
     expect(await visibleScreen.findByRole('button', {name: 'Try again'})).toBeOnTheScreen();
 });
 
-it('removes a photo after a confirmation', async () => {
+test('removes a photo after a confirmation', async () => {
     await openWithReceipt();
     await pressTopBarButton('Receipt photos');
 

@@ -1,7 +1,16 @@
 import type {SettlementTerms} from '../../../src/definitions/api';
-import {advanceTimers, setNetworkConnected} from '../../../test/device';
+import {advanceTimers, POLL_INTERVAL_MS, setNetworkConnected} from '../../../test/device';
 import {mia} from '../../../test/factories';
-import {fillField, overlay, press, pressBack, pressButton, topBar, visibleScreen} from '../../../test/navigation';
+import {
+    fillField,
+    overlay,
+    press,
+    pressBack,
+    pressButton,
+    pressControl,
+    topBar,
+    visibleScreen,
+} from '../../../test/navigation';
 import {ProblemError, type RouteRequest} from '../../../test/server/routing';
 import {
     buildPreview,
@@ -9,7 +18,6 @@ import {
     fillAndPreview,
     miaItem,
     openOrderScreen,
-    POLL_INTERVAL_MS,
     PREVIEW_ROUTE,
     priyaItem,
     SETTLE_ROUTE,
@@ -17,19 +25,19 @@ import {
 
 const getSettleButton = () => visibleScreen.getByRole('button', {name: /^Settle/});
 
-it('shows the share of each member from the preview', async () => {
+test('shows the share of each member from the preview', async () => {
     await openOrderScreen('settle');
 
     expect(await visibleScreen.findByText('Priya')).toBeOnTheScreen();
     expect(visibleScreen.getByText('€4.00')).toBeOnTheScreen();
 });
 
-it('settles with the entered fees and the version of the preview', async () => {
+test('settles with the entered fees and the version of the preview', async () => {
     const {server} = await openOrderScreen('settle', {itemsVersion: 7, deliveryFeeCents: 290});
 
     await fillField('Service', '1,1');
     await fillField('Discount', '-2');
-    await press(visibleScreen.getByRole('radio', {name: 'By value'}));
+    await pressControl('radio', 'By value');
     await fillAndPreview('Tip', '4');
     await pressButton('Settle €17.50');
 
@@ -49,7 +57,7 @@ it('settles with the entered fees and the version of the preview', async () => {
     expect(await visibleScreen.findByText('Settled')).toBeOnTheScreen();
 });
 
-it('requests one preview for a run of keystrokes', async () => {
+test('requests one preview for a run of keystrokes', async () => {
     const {server} = await openOrderScreen('settle');
 
     for (const text of ['1', '1,', '1,5']) {
@@ -61,7 +69,7 @@ it('requests one preview for a run of keystrokes', async () => {
     expect(server.getRequestBodies(PREVIEW_ROUTE)).toMatchObject([{tipCents: 0}, {tipCents: 150}]);
 });
 
-it.each([
+test.each([
     ['debounced', 0],
     ['requested', DEBOUNCE_MS],
 ])('does not settle while the preview of an edit is still %s', async (_phase, delayMs) => {
@@ -76,7 +84,7 @@ it.each([
     expect(server.getRequestBodies(SETTLE_ROUTE)).toEqual([]);
 });
 
-it('previews the changed items after a refusal and keeps the entered fees', async () => {
+test('previews the changed items after a refusal and keeps the entered fees', async () => {
     const {server, order} = await openOrderScreen('settle');
     await fillAndPreview('Tip', '4');
     await visibleScreen.findByRole('button', {name: 'Settle €17.50'});
@@ -93,7 +101,7 @@ it('previews the changed items after a refusal and keeps the entered fees', asyn
     expect(await visibleScreen.findByRole('button', {name: 'Settle €13.50'})).toBeEnabled();
 });
 
-it('shows the settled share when the response to the settlement is lost', async () => {
+test('shows the settled share when the response to the settlement is lost', async () => {
     const {server, order} = await openOrderScreen('settle');
     server.setRoute(SETTLE_ROUTE, () => {
         server.updateOrder(order.id, {status: 'settled'});
@@ -105,14 +113,14 @@ it('shows the settled share when the response to the settlement is lost', async 
     expect(await visibleScreen.findByText('Settled')).toBeOnTheScreen();
 });
 
-it('names the members whose unchecked items block the settlement', async () => {
+test('names the members whose unchecked items block the settlement', async () => {
     await openOrderScreen('settle', {items: [miaItem, {...priyaItem, arrivedQuantity: null}]});
 
     expect(visibleScreen.getByText('Not checked yet: Priya')).toBeOnTheScreen();
     expect(getSettleButton()).toBeDisabled();
 });
 
-it('returns from the arrival check with the entered fees', async () => {
+test('returns from the arrival check with the entered fees', async () => {
     const {server, order} = await openOrderScreen('settle', {items: [miaItem, {...priyaItem, arrivedQuantity: null}]});
     await fillAndPreview('Tip', '4');
     await pressButton('Check the dishes');
@@ -124,13 +132,13 @@ it('returns from the arrival check with the entered fees', async () => {
     expect(await visibleScreen.findByRole('button', {name: 'Settle €17.50'})).toBeEnabled();
 });
 
-it('offers to remind the members with unchecked items', async () => {
+test('offers to remind the members with unchecked items', async () => {
     await openOrderScreen('settle', {items: [miaItem, {...priyaItem, arrivedQuantity: null}]});
 
     expect(visibleScreen.getByRole('button', {name: 'Remind Priya Nair'})).toBeEnabled();
 });
 
-it.each([
+test.each([
     ['Tip', '1,234', /Thousands or cents/],
     ['Discount', '13.51', 'The discount is larger than the whole order.'],
 ])('says why %s of %s blocks the settlement', async (label, text, expectedMessage) => {
@@ -142,7 +150,7 @@ it.each([
     expect(getSettleButton()).toBeDisabled();
 });
 
-it('previews an offline edit after reconnecting', async () => {
+test('previews an offline edit after reconnecting', async () => {
     const {server} = await openOrderScreen('settle');
     await setNetworkConnected(server, false);
     await fillAndPreview('Tip', '4');
@@ -154,7 +162,7 @@ it('previews an offline edit after reconnecting', async () => {
     expect(await visibleScreen.findByRole('button', {name: 'Settle €17.50'})).toBeEnabled();
 });
 
-it('asks before discarding entered fees', async () => {
+test('asks before discarding entered fees', async () => {
     await openOrderScreen('settle');
     await fillAndPreview('Tip', '4');
 
@@ -163,7 +171,7 @@ it('asks before discarding entered fees', async () => {
     expect(await overlay.findByRole('button', {name: /Discard/})).toBeOnTheScreen();
 });
 
-it('saves the fees before delivery', async () => {
+test('saves the fees before delivery', async () => {
     const {server} = await openOrderScreen('settle', {status: 'collecting'});
     server.setRoute('PATCH /orders/:orderId', () => undefined);
 
@@ -176,7 +184,7 @@ it('saves the fees before delivery', async () => {
     ]);
 });
 
-it('shows a member their share instead of the form', async () => {
+test('shows a member their share instead of the form', async () => {
     await openOrderScreen('settle', {}, {user: mia});
 
     expect(await topBar.findByText('My share')).toBeOnTheScreen();

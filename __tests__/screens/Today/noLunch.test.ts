@@ -1,4 +1,4 @@
-import {buildOrder, buildPoll, buildToday, GROUP_ID, jonas} from '../../../test/factories';
+import {buildOrder, buildPoll, buildToday, formerGroup, jonas} from '../../../test/factories';
 import {pressButton, pressTopBarButton, topBar, visibleScreen} from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
 import {publishToday, renderToday} from '../../../test/renderToday';
@@ -131,15 +131,7 @@ test('the top bar opens the group switcher', async () => {
 
 test('a former member is led to the Ledger', async () => {
     const server = new InMemoryServer();
-    const group = {
-        id: GROUP_ID,
-        name: 'Studio Nord',
-        memberCount: 2,
-        status: 'removed',
-        role: null,
-        hasOpenAmounts: true,
-    };
-    server.setRoute('GET /groups', () => [group]);
+    server.setRoute('GET /groups', () => [formerGroup]);
     await renderApp({server});
     await visibleScreen.findByText('You’re no longer in Studio Nord');
 

@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {advanceTimers, setNetworkConnected} from '../../../test/device';
 import {buildOrder, buildOrderItem, buildPoll, buildPollOption, jonas, mia} from '../../../test/factories';
-import {press, pressButton, pressOverlayButton, visibleScreen} from '../../../test/navigation';
+import {pressButton, pressControl, pressOverlayButton, visibleScreen} from '../../../test/navigation';
 import {renderToday, sushiBar} from '../../../test/renderToday';
 
 const poll = buildPoll({options: [buildPollOption({restaurant: sushiBar, voterIds: [mia.id], volunteerId: mia.id})]});
@@ -18,7 +18,7 @@ const restoredFields = {
 };
 
 async function toggleOptOut() {
-    await press(await visibleScreen.findByRole('switch', {name: 'Not joining today'}));
+    await pressControl('switch', 'Not joining today');
     await advanceTimers(100);
 }
 

@@ -1,5 +1,6 @@
 import {setNetworkConnected} from '../../../test/device';
 import {buildOrder, buildOrderItem, buildShare, jonas, mia, priya, START_TIME} from '../../../test/factories';
+import {buildBalance, buildPaymentRequest} from '../../../test/ledgerFactories';
 import {pressButton, visibleScreen} from '../../../test/navigation';
 import {renderToday} from '../../../test/renderToday';
 
@@ -122,12 +123,7 @@ test.each(['member', 'non-participant'])('a %s claims an order without an ordere
 
 describe('after settlement', () => {
     function renderSettledOrder(user, counterpart, amountCents, paymentRequests = []) {
-        const balance = {
-            userId: counterpart.id,
-            displayName: counterpart.displayName,
-            amountCents,
-            updatedAt: START_TIME,
-        };
+        const balance = buildBalance(counterpart, amountCents);
         return renderOrder(
             {status: 'settled'},
             {user, serverState: {balances: {balances: [balance], paymentRequests}}},
@@ -141,13 +137,7 @@ describe('after settlement', () => {
     });
 
     test('a debt that is marked as paid is not offered for payment', async () => {
-        const request = {
-            id: 'request-id',
-            creditorId: jonas.id,
-            debtorId: mia.id,
-            amountCents: 600,
-            status: 'marked_paid',
-        };
+        const request = buildPaymentRequest({status: 'marked_paid'});
         await renderSettledOrder(mia, jonas, -600, [request]);
 
         expect(await visibleScreen.findByRole('button', {name: 'View my share'})).toBeOnTheScreen();

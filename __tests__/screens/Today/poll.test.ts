@@ -1,6 +1,13 @@
 import {advanceTimers, setNetworkConnected} from '../../../test/device';
 import {buildOrder, buildPoll, buildPollOption, jonas, mia, priya} from '../../../test/factories';
-import {press, pressButton, pressOverlayButton, TABLET_WIDTH, topBar, visibleScreen} from '../../../test/navigation';
+import {
+    pressButton,
+    pressControl,
+    pressOverlayButton,
+    TABLET_WIDTH,
+    topBar,
+    visibleScreen,
+} from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
 import {advanceSeconds, publishToday, renderToday, sushiBar} from '../../../test/renderToday';
 
@@ -8,14 +15,10 @@ const pizzaOption = buildPollOption({voterIds: [jonas.id], volunteerId: jonas.id
 const sushiOption = buildPollOption({restaurant: sushiBar});
 const poll = buildPoll({options: [pizzaOption, sushiOption]});
 
-async function pressOption(name) {
-    await press(await visibleScreen.findByRole('checkbox', {name}));
-}
-
 test('one press on a row votes', async () => {
     const {server} = await renderToday({poll});
 
-    await pressOption(/Sushi Kaito/);
+    await pressControl('checkbox', /Sushi Kaito/);
     await advanceTimers(100);
 
     expect(visibleScreen.getByRole('checkbox', {name: 'Sushi Kaito, 1 vote. No orderer yet'})).toBeChecked();
@@ -40,7 +43,7 @@ test('a member whose choice has no orderer volunteers with the pinned button', a
     const {server} = await renderToday({poll});
     const addVolunteer = jest.fn();
     server.setRoute('PUT /poll-options/:optionId/volunteer', ({params}) => addVolunteer(params.optionId));
-    await pressOption(/Sushi Kaito/);
+    await pressControl('checkbox', /Sushi Kaito/);
 
     await pressButton('I’ll order from Sushi Kaito');
     await advanceTimers(100);
@@ -62,7 +65,7 @@ test('an admin closes a complete poll with the pinned button', async () => {
 
 test('Today moves from the poll to the order that the member voted for', async () => {
     const {server} = await renderToday({poll});
-    await pressOption(/Sushi Kaito/);
+    await pressControl('checkbox', /Sushi Kaito/);
     await advanceTimers(100);
     const orders = [buildOrder({pollId: poll.id}), buildOrder({pollId: poll.id, restaurant: sushiBar})];
 
@@ -76,7 +79,7 @@ test('the switcher holds an open poll beside an order', async () => {
     await renderToday({poll, orders: [buildOrder()]});
     expect(await visibleScreen.findByRole('radio', {name: 'Poll'})).toBeChecked();
 
-    await press(visibleScreen.getByRole('radio', {name: 'Pizzeria Lucia'}));
+    await pressControl('radio', 'Pizzeria Lucia');
 
     expect(visibleScreen.getByRole('button', {name: 'Add dishes'})).toBeOnTheScreen();
 });
@@ -85,7 +88,7 @@ test('an offline vote is marked until it is sent', async () => {
     const {server} = await renderToday({poll});
     await setNetworkConnected(server, false);
 
-    await pressOption(/Sushi Kaito/);
+    await pressControl('checkbox', /Sushi Kaito/);
     expect(visibleScreen.getByText('Not sent yet')).toBeOnTheScreen();
     expect(visibleScreen.getByText('Reconnect before 11:30 and it sends itself.')).toBeOnTheScreen();
 
@@ -97,7 +100,7 @@ test('an offline vote is marked until it is sent', async () => {
 test('an offline vote is still shown after a restart without a connection', async () => {
     const app = await renderToday({poll});
     await setNetworkConnected(app.server, false);
-    await pressOption(/Sushi Kaito/);
+    await pressControl('checkbox', /Sushi Kaito/);
 
     await renderApp({...app, user: null});
 

@@ -61,7 +61,7 @@ describe.each(STATES)('with %s', (_state, fields, countdownCaption) => {
         expect(onScreenRender).not.toHaveBeenCalled();
     });
 
-    test('a countdown tick renders only the countdown', async () => {
+    test('a countdown update renders only the countdown', async () => {
         const server = await renderProfiledToday(fields);
 
         await advanceSeconds(server, 20);

@@ -1,5 +1,5 @@
 import {buildOrder, buildOrderItem, jonas, mia, priya} from '../../../test/factories';
-import {press, TABLET_WIDTH, topBar, visibleScreen} from '../../../test/navigation';
+import {pressControl, TABLET_WIDTH, topBar, visibleScreen} from '../../../test/navigation';
 import {publishToday, renderToday, sushiBar} from '../../../test/renderToday';
 
 const pizzaOrder = buildOrder();
@@ -15,7 +15,7 @@ test('the switcher opens on the order with the member’s items', async () => {
 
 test('the selection survives a change of Today', async () => {
     const {server} = await renderToday({orders});
-    await press(await visibleScreen.findByRole('radio', {name: 'Pizzeria Lucia'}));
+    await pressControl('radio', 'Pizzeria Lucia');
 
     await publishToday(server, {orders: [{...pizzaOrder, items: [buildOrderItem({userId: priya.id})]}, sushiOrder]});
 
@@ -70,7 +70,7 @@ test('the second column of a tablet follows the switcher', async () => {
     await renderToday({orders}, {windowWidth: TABLET_WIDTH});
     expect(await visibleScreen.findByText('Maki')).toBeOnTheScreen();
 
-    await press(visibleScreen.getByRole('radio', {name: 'Pizzeria Lucia'}));
+    await pressControl('radio', 'Pizzeria Lucia');
 
     expect(await visibleScreen.findByText('Tiramisù')).toBeOnTheScreen();
     expect(visibleScreen.queryByText('Maki')).toBeNull();

@@ -3,9 +3,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createAppStore} from '../../../src/store/createAppStore';
 import {advanceTimers, setNetworkConnected} from '../../../test/device';
 import {buildOrder, buildOrderItem, buildToday, GROUP_ID, mia, pizzeria} from '../../../test/factories';
+import {buildContent, publishFeed} from '../../../test/feedFactories';
 import {InMemoryServer} from '../../../test/server/InMemoryServer';
 import {startStore} from '../../../test/startStore';
-import {buildContent, publishFeed} from './feedFactories';
 
 const order = buildOrder();
 const orderData = {orderId: order.id, restaurantId: pizzeria.id};

@@ -1,9 +1,9 @@
 import {signOut} from '../../../src/services/session/session';
 import {advanceTimers, setNetworkConnected} from '../../../test/device';
 import {createFakeAdapters} from '../../../test/fakeAdapters';
+import {buildContent, publishFeed} from '../../../test/feedFactories';
 import {InMemoryServer} from '../../../test/server/InMemoryServer';
 import {startStore} from '../../../test/startStore';
-import {buildContent, publishFeed} from './feedFactories';
 
 const TOKEN_PATH = '/me/device-tokens/a1b2';
 const notifications = [buildContent(), buildContent({dueAt: '2027-01-12T10:20:00Z'})];

@@ -2,9 +2,9 @@ import {addVote} from '../../../src/services/outbox/operations';
 import {signOut} from '../../../src/services/session/session';
 import {advanceTimers, setAppState, setNetworkConnected} from '../../../test/device';
 import {buildPoll, buildToday, GROUP_ID} from '../../../test/factories';
+import {buildContent, publishFeed} from '../../../test/feedFactories';
 import {InMemoryServer} from '../../../test/server/InMemoryServer';
 import {startStore} from '../../../test/startStore';
-import {buildContent, publishFeed} from './feedFactories';
 
 const poll = buildPoll();
 const pollStart = buildContent();

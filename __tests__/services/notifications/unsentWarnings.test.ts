@@ -1,9 +1,9 @@
 import {addItem} from '../../../src/services/outbox/operations';
 import {advanceTimers, setNetworkConnected} from '../../../test/device';
 import {buildOrder, buildOrderItem, buildToday} from '../../../test/factories';
+import {buildContent, publishFeed} from '../../../test/feedFactories';
 import {InMemoryServer} from '../../../test/server/InMemoryServer';
 import {startStore} from '../../../test/startStore';
-import {buildContent, publishFeed} from './feedFactories';
 
 const WARNING_TIME = '2027-01-12T10:40:00Z';
 const order = buildOrder({deadline: '2027-01-12T10:50:00Z'});

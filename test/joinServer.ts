@@ -1,11 +1,10 @@
-import type {GroupSummary} from '../../../src/definitions/api';
-import {buildGroup, buildToday, GROUP_ID} from '../../../test/factories';
-import {InMemoryServer} from '../../../test/server/InMemoryServer';
-import {ProblemError, requireFound} from '../../../test/server/routing';
+import type {GroupSummary, InviteInput} from '../src/definitions/api';
+import {buildGroup, buildGroupSummary, buildToday} from './factories';
+import {InMemoryServer} from './server/InMemoryServer';
+import {ProblemError, requireFound, type RouteRequest} from './server/routing';
 
 export const {inviteToken, inviteUrl} = buildGroup();
 export const CLUB_ID = 'friday-club';
-export const POLL_INTERVAL_MS = 4000;
 
 type Status = GroupSummary['status'];
 
@@ -17,9 +16,8 @@ export function createJoinServer({
     studioStatus = null,
     clubStatus = null,
 }: {studioStatus?: Status; clubStatus?: Status} = {}) {
-    const defaults = {role: 'member', hasOpenAmounts: false} as const;
-    const studio: GroupSummary = {...defaults, id: GROUP_ID, name: 'Studio Nord', memberCount: 3, status: studioStatus};
-    const club: GroupSummary = {...defaults, id: CLUB_ID, name: 'Friday club', memberCount: 3, status: clubStatus};
+    const studio = buildGroupSummary({status: studioStatus});
+    const club = buildGroupSummary({id: CLUB_ID, name: 'Friday club', status: clubStatus});
     const setClubStatus = (status: Status) => Object.assign(club, {status});
     const server = new InMemoryServer();
 
@@ -29,7 +27,7 @@ export function createJoinServer({
         const group = requireFound([studio, club].find(({id, status}) => id === params.groupId && status === 'active'));
         return buildToday({groupId: group.id, groupName: group.name});
     });
-    server.setRoute('POST /groups/invite-preview', ({body}) => {
+    server.setRoute('POST /groups/invite-preview', ({body}: RouteRequest<InviteInput>) => {
         if (body.inviteToken !== inviteToken) {
             throw new ProblemError(404, 'invite_invalid');
         }

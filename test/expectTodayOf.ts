@@ -1,6 +1,6 @@
 import {waitFor} from '@testing-library/react-native';
 
-import {topBar} from '../../../test/navigation';
+import {topBar} from './navigation';
 
 export async function expectTodayOf(groupName: string): Promise<void> {
     await waitFor(() => {

@@ -1,11 +1,8 @@
-import type {Balance, MemberProfile, PaymentDetails, PaymentRequest} from '../../../src/definitions/api';
-import {advanceTimers} from '../../../test/device';
-import {paymentDetails} from '../../../test/ledgerFactories';
-import {renderApp} from '../../../test/renderApp';
-import {InMemoryServer} from '../../../test/server/InMemoryServer';
-import {requireFound} from '../../../test/server/routing';
-
-const POLL_INTERVAL_MS = 4100;
+import type {Balance, MemberProfile, PaymentDetails, PaymentRequest} from '../src/definitions/api';
+import {paymentDetails} from './ledgerFactories';
+import {renderApp} from './renderApp';
+import {InMemoryServer} from './server/InMemoryServer';
+import {requireFound} from './server/routing';
 
 export function setProfileRoute(server: InMemoryServer, details: PaymentDetails | null) {
     server.setRoute('GET /groups/:groupId/members/:userId', ({params}): MemberProfile => {
@@ -29,8 +26,4 @@ export function setLedger(server: InMemoryServer, balances: Balance[], paymentRe
 /** Opens Mia's Ledger. */
 export function openLedger(balances: Balance[], paymentRequests: PaymentRequest[] = []) {
     return renderApp({server: createLedgerServer(balances, paymentRequests), link: '/ledger'});
-}
-
-export function waitForPoll() {
-    return advanceTimers(POLL_INTERVAL_MS);
 }

@@ -2,8 +2,8 @@ import {advanceTimers, setNetworkConnected} from '../../../test/device';
 import {buildOrder, buildPoll, buildPollOption, jonas, mia, priya} from '../../../test/factories';
 import {
     overlay,
-    press,
     pressButton,
+    pressControl,
     pressOverlayButton,
     pressTopBarButton,
     topBar,
@@ -29,7 +29,7 @@ async function renderPoll(fields, user = mia) {
 }
 
 async function pressOption(name) {
-    await press(await visibleScreen.findByRole('checkbox', {name}));
+    await pressControl('checkbox', name);
     await advanceTimers(100);
 }
 
@@ -152,7 +152,7 @@ test('an admin extends the poll', async () => {
 
     await pressTopBarButton('Manage poll');
     await pressOverlayButton('Extend the poll');
-    await press(await visibleScreen.findByRole('radio', {name: '+15 min'}));
+    await pressControl('radio', '+15 min');
     await pressButton('Save');
 
     expect(await topBar.findByText('Closes at 11:45')).toBeOnTheScreen();

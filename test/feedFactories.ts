@@ -2,9 +2,9 @@ import {randomUUID} from 'node:crypto';
 
 import {act} from '@testing-library/react-native';
 
-import type {NotificationContent, NotificationFeed} from '../../../src/definitions/api';
-import {GROUP_ID, START_TIME} from '../../../test/factories';
-import type {startStore} from '../../../test/startStore';
+import type {NotificationContent, NotificationFeed} from '../src/definitions/api';
+import {GROUP_ID, START_TIME} from './factories';
+import type {startStore} from './startStore';
 
 export function buildContent({data, ...fields}: Partial<NotificationContent> = {}): NotificationContent {
     return {
