@@ -13,11 +13,22 @@ from noonish.errors import ApiError, ErrorCode
 from noonish.groups.access import GroupContext, lock_user_groups
 from noonish.groups.memberships import find_membership, get_admin_ids
 from noonish.groups.models import DayOptOut, Membership, MembershipStatus, Role
+from noonish.ledger.entries import mark_ledger_changed
 from noonish.ledger.models import LedgerEntry, PaymentRequest
 from noonish.localization import Locale
 from noonish.members.service import end_membership
 from noonish.notifications.models import DeviceToken, Notification
-from noonish.orders.models import Order, OrderHandover, OrderItem, OrderItemChange, OrderMessage, OrderReceipt
+from noonish.orders.access import list_orders_by_status
+from noonish.orders.models import (
+    UNSETTLED_STATUSES,
+    Order,
+    OrderHandover,
+    OrderItem,
+    OrderItemChange,
+    OrderMessage,
+    OrderReceipt,
+)
+from noonish.orders.own_items import remove_user_items
 from noonish.outbox.models import AcceptedOperation
 from noonish.polls.models import PollOption, Vote
 from noonish.reports.models import Report
@@ -29,9 +40,10 @@ OWNER_COLUMNS = (
     AcceptedOperation.user_id,
     AuthSession.user_id,
     DayOptOut.user_id,
-    DeviceToken.user_id,
     Membership.user_id,
+    # In the lock order of dispatch_notifications.
     Notification.user_id,
+    DeviceToken.user_id,
     OrderHandover.offered_by_id,
     OrderHandover.recipient_id,
     OrderItemChange.user_id,
@@ -50,9 +62,11 @@ async def delete_account(session: AsyncSession, user: User, now: datetime) -> No
     groups = await lock_user_groups(session, user.id)
     await _require_no_blockers(session, user.id, now)
     for group in groups:
-        await _leave_group(GroupContext(session, group, now, user.id), user.id)
+        context = GroupContext(session, group, now, user.id)
+        await _leave_group(context, user.id)
+        await _leave_unsettled_orders(context, user.id)
         # The other members' ledger entries contain the name and the notes.
-        group.ledger_revision = group.revision
+        mark_ledger_changed(context)
     await _erase_records(session, user)
     await _anonymize_user(session, user.id)
 
@@ -71,6 +85,15 @@ async def _leave_group(context: GroupContext, user_id: UUID) -> None:
         await end_membership(context, membership)
         if not await get_admin_ids(context):
             await _promote_earliest_member(context)
+
+
+async def _leave_unsettled_orders(context: GroupContext, user_id: UUID) -> None:
+    """Remove the user from the orders that did not block the deletion, so that settling writes no entry for them."""
+    for order in await list_orders_by_status(context, UNSETTLED_STATUSES):
+        if user_id in order.member_ids:
+            remove_user_items(order, user_id)
+        if order.paid_by_id == user_id:
+            order.paid_by_id = None
 
 
 async def _promote_earliest_member(context: GroupContext) -> None:
@@ -92,8 +115,9 @@ async def _erase_records(session: AsyncSession, user: User) -> None:
     is_own_entry = or_(LedgerEntry.debtor_id == user.id, LedgerEntry.creditor_id == user.id)
     other_opt_outs = func.array_remove(Order.opted_out_user_ids, user.id)
     for statement in (
-        *(delete(column.class_).where(column == user.id) for column in OWNER_COLUMNS),
+        # First, because it waits for a concurrent sign-in, whose session is then deleted too.
         delete(VerificationCode).where(is_own_code),
+        *(delete(column.class_).where(column == user.id) for column in OWNER_COLUMNS),
         update(LedgerEntry).where(is_own_entry, LedgerEntry.note.is_not(None)).values(note=None),
         update(Order).filter_by(orderer_id=user.id).values(diff_note=None),
         update(Order).where(Order.opted_out_user_ids.contains([user.id])).values(opted_out_user_ids=other_opt_outs),
