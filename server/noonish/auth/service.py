@@ -58,6 +58,8 @@ async def revoke_session(services: Services, session: AsyncSession, refresh_toke
 
 
 async def change_email(services: Services, session: AsyncSession, user: User, verification: CodeVerification) -> None:
+    if verification.email == user.email:
+        return  # A repeated request succeeds.
     await consume_code(services, session, verification.email, get_email_change_purpose(user.id), verification.code)
     # Checked after the code, so that only the address's owner learns that it has an account.
     if await session.scalar(select(exists().where(User.email == verification.email, User.id != user.id))):

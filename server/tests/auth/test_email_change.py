@@ -40,6 +40,13 @@ async def test_balances_are_kept(office, sign_in):
     assert await office.get_balances(await sign_in(NEW_EMAIL)) == {office.ben.id: 800}
 
 
+async def test_repeated_request_succeeds(anna):
+    body = {"email": NEW_EMAIL, "code": await request_change_code(anna)}
+    await anna.put("/me/email", body)
+
+    assert (await anna.put("/me/email", body))["email"] == NEW_EMAIL
+
+
 async def test_wrong_code_keeps_the_address(anna):
     code = await request_change_code(anna)
 
