@@ -18,6 +18,16 @@ def _validate_web_build(directory: Path) -> Path:
     return directory
 
 
+def _require_ascii(text: str) -> str:
+    if not text.isascii():
+        raise ValueError("smtplib supports only ASCII characters in credentials")
+    return text
+
+
+def _require_ascii_secret(secret: SecretStr) -> SecretStr:
+    return SecretStr(_require_ascii(secret.get_secret_value()))
+
+
 CommaSeparated = BeforeValidator(_split_commas)
 Sha256Fingerprint = Annotated[str, StringConstraints(to_upper=True, pattern=r"^[0-9A-Fa-f]{2}(:[0-9A-Fa-f]{2}){31}$")]
 
@@ -34,8 +44,8 @@ class Settings(DatabaseSettings):
     smtp_host: str
     smtp_port: int = 587
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
-    smtp_username: str | None = None
-    smtp_password: SecretStr = SecretStr("")
+    smtp_username: Annotated[str, AfterValidator(_require_ascii)] | None = None
+    smtp_password: Annotated[SecretStr, AfterValidator(_require_ascii_secret)] = SecretStr("")
     mail_from: str
     push_relay_url: HttpUrl | None = None
     ios_bundle_id: str = "app.noonish"

@@ -42,6 +42,11 @@ def test_serve_names_an_invalid_setting(name):
     assert get_refusal("serve", **{name: "*"}).startswith(f"{name}:")
 
 
+@pytest.mark.parametrize("name", ["SMTP_USERNAME", "SMTP_PASSWORD"])
+def test_serve_refuses_smtp_credentials_that_are_not_ascii(name):
+    assert get_refusal("serve", **{name: "büro"}).startswith(f"{name}:")
+
+
 def test_serve_refuses_an_unmigrated_database(empty_database_url):
     assert "run `noonish migrate`" in get_refusal("serve", DATABASE_URL=empty_database_url)
 
