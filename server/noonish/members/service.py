@@ -56,9 +56,9 @@ async def end_membership(context: GroupContext, membership: Membership) -> None:
 
 async def _remove_member(context: MemberContext, membership: Membership) -> None:
     """Removing a user who has already left succeeds, and also makes their return depend on an approval."""
-    if membership.status != MembershipStatus.REMOVED:
-        await require_active_member(context, membership.user_id)
-        await end_membership(context, membership)
+    if membership.joined_at is None:
+        raise ApiError(ErrorCode.MEMBER_INACTIVE, f"user {membership.user_id} has never been an active member")
+    await end_membership(context, membership)
     membership.removed_by_admin = membership.user_id != context.actor_id
 
 

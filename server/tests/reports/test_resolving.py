@@ -2,7 +2,7 @@ import pytest
 
 from noonish.cleanup import delete_expired_rows
 from tests.support.api_client import expect_error
-from tests.support.members import get_member_values, leave_group
+from tests.support.members import get_member_values, leave_group, update_member
 from tests.support.reports import create_report, list_reports, resolve_report
 
 
@@ -95,6 +95,15 @@ async def test_repeated_removal_does_not_remove_a_readmitted_member(office):
     await resolve_report(office.anna, report, "member_removed")
 
     assert (await get_member_values(office, "status"))["ben"] == "active"
+
+
+async def test_removal_ends_the_join_request_of_a_reported_former_member(office, message_id):
+    await update_member(office, office.ben, status="removed")
+    await office.add_member(office.ben)
+
+    await report_and_resolve(office, "message", message_id, "member_removed")
+
+    assert list(await get_member_values(office, "status")) == ["anna", "cara"]
 
 
 async def test_second_resolution_is_refused(office, message_id):
