@@ -1,6 +1,7 @@
 """Download of a menu from a public address."""
 
 import asyncio
+import ssl
 import zlib
 from contextlib import aclosing
 from dataclasses import dataclass, field
@@ -54,7 +55,8 @@ class MenuFetcher:
                     if not response.has_redirect_location:
                         return Download(url, await _read_content(response))
                     url = parse_url(response.headers["Location"], url)
-        except (httpx.HTTPError, zlib.error) as error:
+        # httpx converts an SSLError only during the handshake.
+        except (httpx.HTTPError, ssl.SSLError, zlib.error) as error:
             raise ApiError(ErrorCode.MENU_UNREACHABLE, f"download from {url.host} failed") from error
         raise ApiError(ErrorCode.MENU_TOO_MANY_REDIRECTS, f"redirect count exceeds the limit of {MAX_REDIRECT_COUNT}")
 
@@ -73,19 +75,19 @@ async def _read_content(response: httpx.Response) -> bytes:
     if not response.is_success:
         raise ApiError(ErrorCode.MENU_UNREACHABLE, f"the website responded with status {response.status_code}")
     if (declared_length := response.headers.get("Content-Length", "")).isdecimal():
-        require_size_within_limit(int(declared_length))
+        _require_size_within_limit(int(declared_length))
     content = bytearray()
     async for chunk in response.aiter_raw():
         content += chunk
-        require_size_within_limit(len(content))
+        _require_size_within_limit(len(content))
     if response.headers.get("Content-Encoding") != "gzip":
         return bytes(content)
     # Static hosts send precompressed files regardless of Accept-Encoding, and httpx decompresses without a limit.
     decompressed = await asyncio.to_thread(zlib.decompressobj(wbits=31).decompress, content, MAX_UPLOAD_BYTES + 1)
-    require_size_within_limit(len(decompressed))
+    _require_size_within_limit(len(decompressed))
     return decompressed
 
 
-def require_size_within_limit(byte_count: int) -> None:
+def _require_size_within_limit(byte_count: int) -> None:
     if byte_count > MAX_UPLOAD_BYTES:
         raise ApiError(ErrorCode.PAYLOAD_TOO_LARGE, f"menu size exceeds the limit of {MAX_UPLOAD_BYTES} bytes")

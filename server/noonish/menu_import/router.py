@@ -13,7 +13,7 @@ from noonish.rate_limits import RateLimit
 
 router = APIRouter(tags=["restaurants"])
 
-IMPORT_RATE_LIMIT = RateLimit("menu imports per user", 30, timedelta(hours=1))
+IMPORTS_PER_USER = RateLimit("menu_imports_per_user", 30, timedelta(hours=1))
 
 
 async def get_menu_importer(request: Request) -> MenuImporter:
@@ -34,7 +34,7 @@ async def import_menu(
     user_id = user.id
     # Returns the database connection to the pool for the duration of the import.
     await session.commit()
-    await IMPORT_RATE_LIMIT.record_hit(services, user_id)
+    await IMPORTS_PER_USER.record_hit(services, user_id)
     if url and not photo:
         return await importer.import_website(url.strip())
     if photo and not url:

@@ -10,7 +10,7 @@ from fastapi import UploadFile
 from noonish.errors import ApiError, ErrorCode
 from noonish.menu_import.addresses import parse_url
 from noonish.menu_import.extraction import is_image
-from noonish.menu_import.fetcher import Download, MenuFetcher, require_size_within_limit
+from noonish.menu_import.fetcher import Download, MenuFetcher
 from noonish.menu_import.results import ExtractionResult
 from noonish.menu_import.schemas import ImportedMenu
 from noonish.menu_import.worker import read_document_in_worker
@@ -31,7 +31,6 @@ class MenuImporter:
 
     async def import_photo(self, photo: UploadFile) -> ImportedMenu:
         async with self._limit_import():
-            require_size_within_limit(photo.size or 0)
             content = await photo.read()
             if not is_image(content):
                 raise ApiError(ErrorCode.IMAGE_INVALID, "photo is not a JPEG, PNG or WebP image")

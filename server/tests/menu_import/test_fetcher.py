@@ -1,4 +1,5 @@
 import gzip
+import ssl
 
 import pytest
 
@@ -99,6 +100,17 @@ async def test_sixth_redirect_is_refused(internet):
 async def test_missing_host_or_page_is_unreachable(internet, address):
     with pytest.raises(ApiError, match="menu_unreachable"):
         await fetch_content(internet, address)
+
+
+async def test_tls_error_after_the_handshake_is_unreachable(internet):
+    async def stream_page():
+        yield b"menu"
+        raise ssl.SSLError
+
+    internet.add_response("/", stream_page())
+
+    with pytest.raises(ApiError, match="menu_unreachable"):
+        await fetch_content(internet)
 
 
 async def test_declared_oversized_response_is_refused(internet):

@@ -7,7 +7,7 @@ import pytest
 from PIL import Image
 
 from noonish.limits import MAX_UPLOAD_BYTES
-from noonish.menu_import.router import IMPORT_RATE_LIMIT, get_menu_importer
+from noonish.menu_import.router import IMPORTS_PER_USER, get_menu_importer
 from noonish.menu_import.service import MenuImporter
 from noonish.menu_import.worker import read_document_in_worker
 from tests.menu_import.documents import TWO_COLUMN_PRICES, TWO_COLUMN_TEXTS, build_pdf, draw_flyer, encode_image
@@ -139,7 +139,7 @@ async def test_import_requires_sign_in(anonymous):
 
 async def test_31st_import_in_an_hour_is_refused(user, services):
     for _ in range(30):
-        await IMPORT_RATE_LIMIT.record_hit(services, user.id)
+        await IMPORTS_PER_USER.record_hit(services, user.id)
 
     with expect_error("rate_limited"):
         await import_website(user)

@@ -48,12 +48,12 @@ def build_rows(elements: list[Element]) -> list[Row]:
     rows.sort(key=lambda row: row.lead.center_y)
     prices = [price for row in rows for price in row.prices]
     for row in rows:
-        _remove_stray_prices(row, prices)
+        _remove_unaligned_prices(row, prices)
     _link_adjacent_rows(rows)
     return rows
 
 
-def _remove_stray_prices(row: Row, all_prices: list[Element]) -> None:
+def _remove_unaligned_prices(row: Row, all_prices: list[Element]) -> None:
     """Remove what precedes a row's last price without being in a price column, such as the allergen marks `2,17`."""
     if row.has_text and row.elements[0].kind is row.elements[-1].kind is Kind.PRICE:
         del row.elements[0]
@@ -95,7 +95,7 @@ def _continues_row(row: Row, element: Element, elements: list[Element]) -> bool:
     texts = [other.box for other in elements if other.kind is Kind.TEXT and other.box.left > last_box.right]
     if row.prices and any(text.left < box.left - box.height and text.is_within_lines(box, 2.5) for text in texts):
         return False
-    return not any(_stands_under(element, text) for text in texts)
+    return not any(_is_aligned_below(element, text) for text in texts)
 
 
 def _is_description_cell(text: TextBox, name: TextBox, prices: list[TextBox]) -> bool:
@@ -110,7 +110,7 @@ def _is_description_cell(text: TextBox, name: TextBox, prices: list[TextBox]) ->
     return (is_level or name.is_more_prominent(text)) and not has_price_column
 
 
-def _stands_under(element: Element, text: TextBox) -> bool:
+def _is_aligned_below(element: Element, text: TextBox) -> bool:
     """Whether a price or label is aligned under text, as the last line of a dish in text's column."""
     box = element.box
     is_aligned = min(abs(text.left - box.left), abs(text.center_x - box.center_x)) < box.height

@@ -35,10 +35,10 @@ def find_level_lines(gray: MatLike) -> list[TextLine]:
     """Find the lines of gray after making them horizontal. They may still be upside down."""
     lines = find_lines(gray)
     if 2 * _count_long_line_glyphs(lines) < sum(len(line.glyphs) for line in lines):
-        turned = cv2.rotate(gray, cv2.ROTATE_90_CLOCKWISE)
-        turned_lines = find_lines(turned)
-        if _count_long_line_glyphs(turned_lines) > _count_long_line_glyphs(lines):
-            gray, lines = turned, turned_lines
+        rotated = cv2.rotate(gray, cv2.ROTATE_90_CLOCKWISE)
+        rotated_lines = find_lines(rotated)
+        if _count_long_line_glyphs(rotated_lines) > _count_long_line_glyphs(lines):
+            gray, lines = rotated, rotated_lines
     top_slope, bottom_slope = _fit_slopes([line for line in lines if line.is_long], gray.shape[0])
     if max(abs(top_slope), abs(bottom_slope)) < _MIN_SLOPE:
         return lines
@@ -75,12 +75,12 @@ def _fit_median_slope(x_values: MatLike, y_values: MatLike) -> float:
 
 def _warp_level(gray: MatLike, top_slope: float, bottom_slope: float) -> MatLike:
     height, width = gray.shape
-    half_width, lean = width / 2, height * (top_slope + bottom_slope) / 4
+    half_width, shear = width / 2, height * (top_slope + bottom_slope) / 4
     source = [
-        (lean, -top_slope * half_width),
-        (width + lean, top_slope * half_width),
-        (width - lean, height + bottom_slope * half_width),
-        (-lean, height - bottom_slope * half_width),
+        (shear, -top_slope * half_width),
+        (width + shear, top_slope * half_width),
+        (width - shear, height + bottom_slope * half_width),
+        (-shear, height - bottom_slope * half_width),
     ]
     margin = round(min(max(abs(top_slope), abs(bottom_slope)), 0.3) * max(width, height) / 2)
     target = np.array([(0, 0), (width, 0), (width, height), (0, height)], np.float32) + margin

@@ -1,4 +1,4 @@
-"""Detection of text lines, so that columns, pictures and dot leaders never reach Tesseract."""
+"""Detection of text lines, so that columns, pictures and dot leaders never margin Tesseract."""
 
 from collections import defaultdict
 from dataclasses import dataclass
@@ -96,8 +96,8 @@ def _link_glyphs(glyphs: list[Glyph], layer: MatLike) -> list[TextLine]:
     """Group glyphs whose middle bands touch when widened by _LINK_DISTANCE times their height."""
     bands = np.zeros(layer.shape, np.uint8)
     for glyph in glyphs:
-        reach, inset = round(_LINK_DISTANCE * glyph.height), round(0.3 * glyph.height)
-        bands[glyph.top + inset : glyph.bottom - inset, max(glyph.left - reach, 0) : glyph.right + reach] = 1
+        margin, inset = round(_LINK_DISTANCE * glyph.height), round(0.3 * glyph.height)
+        bands[glyph.top + inset : glyph.bottom - inset, max(glyph.left - margin, 0) : glyph.right + margin] = 1
     labels = cv2.connectedComponents(bands)[1]
     groups: defaultdict[int, list[Glyph]] = defaultdict(list)
     for glyph in sorted(glyphs, key=lambda glyph: glyph.left):

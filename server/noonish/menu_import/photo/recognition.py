@@ -49,9 +49,9 @@ def _find_upright_lines(image: Image.Image) -> tuple[list[TextLine], Reading]:
     sample = _read_sample(lines)
     if sample.confidence >= _MIN_UPRIGHT_CONFIDENCE:
         return lines, sample
-    turned_lines = find_level_lines(cv2.rotate(gray, cv2.ROTATE_180))
-    turned_sample = _read_sample(turned_lines)
-    return (turned_lines, turned_sample) if turned_sample.confidence > sample.confidence else (lines, sample)
+    rotated_lines = find_level_lines(cv2.rotate(gray, cv2.ROTATE_180))
+    rotated_sample = _read_sample(rotated_lines)
+    return (rotated_lines, rotated_sample) if rotated_sample.confidence > sample.confidence else (lines, sample)
 
 
 def _build_box(line: TextLine, readings: list[Reading]) -> TextBox | None:

@@ -23,7 +23,7 @@ def reread_prices(first_readings: dict[TextLine, Reading]) -> dict[TextLine, lis
         images = [render_line_after_reference_word(line, cap_height) for line in lines]
         for line, reading in zip(lines, recognize_lines(images, language), strict=True):
             readings[line].append(Reading(reading.words[1:], reading.confidences[1:]))
-        lines = [line for line in lines if not _is_settled(line, readings[line])]
+        lines = [line for line in lines if not _has_confident_majority(line, readings[line])]
     return readings
 
 
@@ -58,7 +58,7 @@ def _may_hold_price(text: str) -> bool:
     return bool(find_prices(text) or re.search(r"[\d€].?$" if has_word(text) else r"\d", text))
 
 
-def _is_settled(line: TextLine, readings: list[Reading]) -> bool:
+def _has_confident_majority(line: TextLine, readings: list[Reading]) -> bool:
     confident_readings = [reading for reading in readings if reading.number_confidence >= _HIGH_CONFIDENCE]
     return find_confirmed_reading(line, confident_readings) is not None
 
