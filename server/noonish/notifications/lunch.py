@@ -1,4 +1,5 @@
 from dataclasses import dataclass
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import or_, select
@@ -9,6 +10,9 @@ from noonish.groups.opt_outs import get_opted_out_user_ids
 from noonish.orders.models import UNSETTLED_STATUSES, Order, OrderStatus
 from noonish.polls.models import Poll, PollOption
 from noonish.polls.queries import find_latest_poll
+
+# How long after its deadline an order can still arrive. It therefore stays current for that long past midnight.
+MAX_DELIVERY_DURATION = timedelta(minutes=90)
 
 
 @dataclass(frozen=True)
@@ -40,7 +44,7 @@ async def load_lunch(context: GroupContext) -> Lunch:
     orders = await context.session.scalars(
         select(Order)
         .where(Order.group_id == context.group.id, Order.status.in_(UNSETTLED_STATUSES))
-        .where(or_(Order.date == context.local_date, Order.deadline > context.now))
+        .where(or_(Order.date == context.local_date, Order.deadline > context.now - MAX_DELIVERY_DURATION))
         .order_by(Order.sequence_number)
         .options(joinedload(Order.items), joinedload(Order.restaurant))
     )

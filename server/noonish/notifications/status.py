@@ -5,13 +5,11 @@ from datetime import datetime, timedelta
 from noonish.groups.access import GroupContext, MemberContext
 from noonish.localization import Locale, format_clock_time, translate_text
 from noonish.notifications.content import build_link, format_group_time
-from noonish.notifications.lunch import Lunch
+from noonish.notifications.lunch import MAX_DELIVERY_DURATION, Lunch
 from noonish.notifications.schemas import LunchStatus
 from noonish.orders.models import Order, OrderMode, OrderStatus
 from noonish.polls.models import Poll
 
-# Counted from the deadline or the pickup time, in case the orderer never marks the order as delivered.
-UNDELIVERED_STATUS_LIFETIME = timedelta(minutes=90)
 DELIVERED_STATUS_LIFETIME = timedelta(minutes=20)
 
 
@@ -60,4 +58,5 @@ def _get_expiry(context: GroupContext, order: Order) -> datetime:
     if order.delivered_at:
         return order.delivered_at + DELIVERED_STATUS_LIFETIME
     pickup_at = context.group.get_instant(order.date, order.pickup_time) if order.pickup_time else order.deadline
-    return max(order.deadline, pickup_at) + UNDELIVERED_STATUS_LIFETIME
+    # The orderer may never mark the order as delivered.
+    return max(order.deadline, pickup_at) + MAX_DELIVERY_DURATION

@@ -55,3 +55,14 @@ async def test_opt_out_ends_the_status(office, order):
 async def test_preferences_suppress_the_status(office, order, preferences):
     await office.ben.patch("/me", preferences)
     assert await get_status(office.ben) is None
+
+
+async def test_status_of_a_placed_order_lasts_past_midnight(office, clock):
+    clock.set_time("2027-01-11T23:15:00+01:00")
+    order = await office.start_order(office.anna)
+    await office.add_item(office.ben, order)
+    await office.set_status(office.anna, order, "locked", "ordered")
+
+    clock.set_time("2027-01-12T00:10:00+01:00")
+
+    assert (await get_status(office.ben))["body"] == "Ordered"
