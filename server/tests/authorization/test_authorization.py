@@ -8,11 +8,11 @@ from uuid import uuid4
 import pytest
 from fastapi.routing import iter_route_contexts
 
-from noonish.dependencies import get_session
 from tests.authorization.access import SUCCESS
 from tests.authorization.routes import GROUP_ROUTES, PUBLIC_ROUTES, USER_ROUTES
 from tests.authorization.scenario import build_photo_upload, create_scenario
 from tests.support.api_client import ProblemError, expect_error
+from tests.support.database import disable_commits
 
 
 @pytest.fixture
@@ -26,14 +26,8 @@ async def other_scenario(sign_in):
 
 
 @pytest.fixture
-def rollback_requests(app, services, scenario):
-    """Each request is rolled back, so that all of them start from the same scenario."""
-
-    async def get_uncommitted_session():
-        async with services.database.session_factory() as session:
-            yield session
-
-    app.dependency_overrides[get_session] = get_uncommitted_session
+def rollback_requests(app, scenario):
+    disable_commits(app)
 
 
 def describe_route(route):

@@ -1,4 +1,12 @@
+from itertools import cycle, islice
+from uuid import UUID
+
+from noonish.groups.access import GroupContext, lock_group
+from noonish.ledger.entries import append_entries, build_entry
+from noonish.ledger.models import EntryKind
 from noonish.limits import PAGE_SIZE
+from noonish.orders.models import OrderStatus
+from noonish.orders.service import create_order
 from tests.support.api_client import expect_error
 from tests.support.database import record_statements
 from tests.support.money import add_correction, create_debt, list_entries
@@ -64,12 +72,26 @@ async def count_ledger_statements(office):
     return len(statements)
 
 
-async def test_statement_count_does_not_grow_with_members_and_orders(office, sign_in, clock):
+async def insert_settled_orders(office, services, debtors):
+    """Insert one order of anna's per debtor in one transaction. Through the API, each takes seven requests."""
+    orderer_id, restaurant_id = UUID(office.anna.id), UUID(office.restaurant["id"])
+    async with services.database.session_factory.begin() as session:
+        context = GroupContext(session, await lock_group(session, office.group["id"]), services.clock(), None)
+        entries = []
+        for debtor in debtors:
+            order = await create_order(
+                context, restaurant_id=restaurant_id, orderer_id=orderer_id, deadline=context.now
+            )
+            order.status = OrderStatus.SETTLED
+            entries.append(build_entry(EntryKind.SHARE, UUID(debtor.id), orderer_id, 800, order.id))
+        await append_entries(context, entries)
+
+
+async def test_statement_count_does_not_grow_with_members_and_orders(office, sign_in, services):
     await create_debt(office, office.ben, office.anna, 800)
     expected_count = await count_ledger_statements(office)
+
     members = [await office.add_member(await sign_in(f"member{index}@acme.example")) for index in range(37)]
-    for index in range(249):
-        clock.advance_time(hours=12)
-        await create_debt(office, members[index % len(members)], office.anna, 800)
+    await insert_settled_orders(office, services, islice(cycle(members), 249))
 
     assert await count_ledger_statements(office) == expected_count

@@ -5,7 +5,6 @@ from uuid import uuid4
 
 import pytest
 
-from noonish.dependencies import get_session
 from noonish.menu_import.router import get_menu_importer
 from noonish.menu_import.service import MenuImporter
 from noonish.rate_limits import RateLimit
@@ -13,6 +12,7 @@ from tests.authorization.routes import GROUP_ROUTES
 from tests.authorization.scenario import create_scenario
 from tests.malformed_input.variants import OPENAPI_DOCUMENT, ExampleRequest, build_example, get_body_schema
 from tests.menu_import.fake_internet import FakeInternet
+from tests.support.database import disable_commits
 
 
 def generate_group_examples(scenario, method, path_template):
@@ -34,18 +34,14 @@ def build_schema_example(scenario, method, path_template):
 
 
 @pytest.fixture
-async def example_requests(app, services, sign_in, monkeypatch):
+async def example_requests(app, sign_in, monkeypatch):
     """Valid requests of an authorized caller for every operation. Each is rolled back, and none is rate limited."""
     scenario = await create_scenario(sign_in, "acme.example")
-
-    async def get_uncommitted_session():
-        async with services.database.session_factory() as session:
-            yield session
 
     async def ignore_hit(*_arguments):
         pass
 
-    app.dependency_overrides[get_session] = get_uncommitted_session
+    disable_commits(app)
     app.dependency_overrides[get_menu_importer] = lambda: MenuImporter(FakeInternet().fetcher)
     monkeypatch.setattr(RateLimit, "record_hit", ignore_hit)
     requests = []

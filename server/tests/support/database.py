@@ -3,6 +3,7 @@ from contextlib import contextmanager
 
 from sqlalchemy import Engine, event, select, text
 
+from noonish.dependencies import get_session
 from noonish.notifications.models import Notification
 
 BLOCKED_COUNT_QUERY = text(
@@ -38,3 +39,13 @@ async def wait_until_blocked(services, connection_count):
     async with asyncio.timeout(BLOCK_TIMEOUT_SECONDS), services.database.autocommit_engine.connect() as connection:
         while await connection.scalar(BLOCKED_COUNT_QUERY) < connection_count:
             pass
+
+
+def disable_commits(app):
+    """Roll back each further request, so that all of them start from the same data."""
+
+    async def get_uncommitted_session():
+        async with app.state.services.database.session_factory() as session:
+            yield session
+
+    app.dependency_overrides[get_session] = get_uncommitted_session
