@@ -91,6 +91,8 @@ class PaymentRequest(Base):
     # The net debt while requested, and the amount that the debtor paid from marked_paid on.
     amount_cents: Mapped[int] = mapped_column(BigInteger)
     status: Mapped[PaymentRequestStatus]
+    # False while the request exists only because the debtor reported a payment.
+    was_requested: Mapped[bool] = mapped_column(default=False)
     # The creditor did not receive the last payment that was marked as paid.
     was_rejected: Mapped[bool] = mapped_column(default=False)
     # The clientId of the debtor's last report of a payment.

@@ -36,6 +36,7 @@ async def request_payments(context: MemberContext, debtor_ids: list[UUID]) -> li
         if debtor_id not in requests:
             requests[debtor_id] = _create_request(context, context.actor_id, debtor_id, debt_cents)
             _notify_other_party(context, NotificationEvent.PAYMENT_REQUESTED, requests[debtor_id])
+        requests[debtor_id].was_requested = True
     await context.session.flush()
     return [requests[debtor_id] for debtor_id, _ in debts]
 
@@ -59,12 +60,15 @@ async def set_request_status(context: MemberContext, request_id: UUID, values: P
     request = await context.session.get_one(PaymentRequest, request_id)
     if context.actor_id not in (request.debtor_id, request.creditor_id):
         raise build_not_found_error()
-    if context.actor_id != (request.debtor_id if values.status == "marked_paid" else request.creditor_id):
+    is_debtor_status = values.status in ("marked_paid", "withdrawn")
+    if context.actor_id != (request.debtor_id if is_debtor_status else request.creditor_id):
         raise ApiError(ErrorCode.FORBIDDEN, f"only the other party can set status {values.status}")
     amount_cents = values.amount_cents or request.amount_cents
     match values.status:
         case "marked_paid":
             _mark_paid(context, request, amount_cents)
+        case "withdrawn":
+            await _withdraw_payment(context, request, amount_cents)
         case "confirmed":
             await _confirm_payment(context, request, amount_cents)
         case "rejected":
@@ -103,6 +107,13 @@ def _mark_paid(context: MemberContext, request: PaymentRequest, amount_cents: in
     _notify_other_party(context, NotificationEvent.PAYMENT_MARKED_PAID, request)
 
 
+async def _withdraw_payment(context: MemberContext, request: PaymentRequest, amount_cents: int) -> None:
+    _require_marked_paid(request, amount_cents)
+    status = PaymentRequestStatus.REQUESTED if request.was_requested else PaymentRequestStatus.CLOSED
+    _set_status(context, request, status)
+    await sync_requested_amounts(context)
+
+
 async def _confirm_payment(context: MemberContext, request: PaymentRequest, amount_cents: int) -> None:
     if request.status == PaymentRequestStatus.CONFIRMED:
         return
@@ -115,7 +126,7 @@ async def _confirm_payment(context: MemberContext, request: PaymentRequest, amou
 
 async def _reject_payment(context: MemberContext, request: PaymentRequest, amount_cents: int) -> None:
     _require_marked_paid(request, amount_cents)
-    request.was_rejected = True
+    request.was_rejected = request.was_requested = True
     _set_status(context, request, PaymentRequestStatus.REQUESTED)
     await sync_requested_amounts(context)
     if request.status == PaymentRequestStatus.REQUESTED:
@@ -153,7 +164,7 @@ async def _get_open_requests_by_debtor(context: GroupContext, creditor_id: UUID)
 
 
 async def _find_resolved_request(context: MemberContext, values: PaymentInput) -> PaymentRequest | None:
-    """Detect a report that is repeated after the creditor has confirmed it or recorded cash instead."""
+    """Detect a report that is repeated after its request was confirmed or closed."""
     return await context.session.scalar(
         select(PaymentRequest)
         .filter_by(group_id=context.group.id, debtor_id=context.actor_id, **values.model_dump())

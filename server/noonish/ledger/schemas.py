@@ -22,7 +22,7 @@ class PaymentInput(ApiModel):
 
 
 class PaymentStatusInput(ApiModel):
-    status: Literal["marked_paid", "confirmed", "rejected"]
+    status: Literal["marked_paid", "withdrawn", "confirmed", "rejected"]
     amount_cents: PositiveCents | None = Field(
         None, description="The amount paid, or the amount that the creditor saw. Defaults to the request's amount"
     )

@@ -125,6 +125,35 @@ async def test_rejection_closes_the_request_if_no_debt_is_left(office, payment):
     assert await list_open_requests(office, office.ben) == []
 
 
+async def test_withdrawal_of_an_unrequested_payment_leaves_no_request(office, payment):
+    await set_request_status(office.ben, payment, "withdrawn")
+
+    assert await list_open_requests(office, office.anna) == []
+
+
+async def test_withdrawal_returns_the_creditors_request_to_the_net_debt(office):
+    await request_payment(office, office.anna, office.ben)
+    payment = await report_payment(office, office.ben, office.anna, 400)
+
+    await set_request_status(office.ben, payment, "withdrawn")
+
+    assert await list_open_requests(office, office.anna) == [("requested", 1000)]
+
+
+async def test_debtor_cannot_withdraw_the_creditors_request(office):
+    request = await request_payment(office, office.anna, office.ben)
+
+    with expect_error("payment_changed"):
+        await set_request_status(office.ben, request, "withdrawn")
+
+
+async def test_confirmed_payment_cannot_be_withdrawn(office, payment):
+    await set_request_status(office.anna, payment, "confirmed")
+
+    with expect_error("payment_changed"):
+        await set_request_status(office.ben, payment, "withdrawn")
+
+
 async def test_confirmation_of_an_outdated_amount_is_refused(office, payment):
     await set_request_status(office.anna, payment, "rejected")
     await report_payment(office, office.ben, office.anna, 1000)
