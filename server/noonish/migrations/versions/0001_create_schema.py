@@ -191,6 +191,7 @@ def upgrade() -> None:
         sa.Column("debtor_id", sa.Uuid(), nullable=False),
         sa.Column("amount_cents", sa.BigInteger(), nullable=False),
         sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("was_requested", sa.Boolean(), nullable=False),
         sa.Column("was_rejected", sa.Boolean(), nullable=False),
         sa.Column("client_id", sa.Uuid(), nullable=True),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),

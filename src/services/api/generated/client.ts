@@ -1430,7 +1430,7 @@ export type PaymentInput = {
     amountCents: number;
 };
 export type PaymentStatusInput = {
-    status: 'marked_paid' | 'confirmed' | 'rejected';
+    status: 'marked_paid' | 'withdrawn' | 'confirmed' | 'rejected';
     /** The amount paid, or the amount that the creditor saw. Defaults to the request's amount */
     amountCents?: number | null;
 };
