@@ -1,7 +1,10 @@
-/** Builds the release bundles, and fails if one contains a development or test file. */
+/** Builds the release bundles, prints their sizes, and fails if one contains a development or test file. */
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, readdirSync, readFileSync} from 'node:fs';
 import {join, relative, resolve} from 'node:path';
+import {gzipSync} from 'node:zlib';
+
+import {printTable} from './printTable';
 
 const DEVELOPMENT_PATH_PATTERN = /^(dev|test|__tests__|e2e)\//;
 const ENTRY_POINTS = {ios: 'index.js', android: 'index.js', web: 'web/main.ts'};
@@ -27,17 +30,31 @@ function buildBundle(platform: string, entryPoint: string, outputDirectory: stri
     execFileSync('npm', commandArguments, {stdio: ['ignore', 'ignore', 'inherit']});
 }
 
-/** Returns the files that the source maps in `outputDirectory` name, relative to the repository root. */
-function listSourceFiles(outputDirectory: string): string[] {
+function listFiles(outputDirectory: string, namePattern: RegExp): string[] {
     return readdirSync(outputDirectory, {recursive: true, encoding: 'utf8'})
-        .filter(mapPath => mapPath.endsWith('.map'))
-        .flatMap(mapPath => {
-            const {sources}: {sources: string[]} = JSON.parse(readFileSync(join(outputDirectory, mapPath), 'utf8'));
-            return sources.map(source => relative('.', resolve(outputDirectory, mapPath, '..', source)));
-        });
+        .filter(path => namePattern.test(path))
+        .map(path => join(outputDirectory, path));
 }
 
-for (const [platform, entryPoint] of Object.entries(ENTRY_POINTS)) {
+/** Returns the files that the source maps in `outputDirectory` name, relative to the repository root. */
+function listSourceFiles(outputDirectory: string): string[] {
+    return listFiles(outputDirectory, /\.map$/).flatMap(mapPath => {
+        const {sources}: {sources: string[]} = JSON.parse(readFileSync(mapPath, 'utf8'));
+        return sources.map(source => relative('.', resolve(mapPath, '..', source)));
+    });
+}
+
+function formatTotalSize(contents: Buffer[]): string {
+    return `${Math.round(Buffer.concat(contents).length / 1000).toLocaleString('en')} kB`;
+}
+
+/** Returns the total size of the matching files, uncompressed and with gzip. */
+function measureFiles(outputDirectory: string, namePattern: RegExp): string[] {
+    const contents = listFiles(outputDirectory, namePattern).map(path => readFileSync(path));
+    return [formatTotalSize(contents), formatTotalSize(contents.map(content => gzipSync(content)))];
+}
+
+const rows = Object.entries(ENTRY_POINTS).map(([platform, entryPoint]) => {
     const outputDirectory = resolve('dist/bundle-check', platform);
     buildBundle(platform, entryPoint, outputDirectory);
 
@@ -49,5 +66,6 @@ for (const [platform, entryPoint] of Object.entries(ENTRY_POINTS)) {
     if (developmentFiles.length > 0) {
         throw new Error(`The ${platform} release bundle contains ${developmentFiles.join(', ')}`);
     }
-    console.log(`${platform}: ${sourceFiles.length} source files, none for development or tests`);
-}
+    return [platform, ...measureFiles(outputDirectory, /\.(bundle|js)$/)];
+});
+printTable(['Platform', 'JavaScript', 'With gzip'], rows);
