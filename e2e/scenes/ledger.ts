@@ -77,8 +77,11 @@ async function showCreditorViews(creditor: ScenePage, userId: string): Promise<v
 async function showDebtorViews(debtor: ScenePage, {office}: SceneContext): Promise<void> {
     const {anna, ben, cara} = office;
     const pay: Route = {name: 'Pay', params: {userId: anna.id}};
-    await debtor.showScene(ENTRIES, 'content', {stubs: {'/groups/*/monthly-spending': respondWithEarlierMonths}});
-    await debtor.showScene(LEDGER, 'debtor', {expected: 'ledger:requests.title'});
+    await debtor.showScene(ENTRIES, 'content', {reload: true});
+    await debtor.showScene(LEDGER, 'debtor', {
+        stubs: {'/groups/*/monthly-spending': respondWithEarlierMonths},
+        expected: 'ledger:requests.title',
+    });
     await debtor.showScene({name: 'MemberProfile', params: {userId: anna.id}}, 'debtor', {
         expected: 'ledger:pairBalance.negative',
     });

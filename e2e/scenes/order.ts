@@ -75,9 +75,10 @@ async function showMenu({office, order, member}: OrderContext): Promise<void> {
         fill: {'order:menu.search': 'Pho bo'},
         expected: 'order:menu.noMatch.message',
     });
-    await member.showScene({name: 'AddOrderItem', params: {orderId, menuItemId}}, 'added-offline', {
-        below,
+    await member.showScene(below, 'unsent-item', {
         offline: true,
+        interact: () => member.pressButton('order:menu.customItem'),
+        fill: {'order:item.name': 'Garlic bread', 'order:item.price': '4.50'},
         press: ['common:actions.add'],
         expected: 'outbox:unsent.offline',
     });

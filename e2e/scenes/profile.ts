@@ -49,7 +49,9 @@ async function showSettings(user: ScenePage): Promise<void> {
         await user.showScene({name}, 'content');
     }
     await user.showScene({name: 'HelpArticle', params: {articleId: 'privacy'}}, 'privacy');
-    await user.showScene({name: 'EmailChangeCode', params: {email: 'anna@berg.example'}}, 'empty');
+    await user.showScene({name: 'EmailChangeCode', params: {email: 'anna@berg.example'}}, 'empty', {
+        below: {name: 'EmailChange'},
+    });
     await user.showScene({name: 'Help'}, 'no-match', {fill: {'help:search': 'qqqq'}, expected: 'help:noResults.title'});
     await user.showScene({name: 'Help'}, 'search-results', {fill: {'help:search': 'IBAN'}});
     await user.showScene({name: 'NameChange'}, 'invalid', {

@@ -35,11 +35,10 @@ export async function showStressScenes({office, emailDomain, createUser, openPag
     await anna.patch(office.path, {name: 'Produktentwicklung und Qualitätssicherung Nordost'});
     await anna.patch('/me', {...PAYMENT_DETAILS, displayName: 'Annemarie-Charlotte von Berg-Hohenstein'});
     await ben.patch('/me', {displayName: 'Benedict-Chukwuemeka Okafor-Fitzgerald'});
-    const others = await Promise.all(
-        MEMBER_NAMES.map(async (name, index) =>
-            office.addMember(await createUser(name, `member${index}@${emailDomain}`)),
-        ),
-    );
+    const members = [anna, ben, cara];
+    for (const [index, name] of MEMBER_NAMES.entries()) {
+        members.push(await office.addMember(await createUser(name, `member${index}@${emailDomain}`)));
+    }
     const restaurant = await office.addRestaurant({
         name: LONG_RESTAURANT_NAME,
         favourite: true,
@@ -50,7 +49,7 @@ export async function showStressScenes({office, emailDomain, createUser, openPag
         OTHER_RESTAURANTS.map(fields => office.addRestaurant({...fields, favourite: true})),
     );
     const admin = await openPage(anna);
-    const context = {office, restaurant, admin, members: [anna, ben, cara, ...others]};
+    const context = {office, restaurant, admin, members};
 
     await showGroup(context);
     const order = await office.startOrder(anna, {restaurantId: restaurant.id});

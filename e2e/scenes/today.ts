@@ -4,7 +4,7 @@ import moment from 'moment';
 import type {Route} from '../../src/definitions/Route';
 import type {Today} from '../../src/services/api/generated/client';
 import type {SceneContext} from './support/fixtures';
-import {addMessage, FEES, startPizzaOrder} from './support/sampleData';
+import {addMessage, FEES, startPizzaOrder, SUSHI_BAR} from './support/sampleData';
 import type {ScenePage} from './support/ScenePage';
 
 const TODAY: Route = {name: 'Today'};
@@ -16,9 +16,13 @@ export async function showTodayScenes(context: SceneContext): Promise<void> {
     await nora.post('/groups', {name: 'Design team', timezone});
     await (await openPage(nora)).showScene(TODAY, 'setup-guide', {expected: 'today:setup.title'});
 
+    const nextWeekday = moment((await office.getToday()).date)
+        .add(1, 'day')
+        .isoWeekday();
+    await office.anna.patch(office.path, {orderWeekdays: [nextWeekday]});
     const [admin, member] = await Promise.all([openPage(office.anna), openPage(office.ben)]);
     await member.showScene(TODAY, 'no-lunch-member', {expected: 'today:empty.noLunch.member'});
-    await admin.showScene(TODAY, 'no-lunch-admin');
+    await admin.showScene(TODAY, 'no-lunch-admin', {expected: 'today:empty.noLunch.admin'});
     await member.showRequestStates(TODAY, TODAY_URL);
     await office.anna.patch(office.path, {
         orderWeekdays: [1, 2, 3, 4, 5, 6, 7],
@@ -37,8 +41,6 @@ async function showOrderStatuses(orderer: ScenePage, member: ScenePage, {office}
         await orderer.showScene(TODAY, `${status}-orderer`, {reload: true});
         await member.showScene(TODAY, `${status}-member`, {reload: true});
     }
-    await office.setStatus(office.anna, await startPizzaOrder(office), 'cancelled');
-    await showStatus('cancelled');
     const order = await startPizzaOrder(office);
     await showStatus('collecting');
     await member.showScene(TODAY, 'offline-cached', {offline: true, expected: 'common:stale.offline'});
@@ -48,6 +50,16 @@ async function showOrderStatuses(orderer: ScenePage, member: ScenePage, {office}
     }
     await office.settleOrder(office.anna, order, FEES);
     await showStatus('settled');
+
+    const {id: restaurantId} = await office.addRestaurant(SUSHI_BAR);
+    await office.setStatus(office.anna, await office.startOrder(office.anna, {restaurantId}), 'cancelled');
+    for (const [role, scenePage] of Object.entries({orderer, member})) {
+        await scenePage.showScene(TODAY, `cancelled-${role}`, {
+            reload: true,
+            interact: () => scenePage.page.getByRole('radio', {name: SUSHI_BAR.name}).click(),
+            expected: 'today:order.titles.cancelled',
+        });
+    }
 }
 
 async function showOrderNotices(member: ScenePage, {office}: SceneContext): Promise<void> {

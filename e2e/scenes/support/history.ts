@@ -19,7 +19,6 @@ const MODAL_SCREENS: ScreenName[] = [
     'AddPollOption',
     'Correction',
     'EmailChange',
-    'EmailChangeCode',
     'GroupEditor',
     'MemberItemMenu',
     'Pay',
@@ -59,7 +58,7 @@ function getPresentation({name}: Route, state: NavigationState): StackEntry['pre
     if (MODAL_SCREENS.includes(name)) {
         return 'modal';
     }
-    return state.rootName === 'main' ? 'detail' : 'push';
+    return state.rootName === 'main' && state.layers.length === 0 ? 'detail' : 'push';
 }
 
 /**
