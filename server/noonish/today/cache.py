@@ -1,8 +1,11 @@
 """Serves Today, which every open app polls, with one query while the group is unchanged."""
 
+import asyncio
+import gzip
 from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
+from weakref import WeakValueDictionary
 
 from cachetools import LRUCache
 from sqlalchemy import bindparam, select
@@ -30,9 +33,15 @@ _REVISION_QUERY = (
 class TodayPayload:
     etag: str
     content: bytes
+    gzip_content: bytes
+
+    @property
+    def byte_count(self) -> int:
+        return len(self.content) + len(self.gzip_content)
 
 
-_payloads_by_group: LRUCache[UUID, TodayPayload] = LRUCache(MAX_CACHE_BYTES, lambda payload: len(payload.content))
+_payloads_by_group: LRUCache[UUID, TodayPayload] = LRUCache(MAX_CACHE_BYTES, lambda payload: payload.byte_count)
+_locks_by_group: WeakValueDictionary[UUID, asyncio.Lock] = WeakValueDictionary()
 
 
 async def get_current_etag(services: Services, group_id: UUID, user_id: UUID) -> str:
@@ -46,15 +55,22 @@ async def get_current_etag(services: Services, group_id: UUID, user_id: UUID) ->
 
 
 async def get_payload(services: Services, group_id: UUID, user_id: UUID, etag: str) -> TodayPayload:
-    payload = _payloads_by_group.get(group_id)
-    if payload is None or payload.etag != etag:
-        # One snapshot for the revision and the content, so that an ETag never labels other content.
-        async with services.database.snapshot_session_factory() as session:
-            today = await build_today(await GroupAuthorizer(session, user_id, services.clock).authorize_read(group_id))
-        payload = TodayPayload(_build_etag(today.revision, today.date), today.model_dump_json(by_alias=True).encode())
-        if len(payload.content) <= _payloads_by_group.maxsize:
-            _payloads_by_group[group_id] = payload
-    return payload
+    # Concurrent misses wait for one build. Otherwise every member would start one after a restart.
+    async with _locks_by_group.setdefault(group_id, asyncio.Lock()):
+        payload = _payloads_by_group.get(group_id)
+        if payload is None or payload.etag != etag:
+            payload = await _build_payload(services, group_id, user_id)
+            if payload.byte_count <= _payloads_by_group.maxsize:
+                _payloads_by_group[group_id] = payload
+        return payload
+
+
+async def _build_payload(services: Services, group_id: UUID, user_id: UUID) -> TodayPayload:
+    # One snapshot for the revision and the content, so that an ETag never labels other content.
+    async with services.database.snapshot_session_factory() as session:
+        today = await build_today(await GroupAuthorizer(session, user_id, services.clock).authorize_read(group_id))
+    content = today.model_dump_json(by_alias=True).encode()
+    return TodayPayload(_build_etag(today.revision, today.date), content, gzip.compress(content, compresslevel=6))
 
 
 def _build_etag(revision: int, local_date: date) -> str:

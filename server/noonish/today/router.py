@@ -16,9 +16,14 @@ CACHE_CONTROL = "private, no-cache"
 @router.get("/groups/{group_id}/today", response_model=Today)
 async def get_today(request: Request, services: AppServices, caller_id: CurrentUserId, group_id: UUID) -> Response:
     etag = await cache.get_current_etag(services, group_id, caller_id)
+    headers = {"ETag": etag, "Cache-Control": CACHE_CONTROL}
     # A substring test, because a compressing proxy adds the prefix W/.
     if etag in request.headers.get("If-None-Match", ""):
-        return Response(status_code=304, headers={"ETag": etag, "Cache-Control": CACHE_CONTROL})
+        return Response(status_code=304, headers=headers)
     payload = await cache.get_payload(services, group_id, caller_id, etag)
-    headers = {"ETag": payload.etag, "Cache-Control": CACHE_CONTROL}
+    headers["ETag"] = payload.etag
+    if "gzip" in request.headers.get("Accept-Encoding", ""):
+        # GZipMiddleware would compress the same content again for each member.
+        headers |= {"Content-Encoding": "gzip", "Vary": "Accept-Encoding"}
+        return Response(payload.gzip_content, media_type="application/json", headers=headers)
     return Response(payload.content, media_type="application/json", headers=headers)

@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 from cachetools import LRUCache
 
@@ -39,6 +41,23 @@ async def test_other_member_gets_the_cached_payload_after_one_statement(office):
 
     assert response.content == first_response.content
     assert len(statements) == 1
+
+
+async def test_concurrent_misses_build_the_payload_once(office):
+    await office.start_order(office.anna)
+
+    with record_statements() as statements:
+        await asyncio.gather(*(request_today(office, member) for member in (office.anna, office.ben, office.cara)))
+
+    assert sum("FROM day_opt_outs" in statement for statement in statements) == 1
+
+
+@pytest.mark.parametrize("encoding", ["gzip", "identity"])
+async def test_cached_payload_has_the_accepted_encoding(office, etag, http_client, encoding):
+    response = await http_client.get(f"{office.path}/today", headers=office.ben.headers | {"Accept-Encoding": encoding})
+
+    assert response.headers.get("Content-Encoding", "identity") == encoding
+    assert response.json()["groupId"] == office.group["id"]
 
 
 async def test_write_invalidates_the_etag(office, etag):
