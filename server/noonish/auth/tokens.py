@@ -1,6 +1,8 @@
 """Signed tokens. The audience claim keeps a token of one type from being used as another."""
 
+from collections.abc import Mapping
 from datetime import timedelta
+from functools import lru_cache
 from typing import Any
 
 import jwt
@@ -11,6 +13,7 @@ from noonish.errors import ApiError, ErrorCode
 ACCESS_AUDIENCE = "access"
 REFRESH_AUDIENCE = "refresh"
 _ALGORITHM = "HS256"
+_CACHED_TOKEN_COUNT = 10_000
 
 
 def encode_token(services: Services, audience: str, lifetime: timedelta, **claims: str | int) -> str:
@@ -18,13 +21,18 @@ def encode_token(services: Services, audience: str, lifetime: timedelta, **claim
     return jwt.encode(payload, services.settings.jwt_secret.get_secret_value(), _ALGORITHM)
 
 
-def decode_token(services: Services, audience: str, token: str) -> dict[str, Any]:
-    secret = services.settings.jwt_secret.get_secret_value()
+# An open app sends the same token every four seconds.
+@lru_cache(_CACHED_TOKEN_COUNT)
+def _verify_signature(secret: str, audience: str, token: str) -> Mapping[str, Any]:
     try:
-        # PyJWT compares exp with the system time, so it is compared with the injected clock below.
-        claims = jwt.decode(token, secret, [_ALGORITHM], audience=audience, options={"verify_exp": False})
+        # decode_token compares exp with the injected clock on each call.
+        return jwt.decode(token, secret, [_ALGORITHM], audience=audience, options={"verify_exp": False})
     except jwt.InvalidTokenError as error:
         raise ApiError(ErrorCode.UNAUTHORIZED, f"{audience} token is invalid") from error
+
+
+def decode_token(services: Services, audience: str, token: str) -> Mapping[str, Any]:
+    claims = _verify_signature(services.settings.jwt_secret.get_secret_value(), audience, token)
     if claims["exp"] <= services.clock().timestamp():
         raise ApiError(ErrorCode.UNAUTHORIZED, f"{audience} token has expired")
     return claims
