@@ -1,3 +1,4 @@
+import random
 from collections.abc import Awaitable, Callable
 from uuid import UUID
 
@@ -18,7 +19,9 @@ async def process_due_groups(
     Another process may have done the work since the selection, so process_group checks again what is due.
     """
     async with services.database.autocommit_engine.connect() as connection:
-        group_ids = (await connection.scalars(due_group_ids.distinct())).all()
+        group_ids = list(await connection.scalars(due_group_ids.distinct()))
+    # In the same order, processes would wait for each other's locks instead of sharing the work.
+    random.shuffle(group_ids)
     for group_id in group_ids:
         try:
             async with services.database.session_factory.begin() as session:
