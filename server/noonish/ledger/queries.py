@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, or_, select, union_all
+from sqlalchemy import Row, Select, desc, or_, select, union_all
 from sqlalchemy.orm import InstrumentedAttribute
 
 from noonish.groups.access import MemberContext
@@ -61,17 +61,18 @@ async def get_entry_page(
         return statement.order_by(LedgerEntry.id.desc()).limit(PAGE_QUERY_LIMIT)
 
     # Each direction reads one page from its own index. An OR would sort the caller's whole history.
-    entries = union_all(
+    both_directions = union_all(
         select_one_direction(LedgerEntry.creditor_id, LedgerEntry.debtor_id),
         select_one_direction(LedgerEntry.debtor_id, LedgerEntry.creditor_id),
-    ).subquery()
+    )
+    # A limit before the joins halves their lookups, which PostgreSQL would otherwise replace with a scan of orders.
+    entries = both_directions.order_by(desc("id")).limit(PAGE_QUERY_LIMIT).subquery()
     result = await context.session.execute(
         select(entries, User.display_name, Order.date, Restaurant.name, Restaurant.cuisine)
         .join_from(entries, User, User.id == entries.c.counterpart_id)
         .outerjoin(Order, Order.id == entries.c.order_id)
         .outerjoin(Restaurant, Restaurant.id == Order.restaurant_id)
         .order_by(entries.c.id.desc())
-        .limit(PAGE_QUERY_LIMIT)
     )
     rows, next_cursor = split_page(result.all(), lambda row: row.id)
     return schemas.LedgerEntryPage(
