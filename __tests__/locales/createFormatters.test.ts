@@ -22,6 +22,27 @@ test.each([
 });
 
 test.each([
+    ['de', 'Montag, 1. Februar'],
+    ['fr', 'Lundi 1er février'],
+    ['es', 'Lunes, 1 de febrero'],
+    ['it', 'Lunedì 1 febbraio'],
+    ['nl', 'Maandag 1 februari'],
+])('formats a long date in %s', (language, expectedText) => {
+    expect(createFormatters(i18n.getFixedT(language), language).formatLongDate('2027-02-01')).toBe(expectedText);
+});
+
+test.each([
+    ['en', '€12.50'],
+    ['de', '12,50\u00a0€'],
+    ['fr', '12,50\u00a0€'],
+    ['es', '12,50\u00a0€'],
+    ['it', '12,50\u00a0€'],
+    ['nl', '€\u00a012,50'],
+])('formats an amount in %s', (language, expectedText) => {
+    expect(createFormatters(i18n.t, language).formatAmount(1250)).toBe(expectedText);
+});
+
+test.each([
     ['2027-01-12', 'Today'],
     ['2027-01-13', 'Tomorrow'],
     ['2027-01-11', 'Yesterday'],

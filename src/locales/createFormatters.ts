@@ -59,6 +59,11 @@ export function getLocale(language: string): string {
     return language === 'en' ? ENGLISH_LOCALE : language;
 }
 
+// French, Spanish, Italian and Dutch capitalise weekdays and months only at the start of a text.
+function capitalizeText(text: string): string {
+    return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 function formatDuration(t: TFunction, totalMinutes: number): string {
     const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
     const minutes = totalMinutes % MINUTES_PER_HOUR;
@@ -96,7 +101,7 @@ export function createFormatters(t: TFunction, language: string): Formatters {
             return t(key);
         }
         return Math.abs(dayOffset) < DAYS_PER_WEEK
-            ? parseDate(date).format(WEEKDAY_FORMATS.long)
+            ? capitalizeText(parseDate(date).format(WEEKDAY_FORMATS.long))
             : formatShortDate(date, today);
     }
 
@@ -106,13 +111,13 @@ export function createFormatters(t: TFunction, language: string): Formatters {
         formatDecimal: value => value.toLocaleString(locale, {minimumFractionDigits: 1, maximumFractionDigits: 1}),
         formatTime: instant => parseDate(instant).format('LT'),
         formatTimeOfDay: time => moment.utc(time, 'HH:mm').locale(locale).format('LT'),
-        formatLongDate: date => parseDate(date).format(t('dateFormats.long')),
-        formatMonthAndYear: date => parseDate(date).format('MMMM YYYY'),
+        formatLongDate: date => capitalizeText(parseDate(date).format(t('dateFormats.long'))),
+        formatMonthAndYear: date => capitalizeText(parseDate(date).format(MONTH_FORMATS.long)),
         formatShortDate,
         formatRelativeDay,
         formatWeekday: (isoWeekday, width = 'long') =>
             moment().locale(locale).isoWeekday(isoWeekday).format(WEEKDAY_FORMATS[width]),
-        formatMonth: (month, width = 'long') => parseDate(month).format(MONTH_FORMATS[width]),
+        formatMonth: (month, width = 'long') => capitalizeText(parseDate(month).format(MONTH_FORMATS[width])),
         formatDuration: totalMinutes => formatDuration(t, totalMinutes),
         formatList: (names, maxCount = Infinity) => formatList(t, names, maxCount),
     };
