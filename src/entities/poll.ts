@@ -34,10 +34,6 @@ export function sortByVoteCount(options: PollOption[]): PollOption[] {
     return [...options].sort((first, second) => second.voterIds.length - first.voterIds.length);
 }
 
-export function sortUserFirst(userIds: string[], firstId: string): string[] {
-    return [...userIds.filter(id => id === firstId), ...userIds.filter(id => id !== firstId)];
-}
-
 /** What `userId` most likely does next in the open `poll`. */
 export function getPollStep(today: Today, poll: Poll, userId: string): PollStep {
     const votedOptions = sortByVoteCount(listVotedOptions(poll, userId));

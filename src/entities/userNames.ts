@@ -19,3 +19,7 @@ export function getShortNames(users: UserSummary[]): Map<string, string> {
         [...namesById].map(([id, name]) => [id, listNameForms(name).find(form => formCounts.get(form) === 1) ?? name]),
     );
 }
+
+export function sortUserFirst(userIds: string[], firstId: string): string[] {
+    return [...userIds.filter(id => id === firstId), ...userIds.filter(id => id !== firstId)];
+}

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import type {UserSummary} from '../../definitions/api';
-import {sortUserFirst} from '../../entities/poll';
+import {sortUserFirst} from '../../entities/userNames';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useUserNames} from '../../hooks/useUserNames';

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {Amount} from '../../../components/Amount';
 import {AppText} from '../../../components/AppText';
@@ -38,8 +39,10 @@ export function ReceiptCard({order, userId, totalLabel, isOutdated}: ReceiptCard
                 <>
                     <FeeLines order={order} userId={userId} />
                     <CorrectionLines order={order} userId={userId} />
-                    <Row accessible wrap justify="space-between">
-                        <AppText variant="heading">{totalLabel}</AppText>
+                    <Row accessible wrap justify="flex-end">
+                        <AppText variant="heading" style={styles.totalLabel}>
+                            {totalLabel}
+                        </AppText>
                         <Amount variant="amountHero" cents={getCorrectedShareCents(order, userId)} />
                     </Row>
                 </>
@@ -76,3 +79,5 @@ function ReceiptHeader({order}: {order: Order}): ReactElement {
         </Row>
     );
 }
+
+const styles = StyleSheet.create({totalLabel: {flexGrow: 1}});

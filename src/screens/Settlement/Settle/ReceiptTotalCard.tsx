@@ -19,7 +19,7 @@ import {useAddReceipt} from '../Receipts/useAddReceipt';
 import {DifferenceSection} from './DifferenceSection';
 import type {SettleDraft, SettleForm} from './settleForm';
 
-const MIN_LABEL_WIDTH = 96;
+const MIN_LABEL_WIDTH = 140;
 const FIELD_WIDTH = 92;
 
 interface ReceiptTotalCardProps {

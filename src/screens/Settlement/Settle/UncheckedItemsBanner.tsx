@@ -6,6 +6,8 @@ import {RemindButton} from '../../../components/notifications/RemindButton';
 import type {Order} from '../../../definitions/api';
 import {listOwnerIds} from '../../../entities/order';
 import {listUncheckedItems} from '../../../entities/orderArrival';
+import {sortUserFirst} from '../../../entities/userNames';
+import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useNavigator} from '../../../hooks/useNavigator';
 import {useUserNames} from '../../../hooks/useUserNames';
@@ -17,7 +19,7 @@ export function UncheckedItemsBanner({order}: {order: Order}): ReactElement | nu
     const {formatList} = useFormatters();
     const {getName, getUser} = useUserNames(order.users);
     const navigator = useNavigator();
-    const ownerIds = listOwnerIds(listUncheckedItems(order.items));
+    const ownerIds = sortUserFirst(listOwnerIds(listUncheckedItems(order.items)), useCurrentUser().id);
     if (ownerIds.length === 0) {
         return null;
     }
