@@ -12,6 +12,7 @@ import {useFormatters} from '../../hooks/useFormatters';
 import {useNavigator} from '../../hooks/useNavigator';
 import {useTodayQuery} from '../../hooks/useTodayQuery';
 import {useTopBar} from '../../hooks/useTopBar';
+import {DeferredWhileHidden} from './DeferredWhileHidden';
 import {FormerMemberNotice} from './FormerMemberNotice';
 import {TodayContent} from './TodayContent';
 import {TodaySkeleton} from './TodaySkeleton';
@@ -25,9 +26,11 @@ export function TodayScreen(): ReactElement {
         return <FormerMemberNotice groupName={group.name} />;
     }
     return (
-        <QueryScreen query={query} skeleton={<TodaySkeleton />}>
-            {today => <TodayContent key={today.groupId} today={today} query={query} />}
-        </QueryScreen>
+        <DeferredWhileHidden>
+            <QueryScreen query={query} skeleton={<TodaySkeleton />}>
+                {today => <TodayContent key={today.groupId} today={today} query={query} />}
+            </QueryScreen>
+        </DeferredWhileHidden>
     );
 }
 

@@ -7,7 +7,7 @@ import {addEntry} from '../../store/outboxSlice';
 import {selectUserId} from '../../store/selectors';
 import type {AppThunk} from '../../store/types';
 
-type OrderReference = Pick<Order, 'id' | 'groupId'>;
+export type OrderReference = Pick<Order, 'id' | 'groupId'>;
 type ItemFields = Pick<UpdateItemOperation, 'quantity' | 'note' | 'customName' | 'unitPriceCents'>;
 
 function enqueueOperation(op: Operation, dish?: Dish): AppThunk {

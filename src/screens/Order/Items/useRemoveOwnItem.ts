@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 
-import type {Order, OrderItem} from '../../../definitions/api';
+import type {OrderItem} from '../../../definitions/api';
 import {useAppDispatch} from '../../../hooks/useAppDispatch';
 import {useNavigator} from '../../../hooks/useNavigator';
-import {addItem, removeItem} from '../../../services/outbox/operations';
+import {addItem, type OrderReference, removeItem} from '../../../services/outbox/operations';
 
 /** Returns a function that removes one of the user's items and offers Undo, which also restores its note. */
-export function useRemoveOwnItem(order: Order): (item: OrderItem) => void {
+export function useRemoveOwnItem(order: OrderReference): (item: OrderItem) => void {
     const {t} = useTranslation(['order', 'common']);
     const dispatch = useAppDispatch();
     const navigator = useNavigator();

@@ -1,9 +1,10 @@
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useCallback} from 'react';
 
 import type {RefreshHandler} from '../../../components/layout/useRefreshControl';
 import {OptOutRow} from '../../../components/optOut/OptOutRow';
 import {PreviousItemsCard} from '../../../components/order/PreviousItemsCard';
-import type {Order} from '../../../definitions/api';
+import type {MenuItem, Order} from '../../../definitions/api';
+import type {DishChoice} from '../../../definitions/screenParams/order';
 import {listUserItems} from '../../../entities/order';
 import {useAppSelector} from '../../../hooks/useAppSelector';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
@@ -26,6 +27,18 @@ export function OrderMenu({order, notices, onRefresh}: OrderMenuProps): ReactEle
     const ownItems = listUserItems(order, useCurrentUser().id);
     const hasItems = ownItems.length > 0;
     const optOutRow = today && <OptOutRow today={today} order={order} />;
+    const {id: orderId, groupId} = order;
+    // Both keep their identity when the order changes, so that adding an item renders only its own row's control.
+    const renderAction = useCallback(
+        (menuItem: MenuItem, anchorRows: () => void) => (
+            <MenuItemControl order={{id: orderId, groupId}} menuItem={menuItem} onItemCountChange={anchorRows} />
+        ),
+        [groupId, orderId],
+    );
+    const selectDish = useCallback(
+        (choice: DishChoice) => navigator.showSheet('AddOrderItem', {orderId, ...choice}),
+        [navigator, orderId],
+    );
     return (
         <MenuList
             restaurantId={order.restaurant.id}
@@ -37,15 +50,8 @@ export function OrderMenu({order, notices, onRefresh}: OrderMenuProps): ReactEle
                 </>
             }
             footer={hasItems && optOutRow}
-            renderAction={(menuItem, anchorRows) => (
-                <MenuItemControl
-                    order={order}
-                    menuItem={menuItem}
-                    items={ownItems.filter(item => item.menuItemId === menuItem.id)}
-                    onItemCountChange={anchorRows}
-                />
-            )}
-            onSelect={choice => navigator.showSheet('AddOrderItem', {orderId: order.id, ...choice})}
+            renderAction={renderAction}
+            onSelect={selectDish}
             onRefresh={onRefresh}
         />
     );
