@@ -6,6 +6,7 @@ import {AppState, type AppStateStatus} from 'react-native';
 import type {InMemoryServer} from './server/InMemoryServer';
 
 export const POLL_INTERVAL_MS = 4000;
+export const LATENCY_MS = 1000;
 
 const appStateListeners = new Set<(status: AppStateStatus) => void>();
 
@@ -27,6 +28,15 @@ export async function setNetworkConnected(server: InMemoryServer, isConnected: b
     server.isReachable = isConnected;
     const listener = jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0];
     await act(async () => listener?.({isConnected} as NetInfoState));
+}
+
+/** Delays each further response by `LATENCY_MS`. */
+export function addLatency(server: InMemoryServer): void {
+    jest.mocked(fetch).mockImplementation(async (...request) => {
+        const response = await server.fetch(...request);
+        await new Promise<void>(resolve => setTimeout(resolve, LATENCY_MS));
+        return response;
+    });
 }
 
 /** Runs the timers of the next `durationMs`: polling, retries and countdowns. The server's clock is not changed. */

@@ -1,20 +1,9 @@
 import {waitFor} from '@testing-library/react-native';
 
 import {i18n} from '../../../src/locales';
-import {advanceTimers, setNetworkConnected} from '../../../test/device';
+import {addLatency, advanceTimers, LATENCY_MS, setNetworkConnected} from '../../../test/device';
 import {overlay, press, pressButton, pressControl, topBar, visibleScreen} from '../../../test/navigation';
-import type {InMemoryServer} from '../../../test/server/InMemoryServer';
 import {getSwitch, renderProfile} from './renderProfile';
-
-const LATENCY_MS = 1000;
-
-function addLatency(server: InMemoryServer) {
-    jest.mocked(fetch).mockImplementation(async (...request) => {
-        const response = await server.fetch(...request);
-        await new Promise<void>(resolve => setTimeout(resolve, LATENCY_MS));
-        return response;
-    });
-}
 
 const getRadio = (name: string) => visibleScreen.getByRole('radio', {name});
 

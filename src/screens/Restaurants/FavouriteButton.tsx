@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 
 import type {RestaurantListItem} from '../../definitions/api';
 import {useApiMutation} from '../../hooks/useApiMutation';
+import {useOptimisticValue} from '../../hooks/useOptimisticValue';
 import {api} from '../../services/api/api';
 import {StarButton} from './StarButton';
-import {useOptimisticValue} from './useOptimisticValue';
 
 interface FavouriteButtonProps {
     restaurant: RestaurantListItem;

@@ -1,12 +1,13 @@
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {ListCard} from '../../../components/layout/ListCard';
 import {ListItem} from '../../../components/layout/ListItem';
-import type {Order, OrderMode} from '../../../definitions/api';
+import type {Order} from '../../../definitions/api';
 import {useApiMutation} from '../../../hooks/useApiMutation';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useNavigator} from '../../../hooks/useNavigator';
+import {useOptimisticValue} from '../../../hooks/useOptimisticValue';
 import {api} from '../../../services/api/api';
 import {OrderModeControl} from '../OrderModeControl';
 
@@ -16,21 +17,14 @@ export function ModeSettings({order}: {order: Order}): ReactElement {
     const {formatTimeOfDay} = useFormatters();
     const navigator = useNavigator();
     const [updateOrder] = useApiMutation(api.endpoints.updateOrder);
-    const [pendingMode, setPendingMode] = useState<OrderMode>();
     const {id: orderId, pickupTime} = order;
-    const mode = pendingMode ?? order.mode;
-
-    async function changeMode(newMode: OrderMode): Promise<void> {
-        if (!pendingMode && newMode !== mode) {
-            setPendingMode(newMode);
-            await updateOrder({orderId, orderUpdate: {mode: newMode}});
-            setPendingMode(undefined);
-        }
-    }
+    const [mode, setMode] = useOptimisticValue(order.mode, newMode =>
+        updateOrder({orderId, orderUpdate: {mode: newMode}}),
+    );
 
     return (
         <>
-            <OrderModeControl value={mode} onChange={changeMode} />
+            <OrderModeControl value={mode} onChange={setMode} />
             {mode === 'pickup' && (
                 <ListCard>
                     <ListItem

@@ -5,23 +5,22 @@ import {PrimaryButton} from '../../../components/buttons/PrimaryButton';
 import type {Order} from '../../../definitions/api';
 import {getMinimumShortfallCents} from '../../../entities/order';
 import {useApiMutation} from '../../../hooks/useApiMutation';
-import {useAppDispatch} from '../../../hooks/useAppDispatch';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useNavigator} from '../../../hooks/useNavigator';
 import {useOrderStatus} from '../../../hooks/useOrderStatus';
 import {api} from '../../../services/api/api';
-import {replayOutbox} from '../../../services/outbox/replayOutbox';
+import {useReplayOutbox} from '../useReplayOutbox';
 
 /** The orderer locks a collecting order, and marks a locked one as ordered. */
 export function PlacementButton({order}: {order: Order}): ReactElement {
     const {t} = useTranslation('order');
     const {formatAmount} = useFormatters();
     const navigator = useNavigator();
-    const dispatch = useAppDispatch();
+    const [sendEntries, isSending] = useReplayOutbox();
     const status = useOrderStatus(order);
     const [setStatus, isSaving] = useApiMutation(api.endpoints.setOrderStatus);
     const shortfallCents = getMinimumShortfallCents(order);
-    const buttonState = {busy: isSaving, disabled: order.items.length === 0};
+    const buttonState = {busy: isSending || isSaving, disabled: order.items.length === 0};
 
     function confirmShortfall(): Promise<boolean> {
         return navigator.confirm({
@@ -32,9 +31,9 @@ export function PlacementButton({order}: {order: Order}): ReactElement {
     }
 
     async function lockOrder(): Promise<void> {
-        if (shortfallCents === 0 || (await confirmShortfall())) {
-            // The lock would reject the orderer's own queued items.
-            await dispatch(replayOutbox());
+        const isConfirmed = shortfallCents === 0 || (await confirmShortfall());
+        // The lock would reject the orderer's own queued items.
+        if (isConfirmed && (await sendEntries())) {
             await setStatus({orderId: order.id, orderStatusInput: {status: 'locked'}});
         }
     }

@@ -7,9 +7,9 @@ import {ListCard} from '../../../components/layout/ListCard';
 import {Row} from '../../../components/layout/Row';
 import type {Restaurant} from '../../../definitions/api';
 import {useApiMutation} from '../../../hooks/useApiMutation';
+import {useOptimisticValue} from '../../../hooks/useOptimisticValue';
 import {api} from '../../../services/api/api';
 import {StarButton} from '../StarButton';
-import {useOptimisticValue} from '../useOptimisticValue';
 
 const STAR_COUNTS = [1, 2, 3, 4, 5];
 
