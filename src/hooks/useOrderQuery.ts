@@ -1,8 +1,7 @@
-import {useState} from 'react';
-
 import type {Order} from '../definitions/api';
 import type {QueryState} from '../definitions/QueryState';
 import {api} from '../services/api/api';
+import {useLastDefined} from './useLastDefined';
 import {usePolling} from './usePolling';
 import {useTodayQuery} from './useTodayQuery';
 
@@ -14,10 +13,7 @@ export function useOrderQuery(orderId: string): QueryState<Order> {
     usePolling(orderQuery, !todayOrder);
 
     // An order that leaves Today stays on screen until it has been fetched.
-    const [lastTodayOrder, setLastTodayOrder] = useState(todayOrder);
-    if (todayOrder && todayOrder !== lastTodayOrder) {
-        setLastTodayOrder(todayOrder);
-    }
+    const lastTodayOrder = useLastDefined(todayOrder);
     if (todayOrder) {
         return {...todayQuery, currentData: todayOrder};
     }

@@ -1,6 +1,6 @@
 import {advanceTimers, setNetworkConnected} from '../../../test/device';
 import {expectTodayOf} from '../../../test/expectTodayOf';
-import {mia} from '../../../test/factories';
+import {buildGroupSummary, mia} from '../../../test/factories';
 import {createJoinServer, POLL_INTERVAL_MS} from '../../../test/joinServer';
 import {overlay, pressButton, pressTopBarButton, visibleScreen} from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
@@ -32,6 +32,16 @@ test('a sent request is marked as pending in the list', async () => {
     await pressButton('Find another group');
 
     expect(await visibleScreen.findByText('Pending')).toBeOnTheScreen();
+});
+
+test('a sent request whose status fails to load offers a retry', async () => {
+    const {server} = await renderApp(createJoinServer());
+    await visibleScreen.findByText('Friday club');
+    server.setRouteError('GET /groups', 500, 'internal_error');
+
+    await pressButton('Request to join Friday club');
+
+    expect(await visibleScreen.findByText('That didn’t load')).toBeOnTheScreen();
 });
 
 test('a decline shows while the request is open', async () => {
@@ -127,4 +137,16 @@ test('a user without a group can sign out', async () => {
     await pressTopBarButton('Sign out');
 
     expect(await visibleScreen.findByLabelText('E-mail address')).toBeOnTheScreen();
+});
+
+test('a group that becomes discoverable appears without a refresh', async () => {
+    const {server} = createJoinServer();
+    server.setRoute('GET /groups/discoverable', () => []);
+    await renderApp({server});
+    await visibleScreen.findByText(/^We found no group/);
+
+    server.setRoute('GET /groups/discoverable', () => [buildGroupSummary({status: null})]);
+    await advanceTimers(POLL_INTERVAL_MS);
+
+    expect(await visibleScreen.findByText('Studio Nord')).toBeOnTheScreen();
 });
