@@ -1,4 +1,4 @@
-import {useLayoutEffect} from 'react';
+import {useEffect, useLayoutEffect} from 'react';
 
 import type {Route} from '../definitions/Route';
 import {useLatestRef} from './useLatestRef';
@@ -15,6 +15,7 @@ export function useDefaultDetail(route: Route | undefined): Route | undefined {
     const serializedRoute = JSON.stringify(route);
 
     useLayoutEffect(() => setDefaultRoute?.(routeRef.current), [routeRef, serializedRoute, setDefaultRoute]);
+    useEffect(() => () => setDefaultRoute?.(undefined), [setDefaultRoute]);
 
     return detailColumn?.route;
 }

@@ -1,13 +1,15 @@
 import {advanceTimers, POLL_INTERVAL_MS} from '../../../test/device';
 import {expectTodayOf} from '../../../test/expectTodayOf';
-import {buildRestaurant} from '../../../test/factories';
+import {buildRestaurant, GROUP_ID} from '../../../test/factories';
 import {CLUB_ID, createJoinServer} from '../../../test/joinServer';
 import {
+    followLink,
     pressButton,
     pressControl,
     pressOverlayButton,
     pressTab,
     pressTopBarButton,
+    TABLET_WIDTH,
     topBar,
     visibleScreen,
 } from '../../../test/navigation';
@@ -81,4 +83,16 @@ test('an approval on another group’s Today offers to open the new group', asyn
     await pressOverlayButton('Open');
 
     await expectTodayOf('Friday club');
+});
+
+test('the second column drops the restaurant of the previous group', async () => {
+    const {server} = createJoinServer({studioStatus: 'active', clubStatus: 'active'});
+    server.setRouteError(`GET /groups/${CLUB_ID}/restaurants`, 500, 'internal_error');
+    await renderApp({server, link: `/restaurants?groupId=${GROUP_ID}`, windowWidth: TABLET_WIDTH});
+    await visibleScreen.findByText('Margherita');
+
+    await followLink(`/restaurants?groupId=${CLUB_ID}`);
+
+    await visibleScreen.findByText('That didn’t load');
+    expect(visibleScreen.queryByText('Margherita')).not.toBeOnTheScreen();
 });
