@@ -57,6 +57,30 @@ test('settles with the entered fees and the version of the preview', async () =>
     expect(await visibleScreen.findByText('Settled')).toBeOnTheScreen();
 });
 
+describe('fees saved on another device', () => {
+    async function saveFeesElsewhere() {
+        const {server, order} = await openOrderScreen('settle');
+        await fillAndPreview('Tip', '4');
+        server.updateOrder(order.id, {deliveryFeeCents: 290, tipCents: 100});
+        await advanceTimers(POLL_INTERVAL_MS);
+    }
+
+    test('fill only the fields that were not edited', async () => {
+        await saveFeesElsewhere();
+
+        expect(visibleScreen.getByLabelText('Delivery')).toHaveDisplayValue('€2.90');
+        expect(visibleScreen.getByLabelText('Tip')).toHaveDisplayValue('4');
+    });
+
+    test('keep the question before an edit is discarded', async () => {
+        await saveFeesElsewhere();
+
+        await pressBack();
+
+        expect(await overlay.findByRole('button', {name: /Discard/})).toBeOnTheScreen();
+    });
+});
+
 test('requests one preview for a run of keystrokes', async () => {
     const {server} = await openOrderScreen('settle');
 

@@ -43,7 +43,9 @@ export function SettleEditor({order, error}: {order: Order; error?: unknown}): R
     const {formatAmount} = useFormatters();
     const form = useForm({
         resolver: zodResolver(settleSchema),
-        defaultValues: getDefaultValues(order, formatAmount),
+        // The stored order may be outdated at first, so the fields follow it until they are edited.
+        values: getDefaultValues(order, formatAmount),
+        resetOptions: {keepDirtyValues: true, keepDirty: true, keepErrors: true},
         mode: 'onChange',
     });
     const draft = parseDraft(useWatch({control: form.control}), order.items, t('difference.missingItemsNote'));
