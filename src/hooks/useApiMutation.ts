@@ -2,12 +2,13 @@ import {useState} from 'react';
 
 import {getErrorMessage} from '../locales/getErrorMessage';
 import {refreshQueries} from '../services/api/refreshQueries';
+import {UNTRACKED} from '../services/api/requestOptions';
 import type {AppThunk} from '../store/types';
 import {getErrorCode, type RequestErrorCode} from '../entities/RequestError';
 import {useAppDispatch} from './useAppDispatch';
 import {useNavigator} from './useNavigator';
 
-interface MutationEndpoint<Argument, Data> {
+export interface MutationEndpoint<Argument, Data> {
     initiate(argument: Argument, options: {track: boolean}): AppThunk<{unwrap(): Promise<Data>}>;
 }
 
@@ -17,7 +18,7 @@ interface MutationOptions {
 }
 
 /** Resolves to null if the request failed. */
-type Mutate<Argument, Data> = (argument: Argument) => Promise<{data: Data} | null>;
+export type Mutate<Argument, Data> = (argument: Argument) => Promise<{data: Data} | null>;
 
 /** Runs a mutation, reports its failure, and stays pending until Today and the invalidated queries show its result. */
 export function useApiMutation<Argument, Data>(
@@ -32,7 +33,7 @@ export function useApiMutation<Argument, Data>(
     const mutate: Mutate<Argument, Data> = async argument => {
         setPendingCount(count => count + 1);
         try {
-            const data = await dispatch(endpoint.initiate(argument, {track: false})).unwrap();
+            const data = await dispatch(endpoint.initiate(argument, UNTRACKED)).unwrap();
             await dispatch(refreshQueries(['today']));
             return {data};
         } catch (error) {

@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
@@ -11,8 +11,8 @@ import {createOptionalTextSchema, createTextSchema} from '../../components/forms
 import {FormTextField} from '../../components/forms/FormTextField';
 import {Screen} from '../../components/layout/Screen';
 import type {Group} from '../../definitions/api';
-import {useApiMutation} from '../../hooks/useApiMutation';
 import {useDiscardConfirmation} from '../../hooks/useDiscardConfirmation';
+import {useFormMutation} from '../../hooks/useFormMutation';
 import {useGroupQuery} from '../../hooks/useGroupQuery';
 import {useNavigator} from '../../hooks/useNavigator';
 import {useTopBar} from '../../hooks/useTopBar';
@@ -37,8 +37,7 @@ export function GroupEditorScreen(): ReactElement {
 function GroupForm({group}: {group: Group}): ReactElement {
     const {t} = useTranslation(['group', 'common']);
     const navigator = useNavigator();
-    const [error, setError] = useState<string>();
-    const [updateGroup] = useApiMutation(api.endpoints.updateGroup, {onError: message => setError(message)});
+    const [updateGroup, isPending, error] = useFormMutation(api.endpoints.updateGroup);
     const {control, handleSubmit, formState, setFocus} = useForm({
         resolver: zodResolver(schema),
         defaultValues: {name: group.name, deliveryAddress: group.deliveryAddress ?? ''},
@@ -46,7 +45,6 @@ function GroupForm({group}: {group: Group}): ReactElement {
     useDiscardConfirmation(formState.isDirty);
 
     const submitForm = handleSubmit(async groupUpdate => {
-        setError(undefined);
         if (await updateGroup({groupId: group.id, groupUpdate})) {
             navigator.close();
         }
@@ -54,9 +52,7 @@ function GroupForm({group}: {group: Group}): ReactElement {
 
     return (
         <Screen
-            footer={
-                <PrimaryButton title={t('common:actions.save')} busy={formState.isSubmitting} onPress={submitForm} />
-            }
+            footer={<PrimaryButton title={t('common:actions.save')} busy={isPending} onPress={submitForm} />}
             footerError={error}>
             <FormTextField
                 control={control}

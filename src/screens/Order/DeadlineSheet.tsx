@@ -7,9 +7,9 @@ import {BottomSheet} from '../../components/overlays/BottomSheet';
 import type {Order} from '../../definitions/api';
 import type {ScreenParams} from '../../definitions/screenParams';
 import {getDeadlineAfter} from '../../entities/deadline';
-import {useApiMutation} from '../../hooks/useApiMutation';
 import {useHasPassed} from '../../hooks/useDeadline';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useFormMutation} from '../../hooks/useFormMutation';
 import {useNavigator} from '../../hooks/useNavigator';
 import {useOrderStatus} from '../../hooks/useOrderStatus';
 import {useServerClock} from '../../hooks/useServerClock';
@@ -36,8 +36,7 @@ function DeadlineForm({order}: {order: Order}): ReactElement {
             : getDeadlineAfter(getServerTime(), DEFAULT_REOPEN_MINUTES),
     );
     const hasPassed = useHasPassed(deadline);
-    const [error, setError] = useState<string>();
-    const [setStatus, isSaving] = useApiMutation(api.endpoints.setOrderStatus, {onError: message => setError(message)});
+    const [setStatus, isSaving, error] = useFormMutation(api.endpoints.setOrderStatus);
 
     // One request serves both cases, so it also succeeds if the order locks while the sheet is open.
     async function saveDeadline(): Promise<void> {

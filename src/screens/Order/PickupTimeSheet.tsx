@@ -6,7 +6,7 @@ import {TextButton} from '../../components/buttons/TextButton';
 import {DateTimeField} from '../../components/forms/DateTimeField';
 import {BottomSheet} from '../../components/overlays/BottomSheet';
 import type {ScreenParams} from '../../definitions/screenParams';
-import {useApiMutation} from '../../hooks/useApiMutation';
+import {useFormMutation} from '../../hooks/useFormMutation';
 import {useNavigator} from '../../hooks/useNavigator';
 import {api} from '../../services/api/api';
 
@@ -14,8 +14,7 @@ export function PickupTimeSheet({orderId, pickupTime}: ScreenParams['OrderPickup
     const {t} = useTranslation(['order', 'common']);
     const navigator = useNavigator();
     const [time, setTime] = useState(pickupTime);
-    const [error, setError] = useState<string>();
-    const [updateOrder, isSaving] = useApiMutation(api.endpoints.updateOrder, {onError: message => setError(message)});
+    const [updateOrder, isSaving, error] = useFormMutation(api.endpoints.updateOrder);
 
     async function saveTime(newTime: string | null): Promise<void> {
         if (await updateOrder({orderId, orderUpdate: {pickupTime: newTime}})) {

@@ -6,7 +6,7 @@ import {DeadlineField} from '../../components/forms/DeadlineField';
 import {BottomSheet} from '../../components/overlays/BottomSheet';
 import type {ScreenParams} from '../../definitions/screenParams';
 import {getDeadlineAfter} from '../../entities/deadline';
-import {useApiMutation} from '../../hooks/useApiMutation';
+import {useFormMutation} from '../../hooks/useFormMutation';
 import {useNavigator} from '../../hooks/useNavigator';
 import {api} from '../../services/api/api';
 
@@ -16,10 +16,7 @@ export function ExtendPollSheet({pollId, currentDeadline}: ScreenParams['ExtendP
     const {t} = useTranslation(['poll', 'common']);
     const navigator = useNavigator();
     const [deadline, setDeadline] = useState(() => getDeadlineAfter(currentDeadline, DEFAULT_EXTENSION_MINUTES));
-    const [errorMessage, setErrorMessage] = useState<string>();
-    const [setPollDeadline, isPending] = useApiMutation(api.endpoints.setPollDeadline, {
-        onError: message => setErrorMessage(message),
-    });
+    const [setPollDeadline, isPending, errorMessage] = useFormMutation(api.endpoints.setPollDeadline);
 
     async function saveDeadline(): Promise<void> {
         if (await setPollDeadline({pollId, pollDeadlineInput: {deadline}})) {

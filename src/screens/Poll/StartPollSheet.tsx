@@ -8,10 +8,10 @@ import {DeadlineField} from '../../components/forms/DeadlineField';
 import {BottomSheet} from '../../components/overlays/BottomSheet';
 import {getDeadlineAfter} from '../../entities/deadline';
 import {findUpcomingOccurrence, getOccurrenceKind} from '../../entities/today';
-import {useApiMutation} from '../../hooks/useApiMutation';
 import {useAppSelector} from '../../hooks/useAppSelector';
 import {useCurrentGroup} from '../../hooks/useCurrentGroup';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useFormMutation} from '../../hooks/useFormMutation';
 import {useNavigator} from '../../hooks/useNavigator';
 import {useServerClock} from '../../hooks/useServerClock';
 import {api} from '../../services/api/api';
@@ -30,10 +30,7 @@ export function StartPollSheet(): ReactElement {
     const [deadline, setDeadline] = useState(
         () => occurrence?.deadline ?? getDeadlineAfter(getServerTime(), DEFAULT_DURATION_MINUTES),
     );
-    const [errorMessage, setErrorMessage] = useState<string>();
-    const [startPoll, isPending] = useApiMutation(api.endpoints.startPoll, {
-        onError: message => setErrorMessage(message),
-    });
+    const [startPoll, isPending, errorMessage] = useFormMutation(api.endpoints.startPoll);
 
     async function submitPoll(): Promise<void> {
         if (await startPoll({groupId, pollDeadlineInput: {deadline}})) {

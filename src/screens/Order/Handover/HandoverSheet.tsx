@@ -9,8 +9,8 @@ import type {Order} from '../../../definitions/api';
 import type {ScreenParams} from '../../../definitions/screenParams';
 import {isPlaced} from '../../../entities/order';
 import {hasOptedOut} from '../../../entities/orderMember';
-import {useApiMutation} from '../../../hooks/useApiMutation';
 import {useAppSelector} from '../../../hooks/useAppSelector';
+import {useFormMutation} from '../../../hooks/useFormMutation';
 import {useNavigator} from '../../../hooks/useNavigator';
 import {api} from '../../../services/api/api';
 import {selectToday} from '../../../store/selectors';
@@ -29,10 +29,7 @@ function HandoverForm({order}: {order: Order}): ReactElement {
     const [recipientId, setRecipientId] = useState('');
     const [alreadyPaid, setAlreadyPaid] = useState<boolean>();
     const [isSubmitted, setIsSubmitted] = useState(false);
-    const [error, setError] = useState<string>();
-    const [offerHandover, isOffering] = useApiMutation(api.endpoints.offerHandover, {
-        onError: message => setError(message),
-    });
+    const [offerHandover, isOffering, error] = useFormMutation(api.endpoints.offerHandover);
     const isPaymentUnknown = isPlaced(order.status) && order.paidById === null;
     const isAnswerMissing = isPaymentUnknown && alreadyPaid === undefined;
     const isRecipientOptedOut = today && hasOptedOut(today, recipientId, order);

@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
@@ -10,9 +10,9 @@ import {BottomSheet} from '../../../components/overlays/BottomSheet';
 import type {Order, OrderItem} from '../../../definitions/api';
 import type {ScreenParams} from '../../../definitions/screenParams';
 import type {NonEmptyArray} from '../../../entities/groupBy';
-import {useApiMutation} from '../../../hooks/useApiMutation';
 import {useDiscardConfirmation} from '../../../hooks/useDiscardConfirmation';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useFormMutation} from '../../../hooks/useFormMutation';
 import {useNavigator} from '../../../hooks/useNavigator';
 import {api} from '../../../services/api/api';
 import {OrderSheet} from '../OrderSheet';
@@ -38,8 +38,7 @@ function ItemPriceForm({order, items}: {order: Order; items: NonEmptyArray<Order
     const {t} = useTranslation(['order', 'common']);
     const {formatAmount} = useFormatters();
     const navigator = useNavigator();
-    const [error, setError] = useState<string>();
-    const [setItemPrices] = useApiMutation(api.endpoints.setItemPrices, {onError: message => setError(message)});
+    const [setItemPrices, isPending, error] = useFormMutation(api.endpoints.setItemPrices);
     const {control, handleSubmit, formState} = useForm({
         resolver: zodResolver(priceSchema),
         defaultValues: {unitPriceCents: formatAmount(items[0].unitPriceCents)},
@@ -58,9 +57,7 @@ function ItemPriceForm({order, items}: {order: Order; items: NonEmptyArray<Order
             title={t('price.title')}
             onClose={navigator.requestClose}
             footerError={error}
-            footer={
-                <PrimaryButton title={t('common:actions.save')} busy={formState.isSubmitting} onPress={savePrice} />
-            }>
+            footer={<PrimaryButton title={t('common:actions.save')} busy={isPending} onPress={savePrice} />}>
             <ListCard>
                 <DishRow order={order} items={items} />
             </ListCard>

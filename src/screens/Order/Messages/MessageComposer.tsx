@@ -5,8 +5,8 @@ import {v4 as createUuid} from 'uuid';
 import {IconButton} from '../../../components/buttons/IconButton';
 import {createOptionalTextSchema} from '../../../components/forms/fieldSchemas';
 import {TextField} from '../../../components/forms/TextField';
-import {useApiMutation} from '../../../hooks/useApiMutation';
 import {useDiscardConfirmation} from '../../../hooks/useDiscardConfirmation';
+import {useFormMutation} from '../../../hooks/useFormMutation';
 import {api} from '../../../services/api/api';
 import {limits} from '../../../services/api/generated/limits';
 
@@ -25,10 +25,7 @@ function createDraft(text = ''): MessageDraft {
 export function MessageComposer({orderId}: {orderId: string}): ReactElement {
     const {t} = useTranslation('order');
     const [draft, setDraft] = useState(createDraft);
-    const [sendError, setSendError] = useState<string>();
-    const [addMessage, isSending] = useApiMutation(api.endpoints.addOrderMessage, {
-        onError: message => setSendError(message),
-    });
+    const [addMessage, isSending, sendError] = useFormMutation(api.endpoints.addOrderMessage);
     const {data: text, error: validationError} = messageSchema.safeParse(draft.text);
     useDiscardConfirmation(draft.text.trim() !== '');
 
@@ -36,7 +33,6 @@ export function MessageComposer({orderId}: {orderId: string}): ReactElement {
         if (!text || isSending) {
             return;
         }
-        setSendError(undefined);
         if (await addMessage({orderId, messageInput: {clientId: draft.clientId, text}})) {
             // What the user typed while the request was running stays in the field.
             setDraft(current => createDraft(current.text.replace(draft.text, '').trimStart()));

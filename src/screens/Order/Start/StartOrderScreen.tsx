@@ -11,9 +11,9 @@ import {RestaurantChoiceList} from '../../../components/restaurants/RestaurantCh
 import type {OrderCreate, OrderMode} from '../../../definitions/api';
 import type {ScreenParams} from '../../../definitions/screenParams';
 import {getDeadlineAfter} from '../../../entities/deadline';
-import {useApiMutation} from '../../../hooks/useApiMutation';
 import {useCurrentGroup} from '../../../hooks/useCurrentGroup';
 import {useHasPassed} from '../../../hooks/useDeadline';
+import {useFormMutation} from '../../../hooks/useFormMutation';
 import {useNavigator} from '../../../hooks/useNavigator';
 import {useServerClock} from '../../../hooks/useServerClock';
 import {useTopBar} from '../../../hooks/useTopBar';
@@ -33,8 +33,7 @@ export function StartOrderScreen({restaurantId: initialRestaurantId}: ScreenPara
     const [mode, setMode] = useState<OrderMode>('delivery');
     const [deadline, setDeadline] = useState(() => getDeadlineAfter(getServerTime(), DEFAULT_DURATION_MINUTES));
     const [pickupTime, setPickupTime] = useState<string | null>(null);
-    const [error, setError] = useState<string>();
-    const [startOrder, isStarting] = useApiMutation(api.endpoints.startOrder, {onError: message => setError(message)});
+    const [startOrder, isStarting, error] = useFormMutation(api.endpoints.startOrder);
     const hasDeadlinePassed = useHasPassed(deadline);
     const restaurant = api.endpoints.listRestaurants
         .useQuery({groupId})
