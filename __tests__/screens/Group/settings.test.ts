@@ -1,6 +1,6 @@
 import {fireEvent} from '@testing-library/react-native';
 
-import {advanceTimers, POLL_INTERVAL_MS, setNetworkConnected} from '../../../test/device';
+import {addLatency, advanceTimers, POLL_INTERVAL_MS, setNetworkConnected} from '../../../test/device';
 import {expectTodayOf} from '../../../test/expectTodayOf';
 import {buildGroup, buildGroupSummary, formerGroup, jonas, mia} from '../../../test/factories';
 import {CLUB_ID, createJoinServer} from '../../../test/joinServer';
@@ -56,6 +56,16 @@ test('an admin edits the name and the delivery address', async () => {
     expect(visibleScreen.getByText('Büro/2')).toBeOnTheScreen();
 });
 
+test('editing the delivery address does not send the name', async () => {
+    const {server} = await renderSettings();
+    await pressTopBarButton('Edit name and address');
+
+    await fillField('Delivery address', 'Hafenstraße 4');
+    await pressButton('Save');
+
+    expect(server.getRequestBodies(UPDATE_ROUTE)).toEqual([{deliveryAddress: 'Hafenstraße 4'}]);
+});
+
 describe('unsaved changes', () => {
     async function changeVoteMode(windowWidth?: number) {
         const {server} = await renderSettings({windowWidth});
@@ -80,6 +90,16 @@ describe('unsaved changes', () => {
 
         expect(await visibleScreen.findByText(/This needs a connection/)).toBeOnTheScreen();
         expect(await findMultiVoteOption()).toBeChecked();
+    });
+
+    test('include an edit made during a save', async () => {
+        addLatency(await changeVoteMode());
+        await pressButton('Save changes');
+
+        await pressControl('checkbox', 'Friday');
+        await overlay.findByText('Changes saved');
+
+        expect(visibleScreen.getByRole('checkbox', {name: 'Friday'})).toBeChecked();
     });
 
     test('are merged with another admin’s change', async () => {

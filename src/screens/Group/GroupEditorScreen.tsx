@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
@@ -11,6 +11,7 @@ import {createOptionalTextSchema, createTextSchema} from '../../components/forms
 import {FormTextField} from '../../components/forms/FormTextField';
 import {Screen} from '../../components/layout/Screen';
 import type {Group} from '../../definitions/api';
+import {getChangedSettings} from '../../entities/groupDraft';
 import {useDiscardConfirmation} from '../../hooks/useDiscardConfirmation';
 import {useFormMutation} from '../../hooks/useFormMutation';
 import {useGroupQuery} from '../../hooks/useGroupQuery';
@@ -37,6 +38,7 @@ export function GroupEditorScreen(): ReactElement {
 function GroupForm({group}: {group: Group}): ReactElement {
     const {t} = useTranslation(['group', 'common']);
     const navigator = useNavigator();
+    const [initialGroup] = useState(group);
     const [updateGroup, isPending, error] = useFormMutation(api.endpoints.updateGroup);
     const {control, handleSubmit, formState, setFocus} = useForm({
         resolver: zodResolver(schema),
@@ -44,8 +46,8 @@ function GroupForm({group}: {group: Group}): ReactElement {
     });
     useDiscardConfirmation(formState.isDirty);
 
-    const submitForm = handleSubmit(async groupUpdate => {
-        if (await updateGroup({groupId: group.id, groupUpdate})) {
+    const submitForm = handleSubmit(async values => {
+        if (await updateGroup({groupId: group.id, groupUpdate: getChangedSettings(initialGroup, values)})) {
             navigator.close();
         }
     });

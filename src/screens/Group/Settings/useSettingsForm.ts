@@ -9,6 +9,7 @@ import {useApiMutation} from '../../../hooks/useApiMutation';
 import {useAppDispatch} from '../../../hooks/useAppDispatch';
 import {useAppSelector} from '../../../hooks/useAppSelector';
 import {useDiscardConfirmation} from '../../../hooks/useDiscardConfirmation';
+import {useLatestRef} from '../../../hooks/useLatestRef';
 import {useNavigator} from '../../../hooks/useNavigator';
 import {getErrorMessage} from '../../../locales/getErrorMessage';
 import {api} from '../../../services/api/api';
@@ -44,7 +45,9 @@ export function useSettingsForm(group: Group): SettingsForm {
     const dispatch = useAppDispatch();
     const navigator = useNavigator();
     const draft = useAppSelector(state => state.groupDraft);
+    const draftRef = useLatestRef(draft);
     const changes = getChangedSettings(group, draft);
+    const settings = {...group, ...changes};
     const previewQuery = useSchedulePreview(group.id, changes);
     const [saveError, setSaveError] = useState<SettingsError>();
     const [updateGroup, isSaving] = useApiMutation(api.endpoints.updateGroup, {
@@ -66,13 +69,15 @@ export function useSettingsForm(group: Group): SettingsForm {
         if (changes.domain?.trim() === '') {
             setSaveError({field: 'domain', message: t('common:validation.required')});
         } else if (await updateGroup({groupId: group.id, groupUpdate: changes})) {
+            const changesDuringSave = getChangedSettings(settings, draftRef.current);
             dispatch(clearGroupDraft());
+            dispatch(updateGroupDraft(changesDuringSave));
             navigator.showSnackbar({message: t('settings.saved')});
         }
     }
 
     return {
-        settings: {...group, ...changes},
+        settings,
         previewQuery,
         error,
         isDirty,
