@@ -2,7 +2,8 @@ import type {Order} from '../../../src/definitions/api';
 import {advanceTimers} from '../../../test/device';
 import {buildOrderItem, jonas, mia, priya} from '../../../test/factories';
 import {pressButton, visibleScreen} from '../../../test/navigation';
-import {openOrder, pickMember, pressControl, runCommand} from './orderApp';
+import {selectOption} from '../../../test/selectOption';
+import {openOrder, pressControl, runCommand} from './orderApp';
 
 const OFFER_ROUTE = 'POST /orders/:orderId/handover';
 const handover = {offeredById: jonas.id, recipientId: mia.id, alreadyPaid: false, expiresAt: '2027-01-12T10:15:00Z'};
@@ -12,7 +13,7 @@ async function openHandoverSheet(fields: Partial<Order> = {}) {
     const {server} = await openOrder({items: [buildOrderItem()], ...fields}, {user: jonas});
     server.setRoute(OFFER_ROUTE, () => {});
     await runCommand('Hand over');
-    await pickMember('Who takes over?', mia);
+    await selectOption('Who takes over?', mia.displayName);
     return server;
 }
 

@@ -1,8 +1,6 @@
-import {fireEventAsync} from '@testing-library/react-native';
-
 import type {Order, Today, User} from '../../../src/definitions/api';
 import {buildOrder, buildToday} from '../../../test/factories';
-import {pressOverlayButton, pressTopBarButton, visibleScreen} from '../../../test/navigation';
+import {pressOverlayButton, pressTopBarButton} from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
 import {InMemoryServer} from '../../../test/server/InMemoryServer';
 import type {ServerState} from '../../../test/server/ServerState';
@@ -32,8 +30,4 @@ export async function openOrder(
 export async function runCommand(name: string) {
     await pressTopBarButton('More options');
     await pressOverlayButton(name);
-}
-
-export async function pickMember(label: string, member: User) {
-    await fireEventAsync(await visibleScreen.findByLabelText(label), 'valueChange', member.id);
 }

@@ -5,7 +5,8 @@ import type {Order} from '../../../src/definitions/api';
 import {addLatency, advanceTimers, LATENCY_MS} from '../../../test/device';
 import {buildOrderItem, jonas, pizzeria, priya, tiramisu} from '../../../test/factories';
 import {fillField, overlay, pressButton, pressOverlayButton, topBar, visibleScreen} from '../../../test/navigation';
-import {openOrder, pickMember, POLL_INTERVAL_MS, pressControl, runCommand, STATUS_ROUTE} from './orderApp';
+import {selectOption} from '../../../test/selectOption';
+import {openOrder, POLL_INTERVAL_MS, pressControl, runCommand, STATUS_ROUTE} from './orderApp';
 
 const miasPizza = buildOrderItem({note: 'Extra basil'});
 const priyasPizza = buildOrderItem({userId: priya.id});
@@ -218,7 +219,7 @@ describe('an item for a member', () => {
 
     test('is added after the lock', async () => {
         const server = await openMemberItemSheet();
-        await pickMember('Who is it for?', priya);
+        await selectOption('Who is it for?', priya.displayName);
 
         await pressButton('Add €4.00');
 

@@ -10,7 +10,7 @@ import {Icon} from '../Icon';
 import {Field, type FieldProps} from './Field';
 import {FieldBox} from './FieldBox';
 
-interface SelectFieldProps<Value extends string> extends Pick<FieldProps, 'label' | 'hint'> {
+export interface SelectFieldProps<Value extends string> extends Pick<FieldProps, 'label' | 'hint' | 'error'> {
     options: {value: Value; label: string}[];
     value: Value;
     onChange: (value: Value) => void;
@@ -19,7 +19,7 @@ interface SelectFieldProps<Value extends string> extends Pick<FieldProps, 'label
 /** One of several options, in the platform's own picker. */
 export function SelectField<Value extends string>(props: SelectFieldProps<Value>): ReactElement {
     return (
-        <Field label={props.label} hint={props.hint}>
+        <Field label={props.label} hint={props.hint} error={props.error}>
             {Platform.OS === 'ios' ? <WheelPicker {...props} /> : <DropdownPicker {...props} />}
         </Field>
     );
@@ -27,6 +27,7 @@ export function SelectField<Value extends string>(props: SelectFieldProps<Value>
 
 function DropdownPicker<Value extends string>({
     label,
+    error,
     options,
     value,
     onChange,
@@ -35,7 +36,7 @@ function DropdownPicker<Value extends string>({
     const styles = useStyles();
     const [isFocused, setIsFocused] = useState(false);
     return (
-        <FieldBox isFocused={isFocused} hasError={false}>
+        <FieldBox isFocused={isFocused} hasError={Boolean(error)}>
             <Picker
                 mode="dropdown"
                 accessibilityLabel={label}
@@ -54,7 +55,13 @@ function DropdownPicker<Value extends string>({
 }
 
 /** The iOS picker is an inline wheel, so a field shows and hides it. */
-function WheelPicker<Value extends string>({label, options, value, onChange}: SelectFieldProps<Value>): ReactElement {
+function WheelPicker<Value extends string>({
+    label,
+    error,
+    options,
+    value,
+    onChange,
+}: SelectFieldProps<Value>): ReactElement {
     const styles = useStyles();
     const [isExpanded, setIsExpanded] = useState(false);
     const valueLabel = options.find(option => option.value === value)?.label;
@@ -67,7 +74,7 @@ function WheelPicker<Value extends string>({label, options, value, onChange}: Se
     return (
         <>
             <Touchable aria-label={label} aria-valuetext={valueLabel} aria-expanded={isExpanded} onPress={toggleWheel}>
-                <FieldBox isFocused={isExpanded} hasError={false} style={styles.wheelField}>
+                <FieldBox isFocused={isExpanded} hasError={Boolean(error)} style={styles.wheelField}>
                     <AppText>{valueLabel}</AppText>
                     <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />
                 </FieldBox>
