@@ -1,4 +1,5 @@
 import type {GroupSummary, Member} from '../definitions/api';
+import {moveToFront} from './moveToFront';
 
 /** The token of a web or `noonish://` link, also inside a message or a mail scanner's percent-encoded redirect. */
 const INVITE_LINK_PATTERN = /(?:\/|%2F)j(?:\/|%2F)([0-9a-f]{24})/i;
@@ -31,5 +32,5 @@ export function findApprovedGroup(previousGroups: GroupSummary[], groups: GroupS
 /** The member with `userId` comes first; the others keep their order. */
 export function listActiveMembers(members: Member[], userId: string): Member[] {
     const activeMembers = members.filter(member => member.status === 'active');
-    return [...activeMembers.filter(({id}) => id === userId), ...activeMembers.filter(({id}) => id !== userId)];
+    return moveToFront(activeMembers, ({id}) => id === userId);
 }

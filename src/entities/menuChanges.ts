@@ -2,7 +2,7 @@ import {shallowEqual} from 'react-redux';
 
 import type {MenuItem} from '../definitions/api';
 
-/** Unsaved edits to a menu. Only these are sent, so a colleague's edits to other dishes are kept. */
+/** Unsaved edits to a menu. Only these are sent, so another member's edits to other dishes are kept. */
 export interface MenuChanges {
     menuItems: MenuItem[];
     removedMenuItemIds: string[];

@@ -1,5 +1,6 @@
 import type {Order, OrderItem, OrderStatus, Share, Today, TodayMember} from '../definitions/api';
 import {groupBy, type NonEmptyArray} from './groupBy';
+import {moveToFront} from './moveToFront';
 
 type PricedItem = Pick<OrderItem, 'quantity' | 'unitPriceCents'>;
 
@@ -27,8 +28,8 @@ export function listOwnerIds(items: OrderItem[]): string[] {
 
 /** The items of each member, starting with those of `firstUserId`. */
 export function groupByOwner(items: OrderItem[], firstUserId: string): NonEmptyArray<OrderItem>[] {
-    const otherItems = items.filter(item => item.userId !== firstUserId);
-    return groupBy([...listUserItems({items}, firstUserId), ...otherItems], item => item.userId);
+    const sortedItems = moveToFront(items, item => item.userId === firstUserId);
+    return groupBy(sortedItems, item => item.userId);
 }
 
 /** The members, other than the orderer, with neither an opt-out nor an item in an order of the same date. */

@@ -1,6 +1,7 @@
 import moment from 'moment';
 
 import type {RestaurantListItem} from '../definitions/api';
+import {moveToFront} from './moveToFront';
 
 export const restaurantFilters = ['all', 'favourites', 'topRated'] as const;
 
@@ -31,10 +32,6 @@ export function sortRestaurantChoices(
     restaurants: RestaurantListItem[],
     date: string | undefined,
 ): RestaurantListItem[] {
-    const closedRestaurants = restaurants.filter(restaurant => isClosedOn(restaurant, date));
-    const openRestaurants = restaurants.filter(restaurant => !isClosedOn(restaurant, date));
-    return [
-        ...openRestaurants.sort((first, second) => Number(second.favourite) - Number(first.favourite)),
-        ...closedRestaurants,
-    ];
+    const favouritesFirst = moveToFront(restaurants, ({favourite}) => favourite);
+    return moveToFront(favouritesFirst, restaurant => !isClosedOn(restaurant, date));
 }

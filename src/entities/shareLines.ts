@@ -1,6 +1,7 @@
 import type {DiffMode, Order, OrderItem, Share} from '../definitions/api';
 import {calculateBill} from './bill';
 import {getCorrectedShareCents} from './corrections';
+import {moveToFront} from './moveToFront';
 import {findShare, listUserItems} from './order';
 import {getChargedCents} from './orderArrival';
 
@@ -44,7 +45,7 @@ export function listDebtLines(order: Order, userId: string, debtCents: number): 
 /** Everyone with an item, a share or a correction: the orderer first, then in the order of their first item. */
 export function listShareUserIds({ordererId, items, corrections}: Order, shares: Share[]): string[] {
     const userIds = new Set([...items, ...shares, ...corrections].map(({userId}) => userId));
-    return [...userIds].sort((left, right) => Number(right === ordererId) - Number(left === ordererId));
+    return moveToFront([...userIds], userId => userId === ordererId);
 }
 
 /** True while the server's share lags behind the items, to which the outbox is applied. */

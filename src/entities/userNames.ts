@@ -1,4 +1,5 @@
 import type {UserSummary} from '../definitions/api';
+import {moveToFront} from './moveToFront';
 import {getInitials} from './text';
 
 /** "Anna", "Anna B." and "Anna Berg" */
@@ -21,5 +22,5 @@ export function getShortNames(users: UserSummary[]): Map<string, string> {
 }
 
 export function sortUserFirst(userIds: string[], firstId: string): string[] {
-    return [...userIds.filter(id => id === firstId), ...userIds.filter(id => id !== firstId)];
+    return moveToFront(userIds, id => id === firstId);
 }

@@ -6,6 +6,7 @@ import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {useNavigator} from '../../hooks/useNavigator';
 import {useTopBar} from '../../hooks/useTopBar';
 import {api} from '../../services/api/api';
+import {UNTRACKED} from '../../services/api/requestOptions';
 import {signIn} from '../../services/session/session';
 import {buildCodeRequest} from './buildCodeRequest';
 
@@ -18,7 +19,7 @@ export function SignInCodeScreen({email}: ScreenParams['SignInCode']): ReactElem
             email={email}
             verifyCode={code => dispatch(signIn(email, code))}
             requestCode={() =>
-                dispatch(api.endpoints.requestSignInCode.initiate(buildCodeRequest(email), {track: false})).unwrap()
+                dispatch(api.endpoints.requestSignInCode.initiate(buildCodeRequest(email), UNTRACKED)).unwrap()
             }
             onChangeEmail={navigator.close}
         />

@@ -35,7 +35,7 @@ function GroupRestaurants({groupId}: {groupId: string}): ReactElement {
     const {refetch} = query;
     const isVisible = useIsScreenVisible();
 
-    // A tab stays mounted, so colleagues' changes are fetched whenever it is shown.
+    // A tab stays mounted, so other members' changes are fetched whenever it is shown.
     useEffect(() => {
         if (isVisible) {
             refetch();

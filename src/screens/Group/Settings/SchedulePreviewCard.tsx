@@ -14,6 +14,7 @@ import type {Group, Occurrence, RestaurantSummary, SchedulePreview} from '../../
 import type {QueryState} from '../../../definitions/QueryState';
 import {getRefusedField} from '../../../entities/groupDraft';
 import {getErrorCode} from '../../../entities/RequestError';
+import {getOccurrenceKind} from '../../../entities/today';
 import {useHasPassed} from '../../../hooks/useDeadline';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useAppTheme} from '../../../styles/useAppTheme';
@@ -59,7 +60,7 @@ function OccurrenceCard({settings, occurrence, restaurants}: OccurrenceCardProps
     const {cuisineTints, sizes} = useAppTheme();
     const {formatLongDate, formatTimeOfDay} = useFormatters();
     const isDue = useHasPassed(occurrence.opensAt);
-    const kind = occurrence.fixedRestaurantId ? 'order' : 'poll';
+    const kind = getOccurrenceKind(occurrence);
     const orderDeadline = moment.utc(settings.deadlineTime, 'HH:mm').add(settings.orderWindowMinutes, 'minutes');
     const times = {
         openTime: formatTimeOfDay(settings.pollOpenTime),

@@ -1,15 +1,14 @@
 import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Banner} from '../../../components/feedback/Banner';
 import {EmptyState} from '../../../components/feedback/EmptyState';
+import {LoadErrorBanner} from '../../../components/feedback/LoadErrorBanner';
 import {SkeletonRows} from '../../../components/feedback/SkeletonRows';
 import {CardRow} from '../../../components/layout/CardRow';
 import {ScreenList} from '../../../components/layout/ScreenList';
 import type {RefreshHandler} from '../../../components/layout/useRefreshControl';
 import {useCurrentGroup} from '../../../hooks/useCurrentGroup';
 import {useUserNames} from '../../../hooks/useUserNames';
-import {getErrorMessage} from '../../../locales/getErrorMessage';
 import {api} from '../../../services/api/api';
 import {EntryRow} from './EntryRow';
 
@@ -22,7 +21,7 @@ interface EntryListProps {
 
 /** The user's ledger entries, newest first, as the body of a `<Screen scroll={false}>`. */
 export function EntryList({counterpartId, header, onRefresh}: EntryListProps): ReactElement {
-    const {t} = useTranslation(['ledger', 'common']);
+    const {t} = useTranslation('ledger');
     const query = api.endpoints.listLedgerEntryPages.useInfiniteQuery({groupId: useCurrentGroup().id, counterpartId});
     const {currentData, error, hasNextPage, fetchNextPage, refetch} = query;
     const entries = useMemo(() => currentData?.pages.flatMap(page => page.entries) ?? [], [currentData]);
@@ -30,14 +29,7 @@ export function EntryList({counterpartId, header, onRefresh}: EntryListProps): R
 
     function renderFooter(): ReactElement | null {
         if (error) {
-            const retryQuery = (): unknown => (query.isFetchNextPageError ? fetchNextPage() : refetch());
-            return (
-                <Banner
-                    tone="error"
-                    message={getErrorMessage(error)}
-                    action={{label: t('common:actions.retry'), onPress: retryQuery}}
-                />
-            );
+            return <LoadErrorBanner error={error} refetch={query.isFetchNextPageError ? fetchNextPage : refetch} />;
         }
         if (!currentData || hasNextPage) {
             return <SkeletonRows count={currentData ? 1 : 4} leading="tile" />;

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Banner} from '../../../components/feedback/Banner';
 import {ConnectionBanner} from '../../../components/feedback/ConnectionBanner';
 import {EmptyState} from '../../../components/feedback/EmptyState';
+import {LoadErrorBanner} from '../../../components/feedback/LoadErrorBanner';
 import {QueryScreen} from '../../../components/feedback/QueryScreen';
 import {SkeletonRows} from '../../../components/feedback/SkeletonRows';
 import {Screen} from '../../../components/layout/Screen';
@@ -11,23 +11,18 @@ import {ScreenList} from '../../../components/layout/ScreenList';
 import type {OrderHistoryItem} from '../../../definitions/api';
 import {useCurrentGroup} from '../../../hooks/useCurrentGroup';
 import {useTopBar} from '../../../hooks/useTopBar';
-import {getErrorMessage} from '../../../locales/getErrorMessage';
 import {api} from '../../../services/api/api';
 import {OrderHistoryRow} from './OrderHistoryRow';
 
 export function OrderHistoryScreen(): ReactElement {
-    const {t} = useTranslation(['order', 'common']);
+    const {t} = useTranslation('order');
     const group = useCurrentGroup();
     const query = api.endpoints.listOrderPages.useInfiniteQuery({groupId: group.id});
     const {error, hasNextPage, isFetching, fetchNextPage, refetch} = query;
     useTopBar({title: t('history.title'), subtitle: group.name});
 
     const nextPageView = error ? (
-        <Banner
-            tone="error"
-            message={getErrorMessage(error)}
-            action={{label: t('common:actions.retry'), onPress: fetchNextPage}}
-        />
+        <LoadErrorBanner error={error} refetch={fetchNextPage} />
     ) : (
         <SkeletonRows count={2} leading="tile" />
     );

@@ -38,7 +38,7 @@ export function useDetailsForm(details = NEW_RESTAURANT): DetailsForm {
     });
 }
 
-/** The fields of `details` that the user has edited, so that saving keeps a colleague's changes to the others. */
+/** The fields of `details` that the user has edited, so that saving keeps another member's changes to the others. */
 export function pickEditedFields(form: DetailsForm, details: RestaurantDetails): Partial<RestaurantDetails> {
     const initialDetails = detailsSchema.parse(form.formState.defaultValues);
     const editedNames = detailsSchema

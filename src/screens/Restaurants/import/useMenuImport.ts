@@ -5,6 +5,7 @@ import {useAppDispatch} from '../../../hooks/useAppDispatch';
 import {useLatestRef} from '../../../hooks/useLatestRef';
 import {getErrorMessage} from '../../../locales/getErrorMessage';
 import {api, type MenuSource} from '../../../services/api/api';
+import {UNTRACKED} from '../../../services/api/requestOptions';
 
 export interface MenuImport {
     runningSource: MenuSource | null;
@@ -27,7 +28,7 @@ export function useMenuImport(onImported: (items: ImportedMenuItem[]) => void): 
     useEffect(() => () => requestRef.current?.abort(), []);
 
     async function startImport(source: MenuSource): Promise<void> {
-        const request = dispatch(api.endpoints.uploadMenuSource.initiate(source, {track: false}));
+        const request = dispatch(api.endpoints.uploadMenuSource.initiate(source, UNTRACKED));
         requestRef.current = request;
         setErrorMessage(undefined);
         setRunningSource(source);

@@ -1,13 +1,11 @@
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Image, ScrollView, StyleSheet} from 'react-native';
 
 import {Touchable} from '../../../components/buttons/Touchable';
-import {Banner} from '../../../components/feedback/Banner';
+import {LoadErrorBanner} from '../../../components/feedback/LoadErrorBanner';
 import {Skeleton} from '../../../components/feedback/Skeleton';
 import {SkeletonGroup} from '../../../components/feedback/SkeletonGroup';
 import {Card} from '../../../components/layout/Card';
-import {getErrorMessage} from '../../../locales/getErrorMessage';
 import {api} from '../../../services/api/api';
 
 const SKELETON_HEIGHT = 420;
@@ -20,7 +18,6 @@ interface ReceiptPhotoProps {
 
 /** A press zooms in and out. */
 export function ReceiptPhoto({orderId, receiptId, label}: ReceiptPhotoProps): ReactElement {
-    const {t} = useTranslation();
     const [isZoomed, setIsZoomed] = useState(false);
     const {currentData, error, refetch} = api.endpoints.getReceipt.useQuery(
         {orderId, receiptId},
@@ -29,11 +26,7 @@ export function ReceiptPhoto({orderId, receiptId, label}: ReceiptPhotoProps): Re
 
     if (!currentData) {
         return error ? (
-            <Banner
-                tone="error"
-                message={getErrorMessage(error)}
-                action={{label: t('actions.retry'), onPress: refetch}}
-            />
+            <LoadErrorBanner error={error} refetch={refetch} />
         ) : (
             <SkeletonGroup>
                 <Skeleton height={SKELETON_HEIGHT} radius="card" />
