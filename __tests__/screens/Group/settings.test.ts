@@ -44,6 +44,16 @@ test('settings that fail to load can be retried', async () => {
     expect(await visibleScreen.findByText('Votes each')).toBeOnTheScreen();
 });
 
+test('Today is requested once per poll interval', async () => {
+    const {server} = await renderSettings();
+    const countRequests = () => server.getRequestBodies('GET /groups/:groupId/today').length;
+    const initialCount = countRequests();
+
+    await advanceTimers(3 * POLL_INTERVAL_MS);
+
+    expect(countRequests()).toBe(initialCount + 3);
+});
+
 test('an admin edits the name and the delivery address', async () => {
     await renderSettings();
     await pressTopBarButton('Edit name and address');

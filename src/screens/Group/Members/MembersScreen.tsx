@@ -18,6 +18,7 @@ import {useCurrentGroup} from '../../../hooks/useCurrentGroup';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useNavigator} from '../../../hooks/useNavigator';
 import {useSearchResults} from '../../../hooks/useSearchResults';
+import {useTodayQuery} from '../../../hooks/useTodayQuery';
 import {useTopBar} from '../../../hooks/useTopBar';
 import {api} from '../../../services/api/api';
 import {useRefetchOnGroupChange} from '../useRefetchOnGroupChange';
@@ -31,6 +32,7 @@ export function MembersScreen(): ReactElement {
     const {t} = useTranslation('group');
     const {id: groupId, name} = useCurrentGroup();
     const query = api.endpoints.listMembers.useQuery({groupId});
+    useTodayQuery();
     useRefetchOnGroupChange(query);
     useTopBar({title: t('members.title'), subtitle: name});
     return (

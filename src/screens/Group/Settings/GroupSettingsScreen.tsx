@@ -6,6 +6,7 @@ import {SkeletonRows} from '../../../components/feedback/SkeletonRows';
 import {useCurrentGroup} from '../../../hooks/useCurrentGroup';
 import {useGroupQuery} from '../../../hooks/useGroupQuery';
 import {useNavigator} from '../../../hooks/useNavigator';
+import {useTodayQuery} from '../../../hooks/useTodayQuery';
 import {useTopBar} from '../../../hooks/useTopBar';
 import {useRefetchOnGroupChange} from '../useRefetchOnGroupChange';
 import {EditableSettings} from './EditableSettings';
@@ -17,6 +18,7 @@ export function GroupSettingsScreen(): ReactElement {
     const {name, role} = useCurrentGroup();
     const query = useGroupQuery();
     const isAdmin = role === 'admin';
+    useTodayQuery();
     useRefetchOnGroupChange(query);
     useTopBar({
         title: t('settings.title'),
