@@ -1,6 +1,6 @@
-export type AmountError = 'empty' | 'invalid' | 'ambiguous' | 'negative' | 'zero' | 'tooLarge';
+type AmountError = 'empty' | 'invalid' | 'ambiguous' | 'negative' | 'zero' | 'tooLarge';
 
-export type AmountResult = {isValid: true; cents: number} | {isValid: false; error: AmountError};
+type AmountResult = {isValid: true; cents: number} | {isValid: false; error: AmountError};
 
 export interface AmountRules {
     /** Inclusive limit on the absolute value. */

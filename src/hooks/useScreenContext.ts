@@ -10,7 +10,7 @@ export interface DetailColumn {
     setDefaultRoute: (route: Route | undefined) => void;
 }
 
-export interface ScreenContextValue {
+interface ScreenContextValue {
     navigator: AppNavigator;
     isVisible: boolean;
     hasTabBar: boolean;

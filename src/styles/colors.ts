@@ -47,7 +47,7 @@ export type ColorName =
 /** `positive` is "you get", `negative` is "you owe", `warning` needs attention. */
 export type Tone = 'neutral' | 'accent' | 'positive' | 'negative' | 'warning' | 'error';
 
-export interface ColorPair {
+interface ColorPair {
     background: ColorName;
     foreground: ColorName;
 }

@@ -12,7 +12,7 @@ import {FakeDateTimeInput} from './FakeDateTimeInput';
 import {FakeNotifications} from './FakeNotifications';
 
 /** Each fake records its calls, and takes its results, in public fields. */
-export interface FakeAdapters extends PlatformAdapters {
+interface FakeAdapters extends PlatformAdapters {
     secureStorage: FakeSecureStorage;
     sharing: FakeSharing;
     clipboard: FakeClipboard;

@@ -11,13 +11,12 @@ interface CheckboxProps {
     hideLabel?: boolean;
     checked: boolean;
     onChange: (checked: boolean) => void;
-    disabled?: boolean;
 }
 
-export function Checkbox({label, hideLabel, checked, onChange, disabled}: CheckboxProps): ReactElement {
+export function Checkbox({label, hideLabel, checked, onChange}: CheckboxProps): ReactElement {
     const styles = useStyles();
     const [isPressed, setIsPressed] = useState(false);
-    const mark = <SelectionMark shape="checkbox" checked={checked} disabled={disabled} />;
+    const mark = <SelectionMark shape="checkbox" checked={checked} />;
     return (
         <CheckBox
             role="checkbox"
@@ -27,7 +26,7 @@ export function Checkbox({label, hideLabel, checked, onChange, disabled}: Checkb
             checkedIcon={mark}
             uncheckedIcon={mark}
             title={hideLabel ? undefined : <AppText>{label}</AppText>}
-            disabled={disabled}
+
             onPress={() => onChange(!checked)}
             onPressIn={() => setIsPressed(true)}
             onPressOut={() => setIsPressed(false)}

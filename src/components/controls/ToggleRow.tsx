@@ -3,10 +3,7 @@ import {ListItem, type ListItemProps} from '../layout/ListItem';
 import {SelectionMark} from './SelectionMark';
 import {SwitchMark} from './SwitchMark';
 
-interface ToggleRowProps extends Pick<
-    ListItemProps,
-    'title' | 'subtitle' | 'icon' | 'leading' | 'tone' | 'label' | 'disabled'
-> {
+interface ToggleRowProps extends Pick<ListItemProps, 'title' | 'subtitle' | 'icon' | 'leading' | 'disabled'> {
     type: 'switch' | 'checkbox' | 'radio';
     checked: boolean;
     /** A radio row always passes true. */

@@ -1,18 +1,10 @@
 import type {ReactElement} from 'react';
-import {Platform} from 'react-native';
 import {parseAmount} from '../../entities/money';
 import {useFormatters} from '../../hooks/useFormatters';
 import {TextField, type TextFieldProps} from './TextField';
 
-export interface MoneyFieldProps extends TextFieldProps {
-    /** Shows a keypad with a minus sign. */
-    signed?: boolean;
-}
-
-const SIGNED_KEYBOARD_TYPE = Platform.select({ios: 'numbers-and-punctuation', android: 'numeric'} as const);
-
 /** Holds the text as typed. On blur it rewrites a valid amount in the current language's notation. */
-export function MoneyField({signed, onBlur, ...fieldProps}: MoneyFieldProps): ReactElement {
+export function MoneyField({onBlur, ...fieldProps}: TextFieldProps): ReactElement {
     const {formatAmount} = useFormatters();
 
     function normalizeText(): void {
@@ -30,7 +22,7 @@ export function MoneyField({signed, onBlur, ...fieldProps}: MoneyFieldProps): Re
             textAlign="right"
             textVariant="bodyStrong"
             autoCorrect={false}
-            keyboardType={signed ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
+            keyboardType="decimal-pad"
             {...fieldProps}
             onBlur={event => {
                 normalizeText();

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {IconButton} from '../buttons/IconButton';
 import {TextField, type TextFieldProps} from './TextField';
 
-interface SearchFieldProps extends Pick<TextFieldProps, 'value' | 'onChangeText' | 'onFocus' | 'autoFocus'> {
+interface SearchFieldProps extends Pick<TextFieldProps, 'value' | 'onChangeText' | 'onFocus'> {
     /** The placeholder and the accessible name. */
     label: string;
 }

@@ -10,7 +10,7 @@ import {Icon, type IconName} from '../Icon';
 import {Row} from './Row';
 import {SecondaryContent} from './SecondaryContent';
 
-export interface ListItemProps extends Pick<ViewProps, 'role' | 'aria-checked' | 'aria-expanded'> {
+export interface ListItemProps extends Pick<ViewProps, 'role' | 'aria-checked'> {
     title: string;
     titleColor?: ColorName;
     /** A caption above the title. */
@@ -30,26 +30,25 @@ export interface ListItemProps extends Pick<ViewProps, 'role' | 'aria-checked' |
     /** Accessible name of a pressable row. Defaults to the text of the row. */
     label?: string;
     onPress?: () => void;
-    onLongPress?: () => void;
     disabled?: boolean;
 }
 
 export function ListItem(props: ListItemProps): ReactElement {
-    const {action, tone, label, role, onPress, onLongPress, disabled} = props;
+    const {action, tone, label, role, onPress, disabled} = props;
     const styles = useStyles();
     const background = useSoftBackground(tone);
     const content = <ListItemContent {...props} />;
     return (
         <View style={[styles.row, background]}>
-            {onPress || onLongPress ? (
+            {onPress ? (
                 <Touchable
                     role={role}
                     aria-label={label}
                     aria-checked={props['aria-checked']}
-                    aria-expanded={props['aria-expanded']}
+
                     disabled={disabled}
-                    onPress={() => onPress?.()}
-                    onLongPress={onLongPress}
+                    onPress={() => onPress()}
+
                     style={styles.main}>
                     {content}
                 </Touchable>

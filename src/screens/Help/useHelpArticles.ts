@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {HELP_ARTICLE_IDS, type HelpArticleId} from '../../entities/help';
 
-export interface HelpArticle {
+interface HelpArticle {
     id: HelpArticleId;
     title: string;
     summary: string;
