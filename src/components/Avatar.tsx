@@ -1,6 +1,7 @@
 import {Avatar as ElementsAvatar} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
+import type {UserSummary} from '../definitions/api';
 import {getInitials} from '../entities/text';
 import {getAvatarTint} from '../styles/getAvatarTint';
 import {getTileStyle} from '../styles/getTileStyle';
@@ -9,14 +10,8 @@ import {AppText} from './AppText';
 
 const TEXT_VARIANTS = {sm: 'caption', md: 'caption', lg: 'label', xl: 'heading'} as const;
 
-export interface Person {
-    id: string;
-    /** Null for a deleted account. */
-    displayName: string | null;
-}
-
 interface AvatarProps {
-    person: Person;
+    person: UserSummary;
     size?: keyof typeof TEXT_VARIANTS;
 }
 

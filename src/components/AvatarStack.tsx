@@ -1,18 +1,19 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import type {UserSummary} from '../definitions/api';
 import {useFormatters} from '../hooks/useFormatters';
 import {makeStyles} from '../styles/makeStyles';
 import {useAppTheme} from '../styles/useAppTheme';
 import {AppText} from './AppText';
-import {Avatar, type Person} from './Avatar';
+import {Avatar} from './Avatar';
 import {Tile} from './Tile';
 
 const MAX_AVATAR_COUNT = 4;
 const RING_WIDTH = 2;
 
 interface AvatarStackProps {
-    people: Person[];
+    people: UserSummary[];
     size?: 'sm' | 'md';
 }
 

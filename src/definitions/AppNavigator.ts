@@ -12,9 +12,16 @@ export interface ConfirmOptions {
     destructive?: boolean;
 }
 
+export interface MenuAction {
+    label: string;
+    icon: LucideIconName;
+    destructive?: boolean;
+    onPress: () => void;
+}
+
 export interface ActionsOptions {
     title: string;
-    actions: {label: string; icon: LucideIconName; destructive?: boolean; onPress: () => void}[];
+    actions: MenuAction[];
 }
 
 export interface SnackbarOptions {

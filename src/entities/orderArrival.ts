@@ -1,5 +1,5 @@
 import type {ItemArrival, Order, OrderItem} from '../definitions/api';
-import {listUserItems} from './order';
+import {getTotalCents, listUserItems} from './order';
 
 export type ArrivalStatus = 'unchecked' | 'arrived' | 'partial' | 'missing';
 
@@ -35,9 +35,15 @@ export function listMissingItems(items: OrderItem[]): OrderItem[] {
         .filter(item => item.quantity > 0);
 }
 
-/** The price of the units that arrived or are still unchecked. */
+/** The items with arrived or unchecked units, each with the number of those units as its `quantity`. */
+export function listChargedItems(items: OrderItem[]): OrderItem[] {
+    return items
+        .map(item => ({...item, quantity: item.arrivedQuantity ?? item.quantity}))
+        .filter(item => item.quantity > 0);
+}
+
 export function getChargedCents(items: OrderItem[]): number {
-    return items.reduce((total, item) => total + (item.arrivedQuantity ?? item.quantity) * item.unitPriceCents, 0);
+    return getTotalCents(listChargedItems(items));
 }
 
 /** Of several arrivals for one item, the last applies. */

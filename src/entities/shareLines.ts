@@ -1,4 +1,4 @@
-import type {DiffMode, Order, OrderItem, Share} from '../definitions/api';
+import type {DiffMode, Order, Share} from '../definitions/api';
 import {calculateBill} from './bill';
 import {getCorrectedShareCents} from './corrections';
 import {moveToFront} from './moveToFront';
@@ -12,13 +12,6 @@ interface Line<Kind> {
 
 type FeeLine = Line<'fees' | 'discount' | 'splitDifference' | 'explainedDifference'>;
 type DebtLine = Line<'share' | 'reimbursement' | 'otherEntries'>;
-
-/** The items with arrived or unchecked units, each with the number of those units as its `quantity`. */
-export function listChargedItems(items: OrderItem[]): OrderItem[] {
-    return items
-        .map(item => ({...item, quantity: item.arrivedQuantity ?? item.quantity}))
-        .filter(item => item.quantity > 0);
-}
 
 /** What `share` adds to the price of its items. */
 export function listFeeLines({feesCents, discountCents, differenceCents}: Share, diffMode: DiffMode): FeeLine[] {

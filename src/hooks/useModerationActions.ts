@@ -1,24 +1,22 @@
 import {useTranslation} from 'react-i18next';
 
 import type {UserSummary} from '../definitions/api';
-import type {ActionsOptions} from '../definitions/AppNavigator';
+import type {MenuAction} from '../definitions/AppNavigator';
 import type {ScreenParams} from '../definitions/screenParams';
 import {useBlocking} from './useBlocking';
 import {useCurrentGroup} from './useCurrentGroup';
 import {useCurrentUser} from './useCurrentUser';
 import {useNavigator} from './useNavigator';
 
-type Action = ActionsOptions['actions'][number];
-
 /** Returns a function that lists the report and block actions of a target. The user's own content has none. */
-export function useModerationActions(): (target: ScreenParams['Report']) => Action[] {
+export function useModerationActions(): (target: ScreenParams['Report']) => MenuAction[] {
     const {t} = useTranslation('moderation');
     const navigator = useNavigator();
     const user = useCurrentUser();
     const canReport = useCurrentGroup().status === 'active';
     const {blockUser, unblockUser} = useBlocking();
 
-    function buildBlockAction(author: UserSummary): Action {
+    function buildBlockAction(author: UserSummary): MenuAction {
         const name = author.displayName;
         return user.blockedUserIds.includes(author.id)
             ? {label: t('unblock.action', {name}), icon: 'user-check', onPress: () => unblockUser(author)}
@@ -30,7 +28,7 @@ export function useModerationActions(): (target: ScreenParams['Report']) => Acti
         if (author?.id === user.id || author?.displayName === null) {
             return [];
         }
-        const reportAction: Action = {
+        const reportAction: MenuAction = {
             label: t(`report.action.${targetType}`),
             icon: 'flag',
             onPress: () => navigator.showSheet('Report', target),

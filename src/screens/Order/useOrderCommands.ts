@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import type {Order} from '../../definitions/api';
-import type {ActionsOptions} from '../../definitions/AppNavigator';
+import type {MenuAction} from '../../definitions/AppNavigator';
 import {isPlaced} from '../../entities/order';
 import {listOrderCommands, type OrderCommand} from '../../entities/orderCommands';
 import {useApiMutation} from '../../hooks/useApiMutation';
@@ -14,10 +14,8 @@ import {useOrderStatus} from '../../hooks/useOrderStatus';
 import {api} from '../../services/api/api';
 import {useOrderText} from './useOrderText';
 
-type Action = ActionsOptions['actions'][number];
-
 /** The commands that the current user can run on `order`, as the entries of an action list. */
-export function useOrderCommands(order: Order): Map<OrderCommand, Action> {
+export function useOrderCommands(order: Order): Map<OrderCommand, MenuAction> {
     const {t} = useTranslation('order');
     const navigator = useNavigator();
     const group = useCurrentGroup();
@@ -45,7 +43,7 @@ export function useOrderCommands(order: Order): Map<OrderCommand, Action> {
         }
     }
 
-    const actions: Record<OrderCommand, Omit<Action, 'label'>> = {
+    const actions: Record<OrderCommand, Omit<MenuAction, 'label'>> = {
         extend: {icon: 'timer', onPress: () => navigator.showSheet('OrderDeadline', {orderId})},
         reopen: {icon: 'lock-open', onPress: () => navigator.showSheet('OrderDeadline', {orderId})},
         markDelivered: {icon: 'utensils', onPress: () => setStatus({orderId, orderStatusInput: {status: 'delivered'}})},

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {IconButton} from '../../../components/buttons/IconButton';
 import type {Member} from '../../../definitions/api';
-import type {ActionsOptions} from '../../../definitions/AppNavigator';
+import type {MenuAction} from '../../../definitions/AppNavigator';
 import {useNavigator} from '../../../hooks/useNavigator';
 import {useLeaveGroup} from '../useLeaveGroup';
 import {useMemberUpdate} from './useMemberUpdate';
@@ -35,7 +35,7 @@ export function MemberMenuButton({member, name, isViewer}: MemberMenuButtonProps
         }
     }
 
-    function listActions(): ActionsOptions['actions'] {
+    function listActions(): MenuAction[] {
         if (isViewer) {
             return [
                 {label: t('members.demoteSelf.action'), icon: 'shield-off', onPress: () => confirmUpdate('demoteSelf')},

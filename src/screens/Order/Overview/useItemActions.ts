@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import type {Order, OrderItem} from '../../../definitions/api';
-import type {ActionsOptions} from '../../../definitions/AppNavigator';
+import type {MenuAction} from '../../../definitions/AppNavigator';
 import {formatQuantityAndName} from '../../../entities/order';
 import {useApiMutation} from '../../../hooks/useApiMutation';
 import {useModerationActions} from '../../../hooks/useModerationActions';
@@ -30,7 +30,7 @@ export function useItemActions(order: Order, canEdit: boolean): (item: OrderItem
         }
     }
 
-    function listEditActions(item: OrderItem): ActionsOptions['actions'] {
+    function listEditActions(item: OrderItem): MenuAction[] {
         return [
             {
                 label: t('price.title'),
@@ -41,7 +41,7 @@ export function useItemActions(order: Order, canEdit: boolean): (item: OrderItem
         ];
     }
 
-    function listNoteActions({id: targetId, note: text, userId}: OrderItem): ActionsOptions['actions'] {
+    function listNoteActions({id: targetId, note: text, userId}: OrderItem): MenuAction[] {
         return text ? listModerationActions({targetType: 'note', targetId, text, author: getUser(userId)}) : [];
     }
 

@@ -8,8 +8,8 @@ import {Stack} from '../../../components/layout/Stack';
 import type {Order} from '../../../definitions/api';
 import {listUserCorrections} from '../../../entities/corrections';
 import {findShare, formatQuantityAndName, getTotalCents, listOwnerIds, listUserItems} from '../../../entities/order';
-import {listMissingItems} from '../../../entities/orderArrival';
-import {listChargedItems, listFeeLines} from '../../../entities/shareLines';
+import {listChargedItems, listMissingItems} from '../../../entities/orderArrival';
+import {listFeeLines} from '../../../entities/shareLines';
 import {useUserNames} from '../../../hooks/useUserNames';
 import {DashedDivider} from './ReceiptFrame';
 
