@@ -11,9 +11,9 @@ import {LabeledAmount} from '../../components/money/LabeledAmount';
 import type {Balance, Balances} from '../../definitions/api';
 import {getBalanceColor, getBalanceSign} from '../../entities/balanceSign';
 import {findRequestByCreditor, findRequestByDebtor} from '../../entities/ledger';
+import {useFormatDay} from '../../hooks/useFormatDay';
 import {useNavigator} from '../../hooks/useNavigator';
 import type {UserNames} from '../../hooks/useUserNames';
-import {useFormatDay} from './useFormatDay';
 
 interface BalanceRowProps {
     balance: Balance;

@@ -13,12 +13,12 @@ import {RemindButton} from '../../components/notifications/RemindButton';
 import type {PaymentRequest} from '../../definitions/api';
 import {useApiMutation} from '../../hooks/useApiMutation';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useFormatDay} from '../../hooks/useFormatDay';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useNavigator} from '../../hooks/useNavigator';
 import type {UserNames} from '../../hooks/useUserNames';
 import {api} from '../../services/api/api';
 import {makeStyles} from '../../styles/makeStyles';
-import {useFormatDay} from './useFormatDay';
 
 export function PaymentRequestRow({request, names}: {request: PaymentRequest; names: UserNames}): ReactElement {
     const {t} = useTranslation('ledger');

@@ -8,22 +8,22 @@ import {Card} from '../../components/layout/Card';
 import {Row} from '../../components/layout/Row';
 import {Stack} from '../../components/layout/Stack';
 import type {Report} from '../../definitions/api';
+import {useFormatDay} from '../../hooks/useFormatDay';
 import {useFormatters} from '../../hooks/useFormatters';
-import {useServerClock} from '../../hooks/useServerClock';
 import {ReportedContent} from './ReportedContent';
 import {ResolutionButton} from './ResolutionButton';
 
 export function ReportCard({report}: {report: Report}): ReactElement {
     const {t} = useTranslation('moderation');
-    const {formatRelativeDay, formatTime} = useFormatters();
-    const getServerTime = useServerClock();
+    const {formatTime} = useFormatters();
+    const formatDay = useFormatDay();
     const {targetType, reportedText, reportedUser, reason, comment, createdAt, allowedResolutions} = report;
     return (
         <Card>
             <Row wrap justify="space-between">
                 <Badge icon="flag" tone={report.resolution ? 'neutral' : 'warning'} text={t(`reasons.${reason}`)} />
                 <AppText variant="caption" color="textSecondary">
-                    {`${formatRelativeDay(createdAt, getServerTime())} · ${formatTime(createdAt)}`}
+                    {`${formatDay(createdAt)} · ${formatTime(createdAt)}`}
                 </AppText>
             </Row>
             <ReportedContent targetType={targetType} text={reportedText} author={reportedUser} />

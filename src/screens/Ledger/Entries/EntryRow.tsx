@@ -8,8 +8,8 @@ import {CuisineTile} from '../../../components/illustrations/CuisineTile';
 import {ListItem} from '../../../components/layout/ListItem';
 import {Stack} from '../../../components/layout/Stack';
 import type {LedgerEntry} from '../../../definitions/api';
+import {useFormatDay} from '../../../hooks/useFormatDay';
 import {useNavigator} from '../../../hooks/useNavigator';
-import {useFormatDay} from '../useFormatDay';
 
 export function EntryRow({entry, name}: {entry: LedgerEntry; name: string}): ReactElement {
     const {t} = useTranslation('ledger');

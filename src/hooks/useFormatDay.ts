@@ -1,5 +1,5 @@
-import {useFormatters} from '../../hooks/useFormatters';
-import {useServerClock} from '../../hooks/useServerClock';
+import {useFormatters} from './useFormatters';
+import {useServerClock} from './useServerClock';
 
 /** Returns a function that formats an instant as "Today", "Friday" or "12 Jan". */
 export function useFormatDay(): (instant: string) => string {
