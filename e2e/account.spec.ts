@@ -3,9 +3,9 @@ import {readFile} from 'node:fs/promises';
 
 import {strFromU8, unzipSync} from 'fflate';
 import Papa from 'papaparse';
-import {PNG} from 'pngjs';
 
 import {expect, test} from './support/fixtures';
+import {addReceiptPhoto} from './support/photos';
 
 test('the downloaded export is a flat ZIP file whose text and numbers read back', async ({office, openApp}) => {
     const {anna, ben} = office;
@@ -24,18 +24,7 @@ test('the downloaded export is a flat ZIP file whose text and numbers read back'
         note: 'Cold',
     });
     const page = await openApp(ben, {path: `/orders/${order.id}/share`});
-    await page.getByRole('button', {name: 'Receipt photos'}).click();
-    await page.getByRole('button', {name: 'Add a receipt photo'}).click();
-    const [fileChooser] = await Promise.all([
-        page.waitForEvent('filechooser'),
-        page.getByRole('button', {name: 'Choose a photo'}).click(),
-    ]);
-    await fileChooser.setFiles({
-        name: 'receipt.png',
-        mimeType: 'image/png',
-        buffer: PNG.sync.write(new PNG({width: 8, height: 8})),
-    });
-    await expect(page.getByRole('button', {name: 'Photo 1'})).toBeVisible();
+    await addReceiptPhoto(page);
 
     await page.goto('/app/profile');
     await page.getByRole('button', {name: 'Export my data'}).click();

@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 
-import type {Group, GroupCreate, GroupUpdate, MemberUpdate} from '../src/services/api/generated/client';
+import type {Group, GroupCreate, GroupUpdate, MemberUpdate} from '../src/definitions/api';
 import {expect, test} from './support/fixtures';
 
 async function expectTodayOf(page: Page, groupName: string): Promise<void> {

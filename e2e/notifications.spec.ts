@@ -1,4 +1,4 @@
-import type {User} from '../src/services/api/generated/client';
+import type {User} from '../src/definitions/api';
 import {expect, test} from './support/fixtures';
 import type {Inbox} from './support/Inbox';
 import type {Office} from './support/Office';

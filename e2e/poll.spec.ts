@@ -1,6 +1,6 @@
 import {ok} from 'node:assert';
 
-import type {GroupUpdate, PollDeadlineInput} from '../src/services/api/generated/client';
+import type {GroupUpdate, PollDeadlineInput} from '../src/definitions/api';
 import {expect, test} from './support/fixtures';
 import {formatInstantAfter} from './support/Office';
 

@@ -1,9 +1,10 @@
 import type {Page} from '@playwright/test';
 
-import type {Restaurant, RestaurantListItem} from '../src/services/api/generated/client';
+import type {Restaurant, RestaurantListItem} from '../src/definitions/api';
 import {drawFlyer} from './support/drawFlyer';
 import {expect, test} from './support/fixtures';
 import type {Office} from './support/Office';
+import {choosePhoto, type Photo} from './support/photos';
 
 const IMPORT_TIMEOUT_MS = 60_000;
 
@@ -13,10 +14,8 @@ async function openNewMenu(page: Page, name: string) {
     await page.getByRole('button', {name: 'Continue to the menu'}).click();
 }
 
-async function importPhoto(page: Page, photo: Awaited<ReturnType<typeof drawFlyer>>) {
-    const fileChooser = page.waitForEvent('filechooser');
-    await page.getByRole('button', {name: 'Choose a photo'}).click();
-    await (await fileChooser).setFiles(photo);
+async function importPhoto(page: Page, photo: Photo) {
+    await choosePhoto(page, photo);
     await expect(page.getByRole('heading', {name: 'Review menu'})).toBeVisible({timeout: IMPORT_TIMEOUT_MS});
 }
 

@@ -1,6 +1,5 @@
-import {PNG} from 'pngjs';
-
 import {expect, test} from './support/fixtures';
+import {addReceiptPhoto} from './support/photos';
 
 test('nobody but the orderer pays for a missing dish that the receipt charges', async ({office, openApp}) => {
     const {anna, ben, cara} = office;
@@ -45,14 +44,8 @@ test('a member sees the receipt photo that the orderer adds after settling', asy
     const order = await office.createSettledOrder(office.anna, [[office.ben, 800]]);
     const path = `/orders/${order.id}/share`;
     const ordererPage = await openApp(office.anna, {path});
-    const buffer = PNG.sync.write(new PNG({width: 60, height: 80}));
 
-    await ordererPage.getByRole('button', {name: 'Receipt photos'}).click();
-    await ordererPage.getByRole('button', {name: 'Add a receipt photo'}).click();
-    const fileChooserEvent = ordererPage.waitForEvent('filechooser');
-    await ordererPage.getByText('Choose a photo').click();
-    await (await fileChooserEvent).setFiles({name: 'receipt.png', mimeType: 'image/png', buffer});
-    await expect(ordererPage.getByRole('button', {name: 'Photo 1'})).toBeVisible();
+    await addReceiptPhoto(ordererPage, {width: 60, height: 80});
 
     const memberPage = await openApp(office.ben, {path});
     await memberPage.getByRole('button', {name: 'Receipt photos'}).click();

@@ -1,6 +1,6 @@
 import type {APIRequestContext} from '@playwright/test';
 
-import type {AuthResult, SignInCodeRequest, SignInVerification} from '../../src/services/api/generated/client';
+import type {AuthResult, SignInCodeRequest, SignInVerification} from '../../src/definitions/api';
 import {ApiClient} from './ApiClient';
 import type {Inbox} from './Inbox';
 

@@ -2,7 +2,7 @@ import {randomBytes} from 'node:crypto';
 
 import {test as baseTest, type BrowserContext, type BrowserContextOptions, expect, type Page} from '@playwright/test';
 
-import type {UserUpdate} from '../../src/services/api/generated/client';
+import type {UserUpdate} from '../../src/definitions/api';
 import {collectBrowserErrors} from './collectBrowserErrors';
 import {Inbox} from './Inbox';
 import {createOffice, type Office} from './Office';
