@@ -37,9 +37,9 @@ export async function showAuthScenes({openPage, createUnnamedUser, emailDomain}:
         isLoading: true,
     });
 
-    const newcomer = await openPage(await createUnnamedUser(email));
-    await newcomer.showScene({name: 'DisplayName'}, 'suggested', {expected: 'auth:displayName.title'});
-    await newcomer.showScene({name: 'DisplayName'}, 'invalid', {
+    const nonMemberPage = await openPage(await createUnnamedUser(email));
+    await nonMemberPage.showScene({name: 'DisplayName'}, 'suggested', {expected: 'auth:displayName.title'});
+    await nonMemberPage.showScene({name: 'DisplayName'}, 'invalid', {
         fill: {'auth:displayName.label': ''},
         press: ['common:actions.continue'],
         expected: 'common:validation.required',

@@ -11,19 +11,19 @@ export async function showJoinScenes(context: SceneContext): Promise<void> {
 
 async function showDiscovery({office, timezone, createUser, openPage}: SceneContext): Promise<void> {
     const nora = await createUser('Nora Lind');
-    const newcomer = await openPage(nora);
-    await newcomer.showScene(JOIN, 'empty', {expected: 'join:discovery.empty'});
-    await newcomer.showScene({name: 'CreateGroup'}, 'empty');
-    await newcomer.showScene({name: 'CreateGroup'}, 'invalid', {
+    const nonMemberPage = await openPage(nora);
+    await nonMemberPage.showScene(JOIN, 'empty', {expected: 'join:discovery.empty'});
+    await nonMemberPage.showScene({name: 'CreateGroup'}, 'empty');
+    await nonMemberPage.showScene({name: 'CreateGroup'}, 'invalid', {
         press: ['join:create.action'],
         expected: 'common:validation.required',
     });
-    await newcomer.showRequestStates(JOIN, '/groups/discoverable');
+    await nonMemberPage.showRequestStates(JOIN, '/groups/discoverable');
 
     await office.anna.patch(office.path, {domainDiscovery: true});
     await office.cara.post('/groups', {name: 'Friday breakfast club', timezone, domainDiscovery: true});
-    await newcomer.showScene(JOIN, 'groups-found', {reload: true, expected: 'join:discovery.found'});
-    await newcomer.showScene(JOIN, 'valid-link', {
+    await nonMemberPage.showScene(JOIN, 'groups-found', {reload: true, expected: 'join:discovery.found'});
+    await nonMemberPage.showScene(JOIN, 'valid-link', {
         fill: {'join:link.label': office.group.inviteUrl},
         expected: 'join:link.valid',
     });
@@ -32,10 +32,10 @@ async function showDiscovery({office, timezone, createUser, openPage}: SceneCont
 
     const joinRequest: Route = {name: 'JoinRequest', params: {groupId: office.group.id}};
     await nora.post(`${office.path}/join-requests`);
-    await newcomer.showScene(JOIN, 'pending', {reload: true, expected: 'join:request.pending.badge'});
-    await newcomer.showScene(joinRequest, 'pending', {expected: 'join:request.pending.title'});
+    await nonMemberPage.showScene(JOIN, 'pending', {reload: true, expected: 'join:request.pending.badge'});
+    await nonMemberPage.showScene(joinRequest, 'pending', {expected: 'join:request.pending.title'});
     await office.anna.patch(`${office.path}/members/${nora.id}`, {status: 'declined'});
-    await newcomer.showScene(joinRequest, 'declined', {reload: true, expected: 'join:request.declined.title'});
+    await nonMemberPage.showScene(joinRequest, 'declined', {reload: true, expected: 'join:request.declined.title'});
 }
 
 async function showInvite({office, createUser, openPage}: SceneContext): Promise<void> {

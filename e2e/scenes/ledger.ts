@@ -3,7 +3,7 @@ import {randomUUID} from 'node:crypto';
 import type {Route as NetworkRoute} from '@playwright/test';
 
 import type {Route} from '../../src/definitions/Route';
-import type {MonthlySpending, PaymentRequest} from '../../src/services/api/generated/client';
+import type {MonthlySpending, PaymentRequest} from '../../src/definitions/api';
 import type {SceneContext} from './support/fixtures';
 import {FEES, PAYMENT_DETAILS} from './support/sampleData';
 import type {ScenePage} from './support/ScenePage';

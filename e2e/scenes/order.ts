@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 
 import type {Route} from '../../src/definitions/Route';
 import type {OrderTab} from '../../src/definitions/screenParams/order';
-import type {Order} from '../../src/services/api/generated/client';
+import type {Order} from '../../src/definitions/api';
 import type {Office} from '../support/Office';
 import type {SceneContext} from './support/fixtures';
 import {addMessage, addRestaurants, FEES, getIdByName, startPizzaOrder} from './support/sampleData';

@@ -1,5 +1,5 @@
 import type {Route} from '../../src/definitions/Route';
-import type {Poll} from '../../src/services/api/generated/client';
+import type {Poll} from '../../src/definitions/api';
 import type {SceneContext} from './support/fixtures';
 import {addRestaurants, addVotes} from './support/sampleData';
 import type {ScenePage} from './support/ScenePage';

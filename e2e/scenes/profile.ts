@@ -1,5 +1,5 @@
 import type {Route} from '../../src/definitions/Route';
-import type {Order} from '../../src/services/api/generated/client';
+import type {Order} from '../../src/definitions/api';
 import type {SceneContext} from './support/fixtures';
 import {addMessage, PAYMENT_DETAILS} from './support/sampleData';
 import type {ScenePage} from './support/ScenePage';

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
 import type {Route} from '../../src/definitions/Route';
-import type {Order} from '../../src/services/api/generated/client';
+import type {Order} from '../../src/definitions/api';
 import {drawFlyer} from '../support/drawFlyer';
 import type {Office} from '../support/Office';
 import type {SceneContext} from './support/fixtures';

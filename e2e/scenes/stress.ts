@@ -1,4 +1,4 @@
-import type {Order, Restaurant} from '../../src/services/api/generated/client';
+import type {Order, Restaurant} from '../../src/definitions/api';
 import type {Office} from '../support/Office';
 import type {TestUser} from '../support/TestUser';
 import type {SceneContext} from './support/fixtures';

@@ -2,7 +2,7 @@ import type {Route as NetworkRoute} from '@playwright/test';
 import moment from 'moment';
 
 import type {Route} from '../../src/definitions/Route';
-import type {Today} from '../../src/services/api/generated/client';
+import type {Today} from '../../src/definitions/api';
 import type {SceneContext} from './support/fixtures';
 import {addMessage, FEES, startPizzaOrder, SUSHI_BAR} from './support/sampleData';
 import type {ScenePage} from './support/ScenePage';

@@ -57,7 +57,7 @@ for (const {options, variants} of listPasses(process.env.SCREENSHOT_VARIANTS?.sp
                 for (const {name} of variants) {
                     await rm(join(OUTPUT_DIRECTORY, name, feature), {recursive: true, force: true});
                 }
-                await runScenes(script, scene => captureScene(scene, feature, variants));
+                await runScenes(script, {handleScene: scene => captureScene(scene, feature, variants)});
             });
         }
     });

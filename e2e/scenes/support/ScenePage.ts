@@ -1,14 +1,19 @@
 import {expect, type Locator, type Page, type Request, type Route as NetworkRoute, test} from '@playwright/test';
 
 import type {Route, ScreenName, TabName} from '../../../src/definitions/Route';
-import type {Locale} from '../../../src/services/api/generated/client';
+import type {Locale} from '../../../src/definitions/api';
 import {writeHistoryEntry} from './history';
 import {waitForRendering} from './rendering';
 import {createTextPattern, type TextKey} from './texts';
 
 /** One screen in one state. */
 export type Scene = {page: Page; screenName: ScreenName; name: string; waitForIdle: () => Promise<void>};
-export type SceneHandler = (scene: Scene) => Promise<void>;
+
+export interface RunOptions {
+    /** Called while each scene is on screen. */
+    handleScene: (scene: Scene) => Promise<void>;
+    skipRequestStates?: boolean;
+}
 
 /** The options apply in this order. */
 export interface SceneOptions {
@@ -44,7 +49,7 @@ export class ScenePage {
         readonly page: Page,
         private readonly tabName: TabName,
         private readonly locale: Locale,
-        private readonly handleScene: SceneHandler,
+        private readonly runOptions: RunOptions,
     ) {
         page.on('request', request => this.pendingRequests.add(request));
         page.on('requestfinished', request => this.pendingRequests.delete(request));
@@ -75,6 +80,9 @@ export class ScenePage {
 
     /** Shows the states `loading`, `error` and `offline` of the request that matches `urlPattern`. */
     async showRequestStates(route: Route, urlPattern: string, statePrefix = ''): Promise<void> {
+        if (this.runOptions.skipRequestStates) {
+            return;
+        }
         const heldRequests: NetworkRoute[] = [];
         let handleRequest = (request: NetworkRoute): unknown => heldRequests.push(request);
         const retryButton = this.getControl('button', 'common:actions.retry');
@@ -126,7 +134,12 @@ export class ScenePage {
         const name = `${screenName}-${state}`;
         const step = test.step(name, async () => {
             await arrangeScene();
-            await this.handleScene({page: this.page, screenName, name, waitForIdle: () => this.waitForIdle()});
+            await this.runOptions.handleScene({
+                page: this.page,
+                screenName,
+                name,
+                waitForIdle: () => this.waitForIdle(),
+            });
         });
         await expect.soft(step, name).resolves.toBeUndefined();
     }

@@ -1,11 +1,11 @@
 import {ok} from 'node:assert';
 
 import type {TabName} from '../../../src/definitions/Route';
-import type * as Api from '../../../src/services/api/generated/client';
+import type * as Api from '../../../src/definitions/api';
 import {test as baseTest} from '../../support/fixtures';
 import type {Office} from '../../support/Office';
 import {signInWithCode, TestUser} from '../../support/TestUser';
-import {type SceneHandler, ScenePage} from './ScenePage';
+import {type RunOptions, ScenePage} from './ScenePage';
 
 const LUNCH_HOUR = '11';
 const FEATURE_TIMEOUT_MS = 600_000;
@@ -25,8 +25,7 @@ export type SceneScript = (context: SceneContext) => Promise<void>;
 export type AccountOptions = {theme: Api.Theme | null; language: Api.Locale};
 
 type SceneFixtures = {
-    /** Runs `script`, and calls `handleScene` while each of its scenes is on screen. */
-    runScenes: (script: SceneScript, handleScene: SceneHandler) => Promise<void>;
+    runScenes: (script: SceneScript, runOptions: RunOptions) => Promise<void>;
 };
 
 /** The server runs on the real clock, so scenes use a time zone in which it is late morning, far from a date change. */
@@ -59,7 +58,7 @@ export const test = baseTest.extend<AccountOptions & SceneFixtures>({
         const deliveryAddress = 'Studio Nord, Lindenstraße 12, 3rd floor, 10969 Berlin';
         await office.anna.patch(office.path, {timezone, deliveryAddress} satisfies Api.GroupUpdate);
 
-        await provide((script, handleScene) =>
+        await provide((script, runOptions) =>
             script({
                 office,
                 timezone,
@@ -75,7 +74,7 @@ export const test = baseTest.extend<AccountOptions & SceneFixtures>({
                         reducedMotion: 'reduce',
                         permissions: ['notifications'],
                     });
-                    const scenePage = new ScenePage(page, tabName, language, handleScene);
+                    const scenePage = new ScenePage(page, tabName, language, runOptions);
                     await page.addInitScript(clearPersistedData);
                     await page.getByRole('heading').first().waitFor();
                     await scenePage.waitForState();

@@ -1,7 +1,7 @@
 import {ok} from 'node:assert';
 import {randomUUID} from 'node:crypto';
 
-import type * as Api from '../../../src/services/api/generated/client';
+import type * as Api from '../../../src/definitions/api';
 import type {Office} from '../../support/Office';
 import type {TestUser} from '../../support/TestUser';
 

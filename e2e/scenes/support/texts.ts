@@ -4,7 +4,7 @@ import type {ParseKeys} from 'i18next';
 
 import {i18n} from '../../../src/locales';
 import type {en} from '../../../src/locales/en';
-import type {Locale} from '../../../src/services/api/generated/client';
+import type {Locale} from '../../../src/definitions/api';
 
 type Namespace = keyof typeof en;
 
