@@ -2,19 +2,21 @@ import {type ReactElement, type ReactNode, useEffect, useRef, useState} from 're
 import {ScrollView, StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {isMotionReduced} from '../../styles/motion';
 
-export const MAX_FIXED_OPTION_COUNT = 3;
+const MAX_FIXED_OPTION_COUNT = 3;
 
 interface OptionGroupProps {
     role: 'radiogroup' | 'tablist';
     label: string;
     style: StyleProp<ViewStyle>;
+    /** Also scrolls with three options or fewer. */
+    scrollable?: boolean;
     /** The child that a scrolling row keeps in its centre. */
     selectedView?: View | null;
     children: ReactElement[];
 }
 
 /** A row of options that scrolls when it has more than three. */
-export function OptionGroup({role, label, style, selectedView, children}: OptionGroupProps): ReactElement {
+export function OptionGroup({role, label, style, scrollable, selectedView, children}: OptionGroupProps): ReactElement {
     const options = (
         <View role={role} aria-label={label} style={styles.options}>
             {children}
@@ -22,7 +24,7 @@ export function OptionGroup({role, label, style, selectedView, children}: Option
     );
     return (
         <View style={style}>
-            {children.length > MAX_FIXED_OPTION_COUNT ? (
+            {scrollable || children.length > MAX_FIXED_OPTION_COUNT ? (
                 <CenteringScrollView targetView={selectedView}>{options}</CenteringScrollView>
             ) : (
                 options

@@ -7,17 +7,30 @@ import {OptionLabel} from './OptionLabel';
 import type {OptionProps} from './OptionProps';
 
 const MIN_SEGMENT_WIDTH = 80;
+/** Leaves part of the adjacent segments visible on a small phone. */
+const MAX_SCROLLING_SEGMENT_WIDTH = 200;
+
+interface SegmentedControlProps<Value> extends OptionProps<Value> {
+    /** Scrolls the segments instead of shrinking them. */
+    scrollable?: boolean;
+}
 
 export function SegmentedControl<Value extends string | number | null>({
     label,
     options,
     value,
     onChange,
-}: OptionProps<Value>): ReactElement {
+    scrollable,
+}: SegmentedControlProps<Value>): ReactElement {
     const styles = useStyles();
     const [selectedView, setSelectedView] = useState<View | null>(null);
     return (
-        <OptionGroup role="radiogroup" label={label} style={styles.track} selectedView={selectedView}>
+        <OptionGroup
+            role="radiogroup"
+            label={label}
+            style={styles.track}
+            scrollable={scrollable}
+            selectedView={selectedView}>
             {options.map((option, index) => {
                 const isSelected = option.value === value;
                 return (
@@ -28,7 +41,11 @@ export function SegmentedControl<Value extends string | number | null>({
                         aria-label={option.label}
                         aria-checked={isSelected}
                         onPress={() => onChange(option.value)}
-                        style={[styles.segment, index > 0 && styles.sharedBorder]}>
+                        style={[
+                            styles.segment,
+                            scrollable && styles.scrollingSegment,
+                            index > 0 && styles.sharedBorder,
+                        ]}>
                         <View style={[styles.background, isSelected && styles.selected]} />
                         <OptionLabel option={option} color={isSelected ? 'textPrimary' : 'textSecondary'} />
                     </Touchable>
@@ -56,6 +73,7 @@ const useStyles = makeStyles(({borderWidths, colors, isPixelated, radii, sizes, 
             paddingVertical: spacing.xs,
             borderRadius: radii.md,
         },
+        scrollingSegment: {maxWidth: MAX_SCROLLING_SEGMENT_WIDTH},
         sharedBorder: {marginLeft: -borderWidths.tile},
         background: {
             position: 'absolute',
