@@ -3,6 +3,7 @@ import {Dimensions} from 'react-native';
 import {Navigation} from 'react-native-navigation';
 import {VISIBLE_OVERLAY_TEST_ID, VISIBLE_SCREEN_TEST_ID} from 'react-native-navigation/Mock';
 
+import {isPressCooldownActive} from '../src/components/buttons/pressCooldown';
 import type {TabName} from '../src/definitions/Route';
 import {getTabStackId} from '../src/navigation/native/layouts';
 import {BACK_BUTTON_ID, TOP_BAR_TEST_ID} from '../src/navigation/native/themeOptions';
@@ -37,8 +38,11 @@ export const topBar = createLiveQueries(() => visibleScreen.getByTestId(TOP_BAR_
 /** Queries the confirmation dialog, the action list and the snackbar. */
 export const overlay = createLiveQueries(() => screen.getByTestId(VISIBLE_OVERLAY_TEST_ID));
 
-/** Presses `element` and waits for the navigation that follows. */
+/** Presses `element` after the cooldown of the previous press, and waits for the navigation that follows. */
 export async function press(element: Element): Promise<void> {
+    if (isPressCooldownActive()) {
+        await waitFor(() => expect(isPressCooldownActive()).toBe(false));
+    }
     await fireEventAsync.press(element);
 }
 

@@ -22,6 +22,8 @@ export interface CommonButtonProps extends ButtonAppearance {
 
 interface ButtonBaseProps extends CommonButtonProps {
     label: string;
+    /** Lets touches pass through, without a change of appearance. */
+    ignoresTouches?: boolean;
     radius: keyof Radii;
     contentStyle: StyleProp<ViewStyle>;
     children: ReactNode;
@@ -51,7 +53,7 @@ export function ButtonBase(props: ButtonBaseProps): ReactElement {
     const checkedBorder = {borderWidth: theme.borderWidths.selected, borderColor: theme.colors[foreground]};
 
     return (
-        <View style={[styles.root, grow && styles.grow]}>
+        <View style={[styles.root, grow && styles.grow, props.ignoresTouches && styles.ignoringTouches]}>
             {shadowOffset > 0 && <View style={[StyleSheet.absoluteFill, styles.shadow]} />}
             <Animated.View style={pressStyle}>
                 {fill && (
@@ -102,6 +104,7 @@ function usePressStyle(isPressed: boolean, shadowOffset: number): Animated.WithA
 const useStyles = makeStyles(({borderWidths, hardShadowOffset, colors, sizes, spacing}) => ({
     root: {minWidth: sizes.touchTarget, maxWidth: '100%'},
     grow: {flexGrow: 1, flexShrink: 1, minWidth: '45%'},
+    ignoringTouches: {pointerEvents: 'none'},
     shadow: {
         backgroundColor: colors.shadow,
         transform: [{translateX: hardShadowOffset}, {translateY: hardShadowOffset}],

@@ -4,6 +4,7 @@ import {AppText} from '../AppText';
 import {Icon, type IconName} from '../Icon';
 import {ButtonBase, type CommonButtonProps} from './ButtonBase';
 import {getButtonColors} from './getButtonColors';
+import {startPressCooldown, useIsPressCooldownActive} from './pressCooldown';
 
 export interface ButtonProps extends CommonButtonProps {
     title: string;
@@ -22,9 +23,18 @@ export function LabeledButton({title, label, icon, amount, size, ...buttonProps}
     const styles = useStyles();
     const {foreground} = getButtonColors(buttonProps);
     const textVariant = size === 'regular' ? 'button' : 'label';
+    const isCooldownActive = useIsPressCooldownActive();
+
+    function handlePress(): void {
+        startPressCooldown();
+        buttonProps.onPress();
+    }
+
     return (
         <ButtonBase
             {...buttonProps}
+            onPress={handlePress}
+            ignoresTouches={isCooldownActive}
             label={label ?? (amount ? `${title} ${amount}` : title)}
             radius={size === 'regular' ? 'lg' : 'md'}
             contentStyle={[styles[size], size === 'compact' && icon && styles.compactWithIcon]}>
