@@ -75,3 +75,12 @@ test('the second column of a tablet follows the switcher', async () => {
     expect(await visibleScreen.findByText('Tiramisù')).toBeOnTheScreen();
     expect(visibleScreen.queryByText('Maki')).toBeNull();
 });
+
+test('Today has no footer while the second column shows the arrival check', async () => {
+    const order = buildOrder({status: 'delivered', items: [buildOrderItem()]});
+    await renderToday({orders: [order]}, {windowWidth: TABLET_WIDTH, link: `/orders/${order.id}/arrival`});
+
+    await visibleScreen.findByText(/Missing stays missing/);
+
+    expect(visibleScreen.getAllByRole('button', {name: 'Everything arrived'})).toHaveLength(1);
+});

@@ -6,7 +6,7 @@ import {EmptyState} from '../../components/feedback/EmptyState';
 import type {TabName} from '../../definitions/Route';
 
 const ILLUSTRATIONS = {
-    Today: 'noLunch',
+    Today: 'other',
     Restaurants: 'noRestaurants',
     Ledger: 'allSettled',
     Profile: 'signInHero',

@@ -26,10 +26,9 @@ interface TodayContentProps {
 }
 
 export function TodayContent({today, query}: TodayContentProps): ReactElement {
-    const {lunches, lunch, isInDetailColumn, selectLunch} = useLunchSelection(today);
+    const {lunches, lunch, isInDetailColumn, hasDetailAction, selectLunch} = useLunchSelection(today);
     const action = getTodayAction(today, lunch, useCurrentUser().id);
-    // The detail column has its own pinned button.
-    const pinnedAction = isInDetailColumn ? undefined : action;
+    const pinnedAction = hasDetailAction ? undefined : action;
 
     return (
         <Screen footer={pinnedAction && <TodayFooter today={today} action={pinnedAction} />} onRefresh={query.refetch}>

@@ -13,6 +13,8 @@ interface LunchSelection {
     lunch: Lunch | undefined;
     /** True while a second column shows `lunch`. */
     isInDetailColumn: boolean;
+    /** True while a second column shows the next step of `lunch` in its own footer. */
+    hasDetailAction: boolean;
     selectLunch: (lunchId: string) => void;
 }
 
@@ -22,6 +24,10 @@ function getRoute(lunch: Lunch): Route {
 
 function isLunchRoute(route: Route | undefined, lunch: Lunch): boolean {
     return isPoll(lunch) ? route?.name === 'Poll' : route?.name === 'Order' && route.params.orderId === lunch.id;
+}
+
+function isStepRoute(route: Route | undefined, lunch: Lunch | undefined): boolean {
+    return (route?.name === 'Arrival' || route?.name === 'Settle') && route.params.orderId === lunch?.id;
 }
 
 /**
@@ -52,5 +58,6 @@ export function useLunchSelection(today: Today): LunchSelection {
     }
 
     const isInDetailColumn = lunch !== undefined && isLunchRoute(detailRoute, lunch);
-    return {lunches, lunch, isInDetailColumn, selectLunch};
+    const hasDetailAction = isInDetailColumn || isStepRoute(detailRoute, lunch);
+    return {lunches, lunch, isInDetailColumn, hasDetailAction, selectLunch};
 }
