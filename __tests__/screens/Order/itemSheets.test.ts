@@ -1,7 +1,7 @@
-import {advanceTimers} from '../../../test/device';
-import {buildOrderItem} from '../../../test/factories';
+import {advanceTimers, POLL_INTERVAL_MS} from '../../../test/device';
+import {buildOrderItem, pizzeria} from '../../../test/factories';
 import {fillField, overlay, pressButton, visibleScreen} from '../../../test/navigation';
-import {openOrder, POLL_INTERVAL_MS} from './orderApp';
+import {openOrder} from './orderApp';
 
 async function openDishSheet() {
     const app = await openOrder();
@@ -102,4 +102,12 @@ test('an own item is removed from its sheet', async () => {
     await pressButton('Remove from my order');
 
     expect(server.state.today.orders[0]?.items).toEqual([]);
+});
+
+test('the footer of an empty menu opens the custom item form', async () => {
+    await openOrder({}, {restaurants: [{...pizzeria, menuItems: []}]});
+
+    await pressButton('Add dishes');
+
+    expect(await visibleScreen.findByLabelText('Price each')).toBeOnTheScreen();
 });

@@ -10,6 +10,7 @@ import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useHasTabBar} from '../../../hooks/useHasTabBar';
 import {useIsUnsent} from '../../../hooks/useIsUnsent';
+import {useMenuQuery} from '../../../hooks/useMenuQuery';
 import {useNavigator} from '../../../hooks/useNavigator';
 import {replayOutbox} from '../../../services/outbox/replayOutbox';
 
@@ -40,11 +41,7 @@ export function MenuFooter({order, onReview}: MenuFooterProps): ReactElement {
         );
     }
     if (ownItems.length === 0) {
-        return (
-            <AppText variant="secondary" color="textSecondary" align="center">
-                {t('footer.addHint')}
-            </AppText>
-        );
+        return <FirstItemPrompt order={order} />;
     }
     // Beside Today there is no screen to return to.
     if (isDetailColumn) {
@@ -62,6 +59,23 @@ export function MenuFooter({order, onReview}: MenuFooterProps): ReactElement {
             amount={formatAmount(getTotalCents(ownItems))}
             onPress={navigator.close}
         />
+    );
+}
+
+function FirstItemPrompt({order}: {order: Order}): ReactElement {
+    const {t} = useTranslation('order');
+    const navigator = useNavigator();
+    const isMenuEmpty = useMenuQuery(order.restaurant.id).currentData?.length === 0;
+    return isMenuEmpty ? (
+        <PrimaryButton
+            icon="plus"
+            title={t('steps.addItems')}
+            onPress={() => navigator.showSheet('AddOrderItem', {orderId: order.id})}
+        />
+    ) : (
+        <AppText variant="secondary" color="textSecondary" align="center">
+            {t('footer.addHint')}
+        </AppText>
     );
 }
 
