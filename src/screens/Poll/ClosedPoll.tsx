@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
 import {Badge} from '../../components/Badge';
 import {PrimaryButton} from '../../components/buttons/PrimaryButton';
+import {EmptyState} from '../../components/feedback/EmptyState';
 import {OutboxBanners} from '../../components/feedback/OutboxBanners';
 import {IconLabel} from '../../components/IconLabel';
 import {CardSection} from '../../components/layout/CardSection';
@@ -26,6 +27,7 @@ export function ClosedPoll({today, poll, query}: PollProps & {query: QueryState<
     const navigator = useNavigator();
     const orderId = findDefaultLunch(today, useCurrentUser().id)?.id;
     const orderCount = today.orders.filter(({pollId}) => pollId === poll.id).length;
+    const summary = orderCount > 0 ? t('result.orders', {count: orderCount}) : t('result.noOrder');
     const footer = orderId ? (
         <PrimaryButton title={t('result.openOrder')} onPress={() => navigator.replace('Order', {orderId})} />
     ) : (
@@ -34,14 +36,18 @@ export function ClosedPoll({today, poll, query}: PollProps & {query: QueryState<
     return (
         <Screen footer={footer} onRefresh={query.refetch}>
             <OutboxBanners error={query.error} />
-            <Stack gap="xxs">
-                <AppText role="heading" variant="title">
-                    {t('result.title')}
-                </AppText>
-                <AppText variant="secondary" color="textSecondary">
-                    {orderCount > 0 ? t('result.orders', {count: orderCount}) : t('result.noOrder')}
-                </AppText>
-            </Stack>
+            {poll.options.length === 0 ? (
+                <EmptyState illustration="noLunch" title={t('result.title')} message={summary} />
+            ) : (
+                <Stack gap="xxs">
+                    <AppText role="heading" variant="title">
+                        {t('result.title')}
+                    </AppText>
+                    <AppText variant="secondary" color="textSecondary">
+                        {summary}
+                    </AppText>
+                </Stack>
+            )}
             {sortByVoteCount(poll.options).map(option => (
                 <ResultCard key={option.id} today={today} poll={poll} option={option} />
             ))}
