@@ -9,7 +9,7 @@ import {Row} from '../layout/Row';
 import {Stack} from '../layout/Stack';
 import {MinimumOrderBar} from './MinimumOrderBar';
 
-const MIN_BAR_WIDTH = 48;
+const MIN_BAR_WIDTH = 32;
 
 /** The minimum-order bar and its text on one line, which fills a `Row`. Empty if the restaurant has no minimum. */
 export function MinimumOrderProgress({order}: {order: Order}): ReactElement | null {
@@ -24,7 +24,7 @@ export function MinimumOrderProgress({order}: {order: Order}): ReactElement | nu
             <Stack grow minWidth={MIN_BAR_WIDTH}>
                 <MinimumOrderBar order={order} />
             </Stack>
-            <AppText variant="label" color={shortfallCents > 0 ? 'accentText' : 'positive'}>
+            <AppText variant="label" align="right" color={shortfallCents > 0 ? 'accentText' : 'positive'}>
                 {shortfallCents > 0
                     ? t('minimum.shortfall', {amount: formatAmount(shortfallCents)})
                     : t('minimum.reached')}

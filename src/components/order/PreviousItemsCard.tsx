@@ -6,12 +6,14 @@ import {formatItemNames, getTotalCents, listUserItems} from '../../entities/orde
 import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
 import {useOrderStatus} from '../../hooks/useOrderStatus';
 import {usePreviousItems} from '../../hooks/usePreviousItems';
 import {addItem} from '../../services/outbox/operations';
 import {useAppTheme} from '../../styles/useAppTheme';
 import {AppText} from '../AppText';
 import {CompactButton} from '../buttons/CompactButton';
+import {IconButton} from '../buttons/IconButton';
 import {Illustration} from '../illustrations/Illustration';
 import {Card} from '../layout/Card';
 import {Row} from '../layout/Row';
@@ -29,6 +31,7 @@ export function PreviousItemsCard({order}: {order: Order}): ReactElement | null 
     const {cuisineTints} = useAppTheme();
     const {formatAmount} = useFormatters();
     const dispatch = useAppDispatch();
+    const isNarrow = useIsNarrowLayout();
     const status = useOrderStatus(order);
     const previousItems = usePreviousItems(order.restaurant.id);
     const ownItems = listUserItems(order, useCurrentUser().id);
@@ -36,6 +39,12 @@ export function PreviousItemsCard({order}: {order: Order}): ReactElement | null 
     if (status !== 'collecting' || previousItems.length === 0 || isAdded) {
         return null;
     }
+    const buttonProps = {
+        variant: 'surface',
+        tone: 'accent',
+        label: t('addPreviousItems'),
+        onPress: (): void => previousItems.forEach(item => dispatch(addItem(order, item))),
+    } as const;
     return (
         <Card padding="md" tint={cuisineTints[order.restaurant.cuisine]}>
             <Row>
@@ -46,13 +55,11 @@ export function PreviousItemsCard({order}: {order: Order}): ReactElement | null 
                         {`${formatItemNames(previousItems)} · ${formatAmount(getTotalCents(previousItems))}`}
                     </AppText>
                 </Stack>
-                <CompactButton
-                    variant="surface"
-                    tone="accent"
-                    title={t('common:actions.add')}
-                    label={t('addPreviousItems')}
-                    onPress={() => previousItems.forEach(item => dispatch(addItem(order, item)))}
-                />
+                {isNarrow ? (
+                    <IconButton {...buttonProps} icon="plus" />
+                ) : (
+                    <CompactButton {...buttonProps} title={t('common:actions.add')} />
+                )}
             </Row>
         </Card>
     );

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import type {Cuisine} from '../../definitions/api';
 import {makeStyles} from '../../styles/makeStyles';
@@ -8,7 +8,8 @@ import {AppText} from '../AppText';
 import {Illustration} from '../illustrations/Illustration';
 import {Stack} from '../layout/Stack';
 
-const ILLUSTRATION_SIZE = 144;
+const MAX_ILLUSTRATION_HEIGHT = 144;
+const MAX_WINDOW_HEIGHT_RATIO = 0.17;
 
 export interface SheetHeaderProps {
     title?: string;
@@ -19,12 +20,13 @@ export interface SheetHeaderProps {
 export function SheetHeader({title, cuisine}: SheetHeaderProps): ReactElement {
     const {cuisineTints} = useAppTheme();
     const styles = useStyles();
+    const height = Math.min(MAX_ILLUSTRATION_HEIGHT, useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO);
     // The illustration gives its space to the form while the keyboard is open.
     const isKeyboardVisible = useKeyboardState(state => state.isVisible);
     return (
         <Stack gap="sm" style={[styles.header, cuisine && {backgroundColor: cuisineTints[cuisine]}]}>
             <View style={styles.handle} />
-            {cuisine && !isKeyboardVisible && <Illustration name={cuisine} width="100%" height={ILLUSTRATION_SIZE} />}
+            {cuisine && !isKeyboardVisible && <Illustration name={cuisine} width="100%" height={height} />}
             {title ? (
                 <AppText role="heading" variant="title" numberOfLines={3} style={styles.title}>
                     {title}

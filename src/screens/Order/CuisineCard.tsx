@@ -6,6 +6,7 @@ import {Card} from '../../components/layout/Card';
 import {Row} from '../../components/layout/Row';
 import {Stack} from '../../components/layout/Stack';
 import type {Cuisine} from '../../definitions/api';
+import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
 import {useAppTheme} from '../../styles/useAppTheme';
 
 interface CuisineCardProps {
@@ -18,12 +19,13 @@ interface CuisineCardProps {
 /** A heading on the cuisine's tint, beside its illustration. */
 export function CuisineCard({cuisine, title, message, children}: CuisineCardProps): ReactElement {
     const {cuisineTints, sizes} = useAppTheme();
+    const isNarrow = useIsNarrowLayout();
     return (
         <Card tint={cuisineTints[cuisine]}>
             <Row gap="md">
                 <Stack grow gap="sm">
                     <Stack gap="xxs">
-                        <AppText role="heading" variant="title">
+                        <AppText role="heading" variant={isNarrow ? 'heading' : 'title'}>
                             {title}
                         </AppText>
                         {message ? <AppText variant="secondary">{message}</AppText> : null}

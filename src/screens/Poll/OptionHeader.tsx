@@ -8,6 +8,7 @@ import {CardSection} from '../../components/layout/CardSection';
 import {Row} from '../../components/layout/Row';
 import {Stack} from '../../components/layout/Stack';
 import type {RestaurantSummary} from '../../definitions/api';
+import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
 import type {Voters} from '../../components/poll/useVoters';
 
 /** More names move below the row, where they have the card's full width. */
@@ -21,6 +22,7 @@ interface OptionHeaderProps {
 }
 
 export function OptionHeader({restaurant, voters, isUnsent, trailing}: OptionHeaderProps): ReactElement {
+    const isNarrow = useIsNarrowLayout();
     const isInline = voters.users.length <= MAX_INLINE_NAME_COUNT;
     const voterNames = (
         <AppText variant="secondary" color="textSecondary">
@@ -30,7 +32,7 @@ export function OptionHeader({restaurant, voters, isUnsent, trailing}: OptionHea
     return (
         <CardSection>
             <Row gap="md">
-                <CuisineTile cuisine={restaurant.cuisine} />
+                <CuisineTile cuisine={restaurant.cuisine} size={isNarrow ? 'sm' : 'md'} />
                 <Stack grow gap="xs">
                     <AppText variant="heading">{restaurant.name}</AppText>
                     <Row wrap>

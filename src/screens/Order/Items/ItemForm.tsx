@@ -18,13 +18,12 @@ import type {Order, PreviousItem} from '../../../definitions/api';
 import type {ItemDraft} from '../../../entities/itemDraft';
 import {useDiscardConfirmation} from '../../../hooks/useDiscardConfirmation';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 import {useMenuQuery} from '../../../hooks/useMenuQuery';
 import {useNavigator} from '../../../hooks/useNavigator';
 import {limits} from '../../../services/api/generated/limits';
 import {useOtherOrdererName} from '../useOtherOrdererName';
 import {type ItemControl, itemSchema} from './itemSchema';
-
-const MIN_SUBMIT_WIDTH = 160;
 
 interface ItemFormProps {
     order: Order;
@@ -140,6 +139,7 @@ interface ItemFooterProps extends ButtonProps {
 
 function ItemFooter({control, dishName, ...buttonProps}: ItemFooterProps): ReactElement {
     const {formatAmount} = useFormatters();
+    const isNarrow = useIsNarrowLayout();
     const {field: quantity} = useController({control, name: 'quantity'});
     const price = itemSchema.shape.unitPriceCents.safeParse(useWatch({control, name: 'unitPriceCents'}));
     return (
@@ -152,12 +152,11 @@ function ItemFooter({control, dishName, ...buttonProps}: ItemFooterProps): React
                 max={limits.quantity}
                 onChange={quantity.onChange}
             />
-            <Stack grow minWidth={MIN_SUBMIT_WIDTH}>
-                <PrimaryButton
-                    {...buttonProps}
-                    amount={price.success ? formatAmount(price.data * quantity.value) : undefined}
-                />
-            </Stack>
+            <PrimaryButton
+                {...buttonProps}
+                grow
+                amount={price.success && !isNarrow ? formatAmount(price.data * quantity.value) : undefined}
+            />
         </Row>
     );
 }

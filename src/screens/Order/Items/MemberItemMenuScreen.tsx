@@ -13,7 +13,7 @@ import {MenuList} from '../Menu/MenuList';
 export function MemberItemMenuScreen({orderId, restaurantId}: ScreenParams['MemberItemMenu']): ReactElement {
     const {t} = useTranslation(['order', 'common']);
     const navigator = useNavigator();
-    useTopBar({title: t('commands.addMemberItem')});
+    useTopBar({title: t('tabs.menu'), subtitle: t('commands.addMemberItem')});
     return (
         <Screen scroll={false} footer={<PrimaryButton title={t('common:actions.done')} onPress={navigator.close} />}>
             <MenuList

@@ -15,6 +15,7 @@ import type {Restaurant} from '../../../definitions/api';
 import {isClosedOn} from '../../../entities/restaurantList';
 import {useAppSelector} from '../../../hooks/useAppSelector';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 import {selectServerToday} from '../../../store/selectors';
 import {useAppTheme} from '../../../styles/useAppTheme';
 import {FavouriteButton} from '../FavouriteButton';
@@ -26,13 +27,14 @@ export function RestaurantHero({restaurant}: {restaurant: Restaurant}): ReactEle
     const {t} = useTranslation('restaurants');
     const {cuisineTints} = useAppTheme();
     const {formatList, formatWeekday} = useFormatters();
+    const isNarrow = useIsNarrowLayout();
     const isClosedToday = useAppSelector(state => isClosedOn(restaurant, selectServerToday(state)?.date));
     const weekdays = formatList(restaurant.closedWeekdays.map(weekday => formatWeekday(weekday)));
     return (
         <Card padding="none" gap="none">
             <Row padding="lg" style={{backgroundColor: cuisineTints[restaurant.cuisine]}}>
                 <Stack grow gap="sm">
-                    <AppText role="heading" variant="title">
+                    <AppText role="heading" variant={isNarrow ? 'heading' : 'title'}>
                         {restaurant.name}
                     </AppText>
                     {isClosedToday && (

@@ -13,6 +13,7 @@ import {findRequestByCreditor, getBalanceCents} from '../../../entities/ledger';
 import {listDebtLines} from '../../../entities/shareLines';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 import {useNavigator} from '../../../hooks/useNavigator';
 import {useUserNames} from '../../../hooks/useUserNames';
 
@@ -28,6 +29,7 @@ export function PairBalanceSection({order, ordererId, ledger}: PairBalanceSectio
     const {formatAmount} = useFormatters();
     const {getName, getUser} = useUserNames(order.users);
     const navigator = useNavigator();
+    const isNarrow = useIsNarrowLayout();
     const userId = useCurrentUser().id;
     const name = getName(ordererId);
     const balanceCents = getBalanceCents(ledger, ordererId);
@@ -44,7 +46,7 @@ export function PairBalanceSection({order, ordererId, ledger}: PairBalanceSectio
                 </CardSection>
                 <ListItem
                     tone={tone}
-                    leading={<Avatar person={getUser(ordererId)} size="md" />}
+                    leading={!isNarrow && <Avatar person={getUser(ordererId)} size="md" />}
                     title={t(`ledger:pairBalance.${balanceCents === 0 ? 'zero' : tone}`, {name})}
                     titleColor={tone}
                     subtitle={

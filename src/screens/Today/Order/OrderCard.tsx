@@ -63,7 +63,7 @@ function OrderHeader({order, status}: OrderCardProps): ReactElement {
             onPress={() => navigator.openDetail('Order', {orderId: order.id})}>
             <Stack grow gap="sm" align="flex-start">
                 <Stack gap="xxs" style={styles.headline}>
-                    <AppText role="heading" variant="title">
+                    <AppText role="heading" variant={isNarrow ? 'heading' : 'title'}>
                         {title}
                     </AppText>
                     <AppText variant="secondary">{subtitle}</AppText>
@@ -86,13 +86,14 @@ function OrderHeader({order, status}: OrderCardProps): ReactElement {
 function MemberSummary({order}: {order: Order}): ReactElement {
     const {t} = useTranslation('today');
     const {getUser} = useUserNames(order.users);
+    const isNarrow = useIsNarrowLayout();
     const members = listOwnerIds(order.items).map(getUser);
     const hasMinimum = order.restaurant.minOrderCents > 0;
     return (
         <CardSection>
             <Row gap="md">
                 <AvatarStack people={members} />
-                {(!hasMinimum || members.length === 0) && (
+                {(!hasMinimum || (members.length === 0 && !isNarrow)) && (
                     <AppText variant="secondary" color="textSecondary">
                         {members.length > 0 ? t('order.memberCount', {count: members.length}) : t('order.noItems')}
                     </AppText>

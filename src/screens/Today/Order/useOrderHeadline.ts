@@ -35,7 +35,9 @@ export function useOrderHeadline(order: Order, status: OrderStatus): OrderHeadli
         return {title: t('order.titles.cancelled'), subtitle: restaurant.name};
     }
     if (status === 'collecting' || status === 'locked') {
-        return {title: restaurant.name, subtitle: `${describeStatus(status)} · ${modeText}`};
+        // The pickup time has its own line, which names the mode.
+        const modeSuffix = mode === 'pickup' && order.pickupTime ? '' : ` · ${modeText}`;
+        return {title: restaurant.name, subtitle: describeStatus(status) + modeSuffix};
     }
     const details = describeStatus(status);
     return isOrderMember(order, userId)
