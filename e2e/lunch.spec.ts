@@ -70,12 +70,12 @@ test('three new users order a lunch, settle it and end with zero balances', asyn
         await ben.getByRole('searchbox').fill('diav');
         await pressButtons(ben, /^Diavola/);
         await getField(ben, 'Special request').fill('Chili oil on the side');
-        await pressButtons(ben, 'Add €11.50', 'Done · 2 items €15.50');
+        await pressButtons(ben, 'Add €11.50', 'Done · 2 dishes €15.50');
 
         await pressButtons(cara, 'Add dishes', 'Custom wish');
         await getField(cara, 'Dish').fill('Soup of the day');
         await getField(cara, 'Price each').fill('3,5');
-        await pressButtons(cara, /^One more/, 'Add €7.00', 'Done · 2 items €7.00');
+        await pressButtons(cara, /^One more/, 'Add €7.00', 'Done · 2 dishes €7.00');
     });
 
     await test.step('Anna places the order', async () => {

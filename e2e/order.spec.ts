@@ -15,7 +15,7 @@ test('an item added offline reaches the orderer exactly once', async ({office, o
     await expect(ordererPage.getByRole('heading', {name: 'No dishes yet'})).toBeVisible();
     await memberPage.context().setOffline(false);
 
-    await expect(memberPage.getByRole('button', {name: 'Done · 1 item'})).toBeVisible();
+    await expect(memberPage.getByRole('button', {name: 'Done · 1 dish'})).toBeVisible();
     await expect(ordererPage.getByRole('button', {name: '1× No. 2 Diavola Ben €11.50'})).toBeVisible();
     expect((await office.getToday()).orders[0]?.items).toHaveLength(1);
 });
@@ -76,6 +76,6 @@ test('a dish stays under the finger when adding it grows the list above', async 
 
     await addButton.click();
 
-    await expect(page.getByRole('button', {name: 'Done · 2 items'})).toBeVisible();
+    await expect(page.getByRole('button', {name: 'Done · 2 dishes'})).toBeVisible();
     await expect.poll(getRowTop).toBe(expectedTop);
 });

@@ -1,8 +1,7 @@
 import type {Restaurant} from '../../src/definitions/api';
 import {buildPoll, buildRestaurant, buildToday, pizzeria} from '../../test/factories';
-import {fillField, visibleScreen} from '../../test/navigation';
+import {fillField, pressButton, visibleScreen} from '../../test/navigation';
 import {renderApp} from '../../test/renderApp';
-import {pressButton} from '../../test/renderToday';
 import {InMemoryServer} from '../../test/server/InMemoryServer';
 
 const sushiBar = buildRestaurant({name: 'Sushi Kaito', closedWeekdays: [2]});

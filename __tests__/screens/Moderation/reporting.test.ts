@@ -30,7 +30,7 @@ test.each([
     ['message', 'm1', `/orders/${order.id}/messages`, () => pressButton(/Buy my course/)],
     ['note', item.id, `/orders/${order.id}`, () => pressButton(/Rude note/)],
     ['member', priya.id, `/members/${priya.id}`, () => pressTopBarButton('Report or block')],
-    ['restaurant', pizzeria.id, `/restaurants/${pizzeria.id}`, () => pressTopBarButton('More')],
+    ['restaurant', pizzeria.id, `/restaurants/${pizzeria.id}`, () => pressTopBarButton('More options')],
 ])('reports a %s from where it is shown', async (targetType, targetId, link, openActions) => {
     const server = await renderWithUserContent(link);
     await openActions();

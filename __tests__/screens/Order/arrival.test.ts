@@ -1,10 +1,10 @@
 import type {ArrivalsInput, Order} from '../../../src/definitions/api';
 import {applyArrivals} from '../../../src/entities/orderArrival';
-import {advanceTimers, setNetworkConnected} from '../../../test/device';
+import {advanceTimers, POLL_INTERVAL_MS, setNetworkConnected} from '../../../test/device';
 import {buildOrderItem, jonas, mia, priya} from '../../../test/factories';
-import {overlay, pressButton, pressOverlayButton, visibleScreen} from '../../../test/navigation';
+import {overlay, pressButton, pressControl, pressOverlayButton, visibleScreen} from '../../../test/navigation';
 import type {RouteRequest} from '../../../test/server/routing';
-import {openOrder, POLL_INTERVAL_MS, pressControl} from './orderApp';
+import {openOrder} from './orderApp';
 
 const ARRIVALS_ROUTE = 'PUT /orders/:orderId/arrivals';
 const CONFIRM_ROUTE = 'POST /orders/:orderId/arrivals/confirm';
@@ -133,7 +133,7 @@ test('a settled order is read-only', async () => {
 });
 
 test.each([
-    ['ordered', 'Lunch isn’t here yet'],
+    ['ordered', 'The food isn’t here yet'],
     ['cancelled', 'Order was cancelled'],
 ] as const)('status %s has nothing to check', async (status, title) => {
     await openArrival({status});

@@ -1,9 +1,9 @@
 import type {Order} from '../../../src/definitions/api';
 import {advanceTimers} from '../../../test/device';
 import {buildOrderItem, jonas, mia, priya} from '../../../test/factories';
-import {pressButton, visibleScreen} from '../../../test/navigation';
+import {pressButton, pressControl, visibleScreen} from '../../../test/navigation';
 import {selectOption} from '../../../test/selectOption';
-import {openOrder, pressControl, runCommand} from './orderApp';
+import {openOrder, runCommand} from './orderApp';
 
 const OFFER_ROUTE = 'POST /orders/:orderId/handover';
 const handover = {offeredById: jonas.id, recipientId: mia.id, alreadyPaid: false, expiresAt: '2027-01-12T10:15:00Z'};

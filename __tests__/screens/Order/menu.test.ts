@@ -1,7 +1,15 @@
 import {advanceTimers, setNetworkConnected} from '../../../test/device';
 import {buildMenuItem, buildOrderItem, mia, pizzeria} from '../../../test/factories';
-import {fillField, overlay, pressButton, pressOverlayButton, topBar, visibleScreen} from '../../../test/navigation';
-import {openOrder, pressControl} from './orderApp';
+import {
+    fillField,
+    overlay,
+    pressButton,
+    pressControl,
+    pressOverlayButton,
+    topBar,
+    visibleScreen,
+} from '../../../test/navigation';
+import {openOrder} from './orderApp';
 
 const previousItems = [
     buildOrderItem({note: 'Extra basil'}),
@@ -20,7 +28,7 @@ test('one tap on a dish’s plus button adds it', async () => {
     await pressButton('Add Margherita');
 
     expect(server.state.today.orders[0]?.items).toMatchObject([{name: 'Margherita', userId: mia.id, quantity: 1}]);
-    expect(visibleScreen.getByRole('button', {name: 'Done · 1 item €9.50'})).toBeVisible();
+    expect(visibleScreen.getByRole('button', {name: 'Done · 1 dish €9.50'})).toBeVisible();
 });
 
 test('the stepper stops at a quantity of 20', async () => {
@@ -153,6 +161,6 @@ describe('offline', () => {
         await setNetworkConnected(server, true);
 
         expect(await visibleScreen.findByText('Order already locked')).toBeVisible();
-        expect(visibleScreen.getByText('Margherita wasn’t added.')).toBeVisible();
+        expect(visibleScreen.getByText('Margherita wasn’t added. The orderer can still add it for you.')).toBeVisible();
     });
 });

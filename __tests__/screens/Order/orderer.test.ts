@@ -2,11 +2,19 @@ import {waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
 import type {Order} from '../../../src/definitions/api';
-import {addLatency, advanceTimers, LATENCY_MS} from '../../../test/device';
+import {addLatency, advanceTimers, LATENCY_MS, POLL_INTERVAL_MS} from '../../../test/device';
 import {buildOrderItem, jonas, pizzeria, priya, tiramisu} from '../../../test/factories';
-import {fillField, overlay, pressButton, pressOverlayButton, topBar, visibleScreen} from '../../../test/navigation';
+import {
+    fillField,
+    overlay,
+    pressButton,
+    pressControl,
+    pressOverlayButton,
+    topBar,
+    visibleScreen,
+} from '../../../test/navigation';
 import {selectOption} from '../../../test/selectOption';
-import {openOrder, POLL_INTERVAL_MS, pressControl, runCommand, STATUS_ROUTE} from './orderApp';
+import {openOrder, runCommand, STATUS_ROUTE} from './orderApp';
 
 const miasPizza = buildOrderItem({note: 'Extra basil'});
 const priyasPizza = buildOrderItem({userId: priya.id});

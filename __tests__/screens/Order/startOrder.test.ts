@@ -1,9 +1,8 @@
 import {setNetworkConnected} from '../../../test/device';
 import {buildOrder, mia, pizzeria} from '../../../test/factories';
-import {fillField, pressButton, visibleScreen} from '../../../test/navigation';
+import {fillField, pressButton, pressControl, visibleScreen} from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
 import {InMemoryServer} from '../../../test/server/InMemoryServer';
-import {pressControl} from './orderApp';
 
 const START_ROUTE = 'POST /groups/:groupId/orders';
 

@@ -73,7 +73,7 @@ test('sharing copies the restaurant to the selected group', async () => {
     server.setRoute('POST /restaurants/:id/copies', () => pizzeria);
     await openRestaurant(server);
 
-    await pressTopBarButton('More');
+    await pressTopBarButton('More options');
     await pressOverlayButton('Share with another group');
     await pressOverlayButton('Our flat');
 
@@ -84,7 +84,7 @@ test('sharing copies the restaurant to the selected group', async () => {
 test('sharing without another group says why it is not possible', async () => {
     await openRestaurant();
 
-    await pressTopBarButton('More');
+    await pressTopBarButton('More options');
     await pressOverlayButton('Share with another group');
 
     expect(await overlay.findByText(/You’re not in another group yet/)).toBeOnTheScreen();
@@ -95,7 +95,7 @@ test('archiving returns to the list and can be undone', async () => {
     server.setRoute('DELETE /restaurants/:id', () => server.state.restaurants.pop());
     server.setRoute('POST /restaurants/:id/restore', () => server.state.restaurants.push(pizzeria));
 
-    await pressTopBarButton('More');
+    await pressTopBarButton('More options');
     await pressOverlayButton('Archive');
     await overlay.findByText('Archive Pizzeria Lucia?');
     await pressOverlayButton('Archive');

@@ -114,7 +114,7 @@ describe('a menu of 1,000 dishes', () => {
         await openMenuEditor(buildRestaurantServer({menuItems}));
         expect(visibleScreen.queryByText('Bowl 1000')).toBeNull();
 
-        await fillField('Search the menu', '1000');
+        await fillField('Search menu', '1000');
 
         expect(await visibleScreen.findByText('Bowl 1000')).toBeOnTheScreen();
     });

@@ -1,8 +1,7 @@
 import type {Restaurant} from '../../../src/definitions/api';
 import {pizzeria} from '../../../test/factories';
-import {overlay} from '../../../test/navigation';
+import {overlay, pressButton} from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
-import {pressButton} from '../../../test/renderToday';
 import {InMemoryServer} from '../../../test/server/InMemoryServer';
 
 export const UPDATE_ROUTE = 'PATCH /restaurants/:id';

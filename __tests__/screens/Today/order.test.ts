@@ -2,7 +2,7 @@ import {setNetworkConnected} from '../../../test/device';
 import {buildOrder, buildOrderItem, buildShare, jonas, mia, priya, START_TIME} from '../../../test/factories';
 import {buildBalance, buildPaymentRequest} from '../../../test/ledgerFactories';
 import {pressButton, visibleScreen} from '../../../test/navigation';
-import {renderToday} from '../../../test/renderToday';
+import {advanceSeconds, renderToday} from '../../../test/renderToday';
 
 const USERS = {member: mia, orderer: jonas, 'non-participant': priya};
 const item = buildOrderItem();
@@ -22,7 +22,7 @@ test.each([
     ['ordered', 'member', 'Pizzeria Lucia · Ordered by Jonas', 'View my share'],
     ['ordered', 'orderer', 'Pizzeria Lucia · Ordered by you', 'Food is here'],
     ['ordered', 'non-participant', 'Ordered by Jonas', 'Start an order'],
-    ['delivered', 'member', 'Lunch is here', 'Everything arrived'],
+    ['delivered', 'member', 'The food is here', 'Everything arrived'],
     ['delivered', 'orderer', 'Pizzeria Lucia · Delivered 11:00', 'Everything arrived'],
     ['delivered', 'non-participant', 'Delivered 11:00', 'Start an order'],
     ['settled', 'member', 'Pizzeria Lucia · Settled by Jonas', 'View my share'],
@@ -47,6 +47,24 @@ test('a narrow screen names only the current step', async () => {
 
     expect(await visibleScreen.findByText('Locked, step 2 of 5')).toBeOnTheScreen();
     expect(visibleScreen.queryByText('Collecting')).toBeNull();
+});
+
+test('a share with a receipt difference names the difference', async () => {
+    await renderOrder({status: 'settled', shares: [buildShare({differenceCents: 400, totalCents: 1350})]});
+
+    expect(await visibleScreen.findByText('With the receipt difference')).toBeOnTheScreen();
+});
+
+test('an item that is still unsent at the deadline refers the user to the orderer', async () => {
+    const deadline = new Date(Date.parse(START_TIME) + 10_000).toISOString();
+    const {server} = await renderOrder({items: [], deadline}, {serverState: {previousItems: [item]}});
+    await visibleScreen.findByText('Order my usual');
+    await setNetworkConnected(server, false);
+    await pressButton('Add my usual');
+
+    await advanceSeconds(server, 11);
+
+    expect(visibleScreen.getByText('The deadline has passed, so tell the orderer yourself.')).toBeOnTheScreen();
 });
 
 test('the share includes the fees', async () => {

@@ -121,6 +121,6 @@ test('voting ends at the deadline without a connection', async () => {
 test('a tablet shows the full poll beside Today', async () => {
     await renderToday({poll}, {windowWidth: TABLET_WIDTH});
 
-    expect(await visibleScreen.findByText('Pick one place')).toBeOnTheScreen();
+    expect(await visibleScreen.findByText('Pick one restaurant')).toBeOnTheScreen();
     expect(visibleScreen.getByText('What’s for lunch today?')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import type {EntryWithStatus} from '../../entities/OutboxEntry';
 import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {useAppSelector} from '../../hooks/useAppSelector';
 import {useHasPassed} from '../../hooks/useDeadline';
@@ -25,6 +26,20 @@ export function OutboxBanners({deadline, error}: OutboxBannersProps): ReactEleme
     const hasDeadlinePassed = useHasPassed(deadline);
     const unsentCount = useAppSelector(selectUnsentEntries).length;
     const rejectedEntries = useAppSelector(selectRejectedEntries);
+
+    function getUnsentMessage(): string {
+        if (hasDeadlinePassed) {
+            return t('unsent.deadlinePassed');
+        }
+        return !isOnline && deadline
+            ? t('unsent.reconnectBefore', {time: formatTime(deadline), count: unsentCount})
+            : t('unsent.retrying');
+    }
+
+    function getRejectionMessage({op, dish, delivery}: EntryWithStatus<'rejected'>): string {
+        const isLateItem = op.type === 'add_item' && delivery.errorCode === 'order_locked';
+        return t(`rejected.${isLateItem ? 'lateItem' : op.type}`, {dish: dish?.name});
+    }
     return (
         <>
             {unsentCount > 0 ? (
@@ -32,22 +47,18 @@ export function OutboxBanners({deadline, error}: OutboxBannersProps): ReactEleme
                     tone="warning"
                     icon={isOnline ? 'clock' : 'wifi-off'}
                     title={t(isOnline ? 'unsent.online' : 'unsent.offline', {count: unsentCount})}
-                    message={
-                        !isOnline && deadline && !hasDeadlinePassed
-                            ? t('unsent.reconnectBefore', {time: formatTime(deadline), count: unsentCount})
-                            : t('unsent.retrying')
-                    }
+                    message={getUnsentMessage()}
                 />
             ) : (
                 <ConnectionBanner error={error} />
             )}
-            {rejectedEntries.map(({clientId, op, dish, delivery}) => (
+            {rejectedEntries.map(entry => (
                 <Banner
-                    key={clientId}
+                    key={entry.clientId}
                     tone="error"
-                    title={t(`errors:${delivery.errorCode}`)}
-                    message={t(`rejected.${op.type}`, {dish: dish?.name})}
-                    onDismiss={() => dispatch(removeEntries([clientId]))}
+                    title={t(`errors:${entry.delivery.errorCode}`)}
+                    message={getRejectionMessage(entry)}
+                    onDismiss={() => dispatch(removeEntries([entry.clientId]))}
                 />
             ))}
         </>

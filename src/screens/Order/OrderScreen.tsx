@@ -65,7 +65,7 @@ function OrderContent({order, query, initialTab}: OrderContentProps): ReactEleme
     const options = tabs.map(value => ({value, label: t(`tabs.${value}`)}));
     const notices = (
         <>
-            <OutboxBanners deadline={isCollecting ? order.deadline : undefined} error={query.error} />
+            <OutboxBanners deadline={order.status === 'collecting' ? order.deadline : undefined} error={query.error} />
             <HandoverBanner order={order} />
             {isCollecting && <NoOrdererBanner order={order} />}
             <UnreadMessageCard order={order} />

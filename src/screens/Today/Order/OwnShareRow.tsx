@@ -17,7 +17,7 @@ export function OwnShareRow({order}: {order: Order}): ReactElement {
     const navigator = useNavigator();
     const userId = useCurrentUser().id;
     const isOutdated = isShareOutdated(order, userId);
-    const feesCents = findShare(order, userId)?.feesCents ?? 0;
+    const {feesCents = 0, differenceCents = 0} = findShare(order, userId) ?? {};
 
     function describeShare(): string | undefined {
         if (isOutdated) {
@@ -25,6 +25,9 @@ export function OwnShareRow({order}: {order: Order}): ReactElement {
         }
         if (getCorrectionsCents(order, userId) !== 0) {
             return t('ownItems.corrected');
+        }
+        if (differenceCents !== 0) {
+            return t('ownItems.difference');
         }
         const amount = formatAmount(Math.abs(feesCents));
         return feesCents === 0 ? undefined : t(feesCents > 0 ? 'ownItems.fees' : 'ownItems.discount', {amount});
