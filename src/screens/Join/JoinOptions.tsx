@@ -15,6 +15,7 @@ import {useAppSelector} from '../../hooks/useAppSelector';
 import {useEnterGroup} from '../../hooks/useEnterGroup';
 import {useJoinApproval} from '../../hooks/useJoinApproval';
 import {useNavigator} from '../../hooks/useNavigator';
+import {usePolling} from '../../hooks/usePolling';
 import {api} from '../../services/api/api';
 import {selectGroups} from '../../store/selectors';
 import {DomainGroups} from './DomainGroups';
@@ -46,8 +47,10 @@ function JoinOptionsContent({ownGroups, refetchOwnGroups}: JoinOptionsContentPro
     const [linkText, setLinkText] = useState('');
     const inviteToken = findInviteToken(linkText);
     const inviteQuery = api.endpoints.previewInvite.useQuery(inviteToken ? {inviteInput: {inviteToken}} : skipToken);
-    const discoveryQuery = api.endpoints.listDiscoverableGroups.useQuery(undefined, {refetchOnMountOrArgChange: true});
+    const discoveryQuery = api.endpoints.listDiscoverableGroups.useQuery();
     const groups = listJoinableGroups(discoveryQuery.currentData ?? [], ownGroups);
+    // On an office's first day, members reach this screen before their admin has created the group.
+    usePolling(discoveryQuery);
     useJoinApproval(group => enterGroup(group.id));
 
     function openJoinedGroup({id: groupId, status}: GroupSummary): void {
