@@ -26,6 +26,12 @@ export function isAdmin({members}: Today, userId: string): boolean {
     return members.some(({id, role}) => id === userId && role === 'admin');
 }
 
+/** True if the group would have members but no admin without `userId`. */
+export function isLastAdminWithMembers({members}: Today, userId: string): boolean {
+    const otherMembers = members.filter(({id}) => id !== userId);
+    return otherMembers.length > 0 && otherMembers.every(({role}) => role !== 'admin');
+}
+
 /** The number of join requests that `userId` can decide. */
 export function countPendingApprovals(today: Today, userId: string): number {
     return isAdmin(today, userId) ? today.pendingMemberCount : 0;

@@ -14,6 +14,7 @@ import {
     pressOverlayButton,
     pressTopBarButton,
     TABLET_WIDTH,
+    topBar,
     visibleScreen,
 } from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
@@ -210,10 +211,10 @@ describe('the invite link', () => {
 describe('leaving', () => {
     const LEAVE_ROUTE = 'DELETE /groups/:groupId/membership';
 
-    async function leaveGroup() {
+    async function leaveGroup(confirmLabel = 'Leave') {
         // `press` would wait for the row's handler, which waits for the dialog.
-        fireEvent.pressButton('Leave group');
-        await pressOverlayButton('Leave');
+        fireEvent.press(await visibleScreen.findByRole('button', {name: 'Leave group'}));
+        await pressOverlayButton(confirmLabel);
     }
 
     test('the only group leads to Join', async () => {
@@ -245,8 +246,16 @@ describe('leaving', () => {
         await expectTodayOf('Studio Nord');
     });
 
-    test('as the last admin is refused with the reason', async () => {
-        const {server} = await renderSettings();
+    test('as the only admin leads to the members to choose another', async () => {
+        await renderSettings();
+
+        await leaveGroup('Choose an admin');
+
+        expect(await topBar.findByText('Members')).toBeOnTheScreen();
+    });
+
+    test('shows the reason for a refusal', async () => {
+        const {server} = await renderSettings({user: mia});
         server.setRouteError(LEAVE_ROUTE, 409, 'last_admin');
 
         await leaveGroup();
