@@ -13,13 +13,16 @@ export interface ButtonProps extends CommonButtonProps {
     icon?: IconName;
     /** A formatted amount at the trailing edge. */
     amount?: string;
+    /** Truncates a title that contains user input. The accessible name stays complete. */
+    numberOfLines?: number;
 }
 
 interface LabeledButtonProps extends ButtonProps {
     size: 'regular' | 'compact' | 'text';
 }
 
-export function LabeledButton({title, label, icon, amount, size, ...buttonProps}: LabeledButtonProps): ReactElement {
+export function LabeledButton(props: LabeledButtonProps): ReactElement {
+    const {title, label, icon, amount, numberOfLines, size, ...buttonProps} = props;
     const styles = useStyles();
     const {foreground} = getButtonColors(buttonProps);
     const textVariant = size === 'regular' ? 'button' : 'label';
@@ -39,7 +42,12 @@ export function LabeledButton({title, label, icon, amount, size, ...buttonProps}
             radius={size === 'regular' ? 'lg' : 'md'}
             contentStyle={[styles[size], size === 'compact' && icon && styles.compactWithIcon]}>
             {icon && <Icon name={icon} color={foreground} size={size === 'text' ? 'sm' : 'md'} />}
-            <AppText variant={textVariant} color={foreground} align={amount ? 'left' : 'center'} style={styles.title}>
+            <AppText
+                variant={textVariant}
+                color={foreground}
+                align={amount ? 'left' : 'center'}
+                numberOfLines={numberOfLines}
+                style={styles.title}>
                 {title}
             </AppText>
             {amount ? (

@@ -28,6 +28,7 @@ export function usePollAction({today, poll}: PollProps, step: PollStep): ButtonP
             return {
                 icon: 'hand',
                 title: t('steps.volunteer', {restaurant: step.option.restaurant.name}),
+                numberOfLines: 2,
                 busy: isVolunteering,
                 onPress: () => addVolunteer(step.option),
             };

@@ -39,7 +39,7 @@ export const retroTheme: AppTheme = {
         disabled: '#F7E3A8',
         onDisabled: '#4A4670',
         track: '#F7E3A8',
-        skeleton: '#F7E3A8',
+        skeleton: '#E9CF85',
         switchTrack: '#F7E3A8',
         switchThumb: '#1B1840',
         switchThumbChecked: '#FFFBEA',

@@ -18,6 +18,7 @@ import {needsVolunteer} from '../../../entities/poll';
 import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 import {getTileStyle} from '../../../styles/getTileStyle';
 import {makeStyles} from '../../../styles/makeStyles';
+import {useAppTheme} from '../../../styles/useAppTheme';
 
 /** The whole row adds or removes the vote. */
 export function PollOptionRow(props: PollOptionProps): ReactElement {
@@ -25,6 +26,8 @@ export function PollOptionRow(props: PollOptionProps): ReactElement {
     const {t} = useTranslation('poll');
     const styles = useStyles();
     const isNarrow = useIsNarrowLayout();
+    // The retro heading font fits only 11 characters beside the tile and the button.
+    const nameVariant = useAppTheme().isPixelated ? 'bodyStrong' : 'heading';
     const {users: voters} = useVoters(props);
     const volunteerText = useVolunteerText(props);
     const {hasVoted, isUnsent, toggleProps} = useVote(props, volunteerText);
@@ -34,7 +37,7 @@ export function PollOptionRow(props: PollOptionProps): ReactElement {
             <Row gap="md" padding="md">
                 <CuisineTile cuisine={option.restaurant.cuisine} size={isNarrow ? 'md' : 'lg'} />
                 <Stack grow gap="xxs">
-                    <AppText variant="heading" numberOfLines={3}>
+                    <AppText variant={nameVariant} numberOfLines={3}>
                         {option.restaurant.name}
                     </AppText>
                     <AppText
