@@ -37,19 +37,17 @@ function TabButton({tabName, isSelected, badgeCount, onPress}: TabButtonProps): 
             aria-label={badgeCount > 0 ? t('tabBadgeLabel', {label, count: badgeCount}) : label}
             onPress={onPress}
             style={({pressed}) => [styles.tab, pressed && styles.pressed]}>
-            <View style={styles.icon}>
-                <Icon name={TAB_ICONS[tabName]} size="lg" color={color} />
-                {badgeCount > 0 && (
-                    <View style={styles.badge}>
-                        <AppText variant="tabLabel" color="onAccent">
-                            {badgeCount}
-                        </AppText>
-                    </View>
-                )}
-            </View>
+            <Icon name={TAB_ICONS[tabName]} size="lg" color={color} />
             <AppText variant="tabLabel" color={color} numberOfLines={1}>
                 {label}
             </AppText>
+            {badgeCount > 0 && (
+                <View style={styles.badge}>
+                    <AppText variant="tabLabel" color="onAccent">
+                        {badgeCount}
+                    </AppText>
+                </View>
+            )}
         </Pressable>
     );
 }
@@ -82,10 +80,9 @@ const useStyles = makeStyles(({borderWidths, colors, radii, spacing}) => ({
     },
     tab: {flex: 1, maxWidth: TAB_MAX_WIDTH, alignItems: 'center', gap: 2, paddingVertical: spacing.sm},
     pressed: {opacity: 0.6},
-    icon: {alignSelf: 'stretch', alignItems: 'center'},
     badge: {
         position: 'absolute',
-        top: -spacing.xs,
+        top: spacing.xs,
         left: '50%',
         marginLeft: spacing.sm,
         minWidth: BADGE_SIZE,
