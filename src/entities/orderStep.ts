@@ -21,6 +21,11 @@ const ORDERER_STEPS = {
     settled: 'viewShare',
 } as const;
 
+/** An order that is still locked on a later date was placed without being marked, so its delivery is the next step. */
+export function skipOutdatedStep(step: OrderStep, order: Order, currentDate = order.date): OrderStep {
+    return step === 'place' && order.date < currentDate ? 'markDelivered' : step;
+}
+
 /** What `userId` most likely does next. `status` replaces the order's own, which lags behind the deadline. */
 export function getNextStep(order: Order, status: OrderStatus, userId: string): OrderStep {
     const hasItems = listUserItems(order, userId).length > 0;

@@ -2,10 +2,12 @@ import {useTranslation} from 'react-i18next';
 
 import type {ButtonProps} from '../components/buttons/LabeledButton';
 import type {Order} from '../definitions/api';
-import {getNextStep, type OrderStep} from '../entities/orderStep';
+import {getNextStep, type OrderStep, skipOutdatedStep} from '../entities/orderStep';
 import {api} from '../services/api/api';
 import {openLink} from '../services/links/openLink';
+import {selectToday} from '../store/selectors';
 import {useApiMutation} from './useApiMutation';
+import {useAppSelector} from './useAppSelector';
 import {useCurrentUser} from './useCurrentUser';
 import {useNavigator} from './useNavigator';
 import {useOrderStatus} from './useOrderStatus';
@@ -14,7 +16,8 @@ import {useOrderStatus} from './useOrderStatus';
 export function useOrderAction(order: Order): ButtonProps {
     const {t} = useTranslation('order');
     const navigator = useNavigator();
-    const step = getNextStep(order, useOrderStatus(order), useCurrentUser().id);
+    const currentDate = useAppSelector(state => selectToday(state)?.date);
+    const step = skipOutdatedStep(getNextStep(order, useOrderStatus(order), useCurrentUser().id), order, currentDate);
     const [claimOrder, isClaiming] = useApiMutation(api.endpoints.claimOrder);
     const [setStatus, isSettingStatus] = useApiMutation(api.endpoints.setOrderStatus);
     const [confirmItems, isConfirming] = useApiMutation(api.endpoints.confirmUncheckedItems);

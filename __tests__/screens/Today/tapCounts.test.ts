@@ -1,9 +1,12 @@
+import {fireEventAsync} from '@testing-library/react-native';
+
 import {advanceTimers} from '../../../test/device';
 import {buildOrder, buildOrderItem, buildShare, jonas, mia} from '../../../test/factories';
 import {pressButton, topBar, visibleScreen} from '../../../test/navigation';
 import {renderToday} from '../../../test/renderToday';
 
 const CONFIRM_ROUTE = 'POST /orders/:orderId/arrivals/confirm';
+const STATUS_ROUTE = 'PUT /orders/:orderId/status';
 const SETTLE_ROUTE = 'POST /orders/:orderId/settlement';
 
 const item = buildOrderItem({note: 'Extra basil'});
@@ -45,7 +48,7 @@ test('confirming the arrival takes one tap', async () => {
 
     await pressButton('Everything arrived');
 
-    expect(await visibleScreen.findByText('All items are ticked')).toBeOnTheScreen();
+    expect(await visibleScreen.findByText('Every dish is checked')).toBeOnTheScreen();
 });
 
 test('opening the arrival check to report a missing item takes one tap', async () => {
@@ -66,4 +69,27 @@ test('settling a delivered order takes three taps', async () => {
     await advanceTimers(100);
 
     expect(server.state.today.orders[0].status).toBe('settled');
+});
+
+test('marking a locked order of an earlier date as delivered takes one tap', async () => {
+    const {server} = await renderToday({orders: [{...order, status: 'locked', date: '2027-01-11'}]}, {user: jonas});
+    server.setRoute(STATUS_ROUTE, ({body}) => server.updateOrder(order.id, body));
+
+    await pressButton('Food is here');
+
+    expect(await visibleScreen.findByText('Yesterday · Delivered')).toBeOnTheScreen();
+});
+
+test('a double tap does not reach the next step of the order', async () => {
+    const {server} = await renderToday({orders: [{...order, status: 'ordered'}]}, {user: jonas});
+    server.setRoute(STATUS_ROUTE, ({body}) => server.updateOrder(order.id, body));
+    const confirmItems = jest.fn();
+    server.setRoute(CONFIRM_ROUTE, confirmItems);
+
+    await pressButton('Food is here');
+    await advanceTimers(250);
+    await fireEventAsync.press(visibleScreen.getByRole('button', {name: 'Everything arrived', busy: false}));
+    await advanceTimers(100);
+
+    expect(confirmItems).not.toHaveBeenCalled();
 });

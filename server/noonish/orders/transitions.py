@@ -93,4 +93,7 @@ def _deliver_order(context: GroupContext, order: Order) -> None:
         _place_order(order)
     order.status = OrderStatus.DELIVERED
     order.delivered_at = context.now
-    enqueue_notification(context, NotificationEvent.ORDER_DELIVERED, order.member_ids, order_id=order.id)
+    # On a later date the orderer records a past delivery, so the members are only asked for the arrival check.
+    is_past_delivery = order.date < context.local_date
+    event = NotificationEvent.ARRIVAL_REMINDER if is_past_delivery else NotificationEvent.ORDER_DELIVERED
+    enqueue_notification(context, event, order.member_ids, order_id=order.id)

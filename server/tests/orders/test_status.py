@@ -106,3 +106,13 @@ async def test_settled_order_cannot_be_cancelled(office, order):
 
     with expect_error("order_settled"):
         await office.set_status(office.ben, order, "cancelled")
+
+
+async def test_delivery_recorded_on_a_later_date_asks_only_for_the_arrival_check(office, order, services, clock):
+    await office.set_status(office.ben, order, "locked")
+    clock.advance_time(days=1)
+
+    await office.set_status(office.ben, order, "delivered")
+
+    assert await get_notified_user_ids(services, "order_delivered") == []
+    assert await get_notified_user_ids(services, "arrival_reminder") == [office.cara.id]
