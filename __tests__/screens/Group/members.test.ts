@@ -1,9 +1,8 @@
 import {fireEvent} from '@testing-library/react-native';
 
 import type {Member} from '../../../src/definitions/api';
-import {advanceTimers, setNetworkConnected} from '../../../test/device';
+import {advanceTimers, POLL_INTERVAL_MS, setNetworkConnected} from '../../../test/device';
 import {jonas, mia, priya} from '../../../test/factories';
-import {POLL_INTERVAL_MS} from '../../../test/joinServer';
 import {overlay, pressButton, pressOverlayButton, visibleScreen} from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
 import {InMemoryServer} from '../../../test/server/InMemoryServer';

@@ -1,7 +1,7 @@
-import {advanceTimers, setNetworkConnected} from '../../../test/device';
+import {advanceTimers, POLL_INTERVAL_MS, setNetworkConnected} from '../../../test/device';
 import {expectTodayOf} from '../../../test/expectTodayOf';
 import {buildGroupSummary, mia} from '../../../test/factories';
-import {createJoinServer, POLL_INTERVAL_MS} from '../../../test/joinServer';
+import {createJoinServer} from '../../../test/joinServer';
 import {overlay, pressButton, pressTopBarButton, visibleScreen} from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
 
