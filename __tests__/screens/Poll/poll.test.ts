@@ -182,6 +182,12 @@ test('a poll that closes on screen shows its result and leads to the order', asy
     expect(await topBar.findByText('Pizzeria Lucia')).toBeOnTheScreen();
 });
 
+test('a poll without orders does not lead to an unrelated order', async () => {
+    await renderPoll({poll: {...poll, status: 'closed'}, orders: [buildOrder({status: 'settled'})]});
+
+    expect(visibleScreen.getByRole('button', {name: 'Start an order'})).toBeOnTheScreen();
+});
+
 test('a link to a poll of an earlier date leads back to Today', async () => {
     await renderPoll({poll: null});
 

@@ -25,8 +25,9 @@ import {useVoters} from '../../components/poll/useVoters';
 export function ClosedPoll({today, poll, query}: PollProps & {query: QueryState<Today>}): ReactElement {
     const {t} = useTranslation(['poll', 'today']);
     const navigator = useNavigator();
-    const orderId = findDefaultLunch(today, useCurrentUser().id)?.id;
-    const orderCount = today.orders.filter(({pollId}) => pollId === poll.id).length;
+    const orders = today.orders.filter(({pollId}) => pollId === poll.id);
+    const orderId = findDefaultLunch({...today, orders}, useCurrentUser().id)?.id;
+    const orderCount = orders.length;
     const summary = orderCount > 0 ? t('result.orders', {count: orderCount}) : t('result.noOrder');
     const footer = orderId ? (
         <PrimaryButton title={t('result.openOrder')} onPress={() => navigator.replace('Order', {orderId})} />
