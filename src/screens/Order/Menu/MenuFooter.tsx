@@ -1,18 +1,17 @@
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {AppText} from '../../../components/AppText';
 import {PrimaryButton} from '../../../components/buttons/PrimaryButton';
 import type {Order} from '../../../definitions/api';
 import {countUnits, getTotalCents, listUserItems} from '../../../entities/order';
-import {useAppDispatch} from '../../../hooks/useAppDispatch';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useHasTabBar} from '../../../hooks/useHasTabBar';
 import {useIsUnsent} from '../../../hooks/useIsUnsent';
 import {useMenuQuery} from '../../../hooks/useMenuQuery';
 import {useNavigator} from '../../../hooks/useNavigator';
-import {replayOutbox} from '../../../services/outbox/replayOutbox';
+import {useReplayOutbox} from '../useReplayOutbox';
 
 interface MenuFooterProps {
     order: Order;
@@ -80,19 +79,8 @@ function FirstItemPrompt({order}: {order: Order}): ReactElement {
 }
 
 function SendNowButton(): ReactElement {
-    const {t} = useTranslation(['order', 'outbox']);
-    const navigator = useNavigator();
-    const dispatch = useAppDispatch();
-    const [isSending, setIsSending] = useState(false);
+    const {t} = useTranslation('outbox');
+    const [sendEntries, isSending] = useReplayOutbox();
 
-    async function sendEntries(): Promise<void> {
-        setIsSending(true);
-        const isSent = await dispatch(replayOutbox());
-        setIsSending(false);
-        if (!isSent) {
-            navigator.showSnackbar({message: t('footer.sendFailed')});
-        }
-    }
-
-    return <PrimaryButton icon="refresh-cw" title={t('outbox:sendNow')} busy={isSending} onPress={sendEntries} />;
+    return <PrimaryButton icon="refresh-cw" title={t('sendNow')} busy={isSending} onPress={sendEntries} />;
 }
