@@ -10,6 +10,7 @@ import {CardSection} from '../../../components/layout/CardSection';
 import {LabeledAmount} from '../../../components/money/LabeledAmount';
 import {getRemainingDifferenceCents, isChargingMissingItems, isTipOmitted} from '../../../entities/bill';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useAppTheme} from '../../../styles/useAppTheme';
 import {limits} from '../../../services/api/generated/limits';
 import {AmountWithControl} from './AmountWithControl';
 import type {SettleDraft, SettleForm} from './settleForm';
@@ -25,11 +26,13 @@ interface DifferenceProps {
 export function DifferenceSection({form, draft}: DifferenceProps): ReactElement {
     const {t} = useTranslation('settlement');
     const {formatAmount} = useFormatters();
+    // Retro's warning colour is also the colour of a selected segment.
+    const tone = useAppTheme().isPixelated ? 'accent' : 'warning';
     const {field: note, fieldState} = useController({control: form.control, name: 'diffNote'});
     const {differenceCents} = draft.bill;
     const amount = formatAmount(Math.abs(differenceCents));
     return (
-        <CardSection tone="warning" gap="md">
+        <CardSection tone={tone} gap="md">
             <AmountWithControl
                 amount={<LabeledAmount label={t('difference.label')} cents={differenceCents} color="warning" signed />}>
                 <SegmentedControl
