@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from noonish.errors import ApiError, ErrorCode
 from noonish.notifications.kinds import NotificationEvent
 from noonish.notifications.queue import enqueue_notification
 from noonish.orders.access import OrderContext, require_chargeable_user, require_status
@@ -12,7 +13,7 @@ from noonish.orders.schemas import ItemPriceInput, MemberItemInput
 
 async def add_member_item(context: OrderContext, values: MemberItemInput) -> None:
     _require_editable(context)
-    if any(item.id == values.client_id for item in context.order.items):
+    if _is_item_recorded(context, values):
         return
     await require_chargeable_user(context, values.user_id)
     item = await create_item(context, context.order, values.client_id, values.user_id, values)
@@ -40,6 +41,19 @@ def set_item_prices(context: OrderContext, values: ItemPriceInput) -> None:
 def _require_editable(context: OrderContext) -> None:
     context.require_orderer()
     require_status(context.order, UNSETTLED_STATUSES)
+
+
+def _is_item_recorded(context: OrderContext, values: MemberItemInput) -> bool:
+    """Detect a repeated request by values.client_id, and reject a repetition whose member or dish was edited."""
+    item = next((item for item in context.order.items if item.id == values.client_id), None)
+    if item is None:
+        return False
+    expected_values = values.model_dump(include={"user_id", "menu_item_id", "quantity", "note"})
+    if values.menu_item_id is None:
+        expected_values |= {"name": values.custom_name, "unit_price_cents": values.unit_price_cents}
+    if any(getattr(item, name) != value for name, value in expected_values.items()):
+        raise ApiError(ErrorCode.ENTRY_ALREADY_RECORDED, f"clientId {item.id} was recorded with other values")
+    return True
 
 
 def _record_changes(context: OrderContext, kind: ItemChangeKind, items: list[OrderItem]) -> None:

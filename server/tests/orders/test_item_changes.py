@@ -70,6 +70,16 @@ async def test_repeated_change_has_no_further_effect(office, change_item, get_or
     assert await get_order() == expected_order
 
 
+@pytest.mark.parametrize("field_name", ["userId", "quantity", "unitPriceCents"])
+async def test_addition_repeated_with_an_edited_value_is_refused(office, order_path, field_name):
+    edited_values = {"userId": office.anna.id, "quantity": 2, "unitPriceCents": 950}
+    body = build_member_item(office.cara)
+    await office.ben.post(f"{order_path}/items", body)
+
+    with expect_error("entry_already_recorded"):
+        await office.ben.post(f"{order_path}/items", body | {field_name: edited_values[field_name]})
+
+
 async def test_change_to_the_orderers_own_items_is_not_recorded(office, order_path, get_order):
     await office.ben.post(f"{order_path}/items", build_member_item(office.ben))
 
