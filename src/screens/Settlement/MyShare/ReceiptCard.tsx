@@ -18,8 +18,6 @@ import {useUserNames} from '../../../hooks/useUserNames';
 import {DashedDivider, ReceiptFrame} from './ReceiptFrame';
 import {CorrectionLines, FeeLines, ItemLines, type ReceiptProps} from './ReceiptLines';
 
-const MIN_TITLE_WIDTH = 140;
-
 interface ReceiptCardProps extends ReceiptProps {
     totalLabel: string;
     /** The server's share does not yet include all items, so the fees and the total are left out. */
@@ -64,7 +62,7 @@ function ReceiptHeader({order}: {order: Order}): ReactElement {
         <Row gap="md">
             <CuisineTile cuisine={order.restaurant.cuisine} size="md" />
             <Row grow wrap gap="xs">
-                <Stack grow gap="none" minWidth={MIN_TITLE_WIDTH}>
+                <Stack gap="none" style={styles.title}>
                     <AppText role="heading" variant="heading">
                         {order.restaurant.name}
                     </AppText>
@@ -80,4 +78,8 @@ function ReceiptHeader({order}: {order: Order}): ReactElement {
     );
 }
 
-const styles = StyleSheet.create({totalLabel: {flexGrow: 1}});
+const styles = StyleSheet.create({
+    // Sized by its text, so that a long name moves the badge to the next line.
+    title: {flexGrow: 1, flexShrink: 1},
+    totalLabel: {flexGrow: 1},
+});

@@ -9,12 +9,14 @@ import {findShare} from '../../../entities/order';
 import {isShareOutdated} from '../../../entities/shareLines';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 import {useNavigator} from '../../../hooks/useNavigator';
 
 export function OwnShareRow({order}: {order: Order}): ReactElement {
     const {t} = useTranslation('today');
     const {formatAmount} = useFormatters();
     const navigator = useNavigator();
+    const amountVariant = useIsNarrowLayout() ? 'amount' : 'amountLarge';
     const userId = useCurrentUser().id;
     const isOutdated = isShareOutdated(order, userId);
     const {feesCents = 0, differenceCents = 0} = findShare(order, userId) ?? {};
@@ -37,7 +39,7 @@ export function OwnShareRow({order}: {order: Order}): ReactElement {
         <ListItem
             title={t(order.status === 'settled' ? 'ownItems.share' : 'ownItems.shareSoFar')}
             subtitle={describeShare()}
-            trailing={!isOutdated && <Amount variant="amountLarge" cents={getCorrectedShareCents(order, userId)} />}
+            trailing={!isOutdated && <Amount variant={amountVariant} cents={getCorrectedShareCents(order, userId)} />}
             onPress={() => navigator.openDetail('MyShare', {orderId: order.id})}
         />
     );
