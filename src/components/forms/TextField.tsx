@@ -59,6 +59,8 @@ function InputBox(props: TextFieldProps): ReactElement {
                 keyboardAppearance={colorScheme}
                 placeholderTextColor={colors.textSecondary}
                 cursorColor={colors.accent}
+                // By default Next would close the keyboard before the next field opens it again.
+                submitBehavior={inputProps.enterKeyHint === 'next' ? 'submit' : undefined}
                 {...inputProps}
                 value={applyMask(inputProps.value)}
                 onChangeText={text => inputProps.onChangeText(applyMask(text))}

@@ -1,10 +1,11 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
-import {KeyboardAvoidingView, KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {makeStyles} from '../../styles/makeStyles';
 import {useAppTheme} from '../../styles/useAppTheme';
 import {BottomActionBar, type FooterProps} from './BottomActionBar';
+import {KEYBOARD_COVERS_SCREEN, KeyboardAvoider} from './KeyboardAvoider';
 import {useContentStyles} from './useContentStyles';
 import {useRefreshControl, type RefreshHandler} from './useRefreshControl';
 
@@ -25,15 +26,14 @@ export function Screen({header, scroll = true, onRefresh, children, ...footerPro
     const refreshControl = useRefreshControl(onRefresh);
     const [footerHeight, setFooterHeight] = useState(0);
     const safeArea = {paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right};
-    // The keyboard covers the home bar, so the footer's safe-area padding may slide behind it.
-    const keyboardProps = {automaticOffset: true, keyboardVerticalOffset: -insets.bottom};
 
     // A list shrinks above the keyboard. A scrolling body insets itself, and only its footer moves.
     return (
-        <KeyboardAvoidingView {...keyboardProps} enabled={!scroll} behavior="padding" style={[styles.screen, safeArea]}>
+        <KeyboardAvoider isActive={!scroll} behavior="padding" style={[styles.screen, safeArea]}>
             {header ? <View style={column}>{header}</View> : null}
             {scroll ? (
                 <KeyboardAwareScrollView
+                    enabled={KEYBOARD_COVERS_SCREEN}
                     bottomOffset={footerHeight - insets.bottom + spacing.section}
                     keyboardShouldPersistTaps="handled"
                     refreshControl={refreshControl}
@@ -43,14 +43,13 @@ export function Screen({header, scroll = true, onRefresh, children, ...footerPro
             ) : (
                 <View style={[column, styles.body]}>{children}</View>
             )}
-            <KeyboardAvoidingView
-                {...keyboardProps}
-                enabled={scroll}
+            <KeyboardAvoider
+                isActive={scroll}
                 behavior="position"
                 onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
                 <BottomActionBar {...footerProps} />
-            </KeyboardAvoidingView>
-        </KeyboardAvoidingView>
+            </KeyboardAvoider>
+        </KeyboardAvoider>
     );
 }
 

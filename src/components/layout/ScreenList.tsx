@@ -18,6 +18,7 @@ export function ScreenList<Item>({onRefresh, ...listProps}: ScreenListProps<Item
     return (
         <FlashList
             CellRendererComponent={ListCell}
+            keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={{disabled: true}}
             refreshControl={refreshControl}

@@ -1,14 +1,15 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Animated, ScrollView, View} from 'react-native';
-import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import {Animated, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {makeStyles} from '../../styles/makeStyles';
 import {useAppTheme} from '../../styles/useAppTheme';
 import {IconButton} from '../buttons/IconButton';
 import {BottomActionBar, type FooterProps} from '../layout/BottomActionBar';
+import {KeyboardAvoider} from '../layout/KeyboardAvoider';
 import {Scrim} from './Scrim';
 import {SheetHeader, type SheetHeaderProps} from './SheetHeader';
+import {SheetScrollView} from './SheetScrollView';
 import {useSheetMotion} from './useSheetMotion';
 
 interface BottomSheetProps extends SheetHeaderProps, FooterProps {
@@ -35,11 +36,7 @@ export function BottomSheet({
     const insets = useSafeAreaInsets();
     const {translateY, dragHandlers} = useSheetMotion(onClose);
     return (
-        <KeyboardAvoidingView
-            automaticOffset
-            behavior="padding"
-            keyboardVerticalOffset={-insets.bottom}
-            style={[styles.overlay, {paddingTop: insets.top + spacing.xxl}]}>
+        <KeyboardAvoider behavior="padding" style={[styles.overlay, {paddingTop: insets.top + spacing.xxl}]}>
             <Scrim onPress={onClose} />
             <Animated.View
                 role="dialog"
@@ -60,18 +57,15 @@ export function BottomSheet({
                     />
                 </View>
                 {scroll ? (
-                    <ScrollView
-                        keyboardShouldPersistTaps="handled"
-                        alwaysBounceVertical={false}
-                        contentContainerStyle={[styles.body, !cuisine && styles.bodyBelowTitle]}>
+                    <SheetScrollView style={[styles.body, !cuisine && styles.bodyBelowTitle]}>
                         {children}
-                    </ScrollView>
+                    </SheetScrollView>
                 ) : (
                     <View style={styles.fill}>{children}</View>
                 )}
                 <BottomActionBar {...footerProps} />
             </Animated.View>
-        </KeyboardAvoidingView>
+        </KeyboardAvoider>
     );
 }
 
