@@ -21,7 +21,12 @@ export function AppText({
     const {colors} = useAppTheme();
     const styles = useStyles();
     return (
-        <Text {...textProps} style={[styles[variant], styles.text, {color: colors[color], textAlign: align}, style]} />
+        <Text
+            // Unlike View, the native Text ignores `aria-live`.
+            accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
+            {...textProps}
+            style={[styles[variant], styles.text, {color: colors[color], textAlign: align}, style]}
+        />
     );
 }
 

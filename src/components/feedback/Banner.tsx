@@ -11,6 +11,7 @@ import {IconButton} from '../buttons/IconButton';
 import {Icon, type IconName} from '../Icon';
 import {Row} from '../layout/Row';
 import {Stack} from '../layout/Stack';
+import {useAnnouncement} from './useAnnouncement';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
     neutral: 'info',
@@ -45,6 +46,7 @@ export function Banner({
     const styles = useStyles();
     const background = useSoftBackground(tone);
     const {foreground} = softColors[tone];
+    useAnnouncement(tone === 'error' ? (title ?? message) : undefined);
     return (
         <Row gap="md" padding="md" style={[styles.banner, background]}>
             <Icon name={icon} color={foreground} />
