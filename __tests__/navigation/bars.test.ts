@@ -47,3 +47,11 @@ test('a language change renames the tabs', async () => {
     expect(visibleScreen.getByText('Heute')).toBeOnTheScreen();
     await act(() => i18n.changeLanguage('en'));
 });
+
+test('the theme is the default before the first root is created', async () => {
+    const commandNames = [];
+    const subscription = Navigation.events().registerCommandListener(name => commandNames.push(name));
+    await renderSampleApp();
+    subscription.remove();
+    expect(commandNames.slice(0, 2)).toEqual(['setDefaultOptions', 'setRoot']);
+});
