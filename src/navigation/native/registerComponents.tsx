@@ -1,11 +1,11 @@
-import {type ComponentType, Fragment, type PropsWithChildren, type ReactElement} from 'react';
-import {Navigation} from 'react-native-navigation';
+import {type ComponentType, type PropsWithChildren, type ReactElement} from 'react';
+import {Navigation, type NavigationProps} from 'react-native-navigation';
 
 import {type AppDependencies, AppProviders} from '../views/AppProviders';
+import {LaunchView} from '../views/LaunchView';
 import {RootView} from '../views/RootView';
 import {TopBarButtonView} from '../views/TopBarButtonView';
 import {LockableRootView} from './LockableRootView';
-import {NativeLaunch} from './NativeLaunch';
 import {NativeLock} from './nativeLock';
 import {NativeDialog, NativeSnackbar} from './nativeOverlays';
 import {NativeScreen} from './NativeScreen';
@@ -17,27 +17,26 @@ export function registerComponents(dependencies: AppDependencies): void {
     function registerComponent<Props extends object>(
         name: string,
         Component: ComponentType<Props>,
-        Wrapper: ComponentType<PropsWithChildren> = LockableRootView,
+        Wrapper?: ComponentType<PropsWithChildren<NavigationProps>>,
     ): void {
-        function ComponentWithProviders(props: Props): ReactElement {
+        function ComponentWithProviders(props: Props & NavigationProps): ReactElement {
+            const content = <Component {...props} />;
             return (
                 <AppProviders {...dependencies}>
-                    <Wrapper>
-                        <Component {...props} />
-                    </Wrapper>
+                    {Wrapper ? <Wrapper {...props}>{content}</Wrapper> : content}
                 </AppProviders>
             );
         }
         Navigation.registerComponent(name, () => ComponentWithProviders);
     }
 
-    registerComponent('Launch', NativeLaunch, Fragment);
-    registerComponent('Tab', NativeTab);
-    registerComponent('Screen', NativeScreen);
-    registerComponent('Sheet', NativeSheet);
-    registerComponent('Dialog', NativeDialog);
+    registerComponent('Launch', LaunchView);
+    registerComponent('Tab', NativeTab, LockableRootView);
+    registerComponent('Screen', NativeScreen, LockableRootView);
+    registerComponent('Sheet', NativeSheet, LockableRootView);
+    registerComponent('Dialog', NativeDialog, RootView);
     registerComponent('Lock', NativeLock, RootView);
     // RootView fills its window, so around a snackbar it would take the touches meant for the screen below.
-    registerComponent('Snackbar', NativeSnackbar, Fragment);
-    registerComponent('TopBarButton', TopBarButtonView, Fragment);
+    registerComponent('Snackbar', NativeSnackbar);
+    registerComponent('TopBarButton', TopBarButtonView);
 }

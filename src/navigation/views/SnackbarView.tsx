@@ -30,7 +30,9 @@ export function SnackbarView({snackbar, bottomInset = 0}: SnackbarViewProps): Re
     }
 
     return (
-        <View style={[styles.container, {width, bottom: BOTTOM_OFFSET + bottomInset}]}>
+        <View
+            onAccessibilityEscape={closeSnackbar}
+            style={[styles.container, {width, bottom: BOTTOM_OFFSET + bottomInset}]}>
             <Snackbar message={message} action={action && {label: action.label, onPress: runAction}} />
         </View>
     );
