@@ -6,8 +6,10 @@ import {
     press,
     pressHardwareBack,
     pressTab,
+    pressTopBarButton,
     setWindowWidth,
     TABLET_WIDTH,
+    topBar,
     visibleScreen,
 } from '../../test/navigation';
 
@@ -65,6 +67,18 @@ describe('with an open detail', () => {
         setWindowWidth(PHONE_WIDTH);
         expect(getVisibleScreenIds()).toEqual(['first']);
         expect(visibleScreen.getByDisplayValue('No onions')).toBeOnTheScreen();
+    });
+
+    test('narrowing the window moves its title to the native top bar', () => {
+        setWindowWidth(PHONE_WIDTH);
+        expect(visibleScreen.getAllByText(/ title$/)).toHaveLength(1);
+        expect(topBar.getByText('first title')).toBeOnTheScreen();
+    });
+
+    test('Back in a narrowed window restores the top bar of the tab', async () => {
+        setWindowWidth(PHONE_WIDTH);
+        await pressTopBarButton('Back');
+        expect(topBar.getByText('today title')).toBeOnTheScreen();
     });
 
     test('openDetail asks before it discards typed text', async () => {

@@ -13,28 +13,23 @@ import {ObservableValue} from '../ObservableValue';
 import {TAB_NAMES} from '../roots';
 import type {StackEntry} from '../stackEntries';
 import {subscribeToSelector} from '../subscribeToSelector';
-import {confirmDiscard} from '../unsavedChanges';
-import {StackScreen, type StackScreenProps} from '../views/StackScreen';
 import {TabColumns} from '../views/TabColumns';
 import {useIsComponentVisible} from './componentVisibility';
 import {getTabStackId} from './layouts';
 import {useLinkTarget} from './linkTarget';
 import {createTabCommands} from './nativeCommands';
+import {NativeDetailScreen, TopBarOverrideContext} from './NativeDetailScreen';
 import {getTabOptions} from './themeOptions';
-import {useHardwareBack} from './useHardwareBack';
 import {useNativeTopBar} from './useNativeTopBar';
-
-function DetailScreen(props: StackScreenProps): ReactElement {
-    const {entry, commands, isVisible, canClose} = props;
-    useHardwareBack(isVisible && canClose, () => confirmDiscard([entry.id], commands.close));
-    return <StackScreen {...props} hasTabBar />;
-}
 
 function LedgerTabBadge(): null {
     const badgeCount = useLedgerBadgeCount();
+    const badgeColor = useAppTheme().colors.accent;
     useEffect(() => {
-        Navigation.mergeOptions(getTabStackId('Ledger'), {bottomTab: {badge: badgeCount > 0 ? `${badgeCount}` : ''}});
-    }, [badgeCount]);
+        Navigation.mergeOptions(getTabStackId('Ledger'), {
+            bottomTab: {badge: badgeCount > 0 ? `${badgeCount}` : '', badgeColor},
+        });
+    }, [badgeColor, badgeCount]);
     return null;
 }
 
@@ -46,10 +41,11 @@ export function NativeTab({componentId, tabName}: {tabName: TabName} & Navigatio
     const [details] = useState(() => new ObservableValue<StackEntry[]>([]));
     const [commands] = useState(() => createTabCommands(componentId, details));
     const [topBar, setTopBar] = useState<TopBar>({title: label});
+    const [detailTopBar, setDetailTopBar] = useState<TopBar>();
     const detailEntries = useSyncExternalStore(details.subscribe, details.getValue);
     const isVisible = useIsComponentVisible(componentId, tabName === TAB_NAMES[0]);
 
-    useNativeTopBar(componentId, topBar);
+    useNativeTopBar(componentId, detailTopBar ?? topBar);
     useLinkTarget(componentId, tabName, commands, details);
     // Without a key, the whole root is being replaced.
     useEffect(
@@ -62,7 +58,7 @@ export function NativeTab({componentId, tabName}: {tabName: TabName} & Navigatio
     }, [label, tabName, theme]);
 
     return (
-        <>
+        <TopBarOverrideContext value={setDetailTopBar}>
             {tabName === 'Ledger' && <LedgerTabBadge />}
             <TabColumns
                 tabName={tabName}
@@ -71,8 +67,8 @@ export function NativeTab({componentId, tabName}: {tabName: TabName} & Navigatio
                 details={detailEntries}
                 updateDetails={details.updateValue}
                 setTopBar={setTopBar}
-                DetailScreen={DetailScreen}
+                DetailScreen={NativeDetailScreen}
             />
-        </>
+        </TopBarOverrideContext>
     );
 }

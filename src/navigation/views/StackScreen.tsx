@@ -15,10 +15,18 @@ export interface StackScreenProps {
     canClose: boolean;
     hasTabBar?: boolean;
     renderDocumentTitle?: (title: string) => ReactNode;
+    /** Replaces the bar, including its Back or Close button. */
+    renderTopBar?: (topBar: TopBar | undefined) => ReactNode;
 }
 
 /** A screen below a top bar that is drawn in JavaScript. */
-export function StackScreen({entry, canClose, renderDocumentTitle, ...hostProps}: StackScreenProps): ReactElement {
+export function StackScreen({
+    entry,
+    canClose,
+    renderDocumentTitle,
+    renderTopBar,
+    ...hostProps
+}: StackScreenProps): ReactElement {
     const {t} = useTranslation('navigation');
     const [topBar, setTopBar] = useState<TopBar>();
     const closeButton: TopBarButton = {
@@ -30,7 +38,7 @@ export function StackScreen({entry, canClose, renderDocumentTitle, ...hostProps}
     return (
         <>
             {topBar && renderDocumentTitle?.(topBar.title)}
-            {displayedTopBar && <TopBarView {...displayedTopBar} />}
+            {renderTopBar ? renderTopBar(topBar) : displayedTopBar && <TopBarView {...displayedTopBar} />}
             <ScreenHost screenId={entry.id} route={entry.route} setTopBar={setTopBar} {...hostProps} />
         </>
     );
