@@ -1,5 +1,6 @@
 import {navigateFrom, openSample, renderSampleApp} from './renderSampleApp';
 import {screen} from '@testing-library/react-native';
+import {Navigation} from 'react-native-navigation';
 import {pressBack, pressHardwareBack, pressTab, pressTopBarButton, visibleScreen} from '../../test/navigation';
 
 test.each([
@@ -95,4 +96,13 @@ describe('on the main root', () => {
         await pressTab('Today');
         expect(visibleScreen.getByText('today is visible')).toBeOnTheScreen();
     });
+});
+
+test('replace opens nothing if the user has already left the screen', async () => {
+    await renderSampleApp();
+    await openSample('today', 'push', 'first');
+    await pressBack();
+    jest.spyOn(Navigation, 'pop').mockRejectedValueOnce(new Error('Component not found'));
+    await openSample('first', 'replace', 'second');
+    expect(visibleScreen.getByText('today is visible')).toBeOnTheScreen();
 });

@@ -96,8 +96,11 @@ function getOpenedScreenOverrides(
         closePromise ??= isPushed
             ? Navigation.pop(componentId, command && WITHOUT_POP_ANIMATION)
             : Navigation.dismissModal(componentId);
-        await closePromise;
-        command?.();
+        // It rejects if the user has already left the screen with the native Back button or a swipe.
+        const [{status}] = await Promise.allSettled([closePromise]);
+        if (status === 'fulfilled') {
+            command?.();
+        }
     }
 
     /** The first screen of a stack closes the whole stack, so a pushed screen only passes `command` down. */
