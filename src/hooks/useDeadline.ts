@@ -1,26 +1,32 @@
 import moment from 'moment';
-import {useSyncExternalStore} from 'react';
+import {useCallback, useSyncExternalStore} from 'react';
 
+import {useIsScreenVisible} from './useIsScreenVisible';
 import {useServerClock} from './useServerClock';
 
-function subscribeToSeconds(listener: () => void): () => void {
-    const intervalId = setInterval(listener, 1000);
-    return () => clearInterval(intervalId);
+/** Evaluates `getValue` with the server's time, each second while the screen is visible. */
+function useClockValue<Value>(getValue: (nowMs: number) => Value): Value {
+    const getServerTime = useServerClock();
+    const isVisible = useIsScreenVisible();
+    const subscribe = useCallback(
+        (listener: () => void) => {
+            if (!isVisible) {
+                return () => {};
+            }
+            const intervalId = setInterval(listener, 1000);
+            return () => clearInterval(intervalId);
+        },
+        [isVisible],
+    );
+    return useSyncExternalStore(subscribe, () => getValue(getServerTime()));
 }
 
 /** The started minutes until `deadline`. It renders its component once a minute, so call it in a small one. */
 export function useMinutesLeft(deadline: string): number {
-    const getServerTime = useServerClock();
-    return useSyncExternalStore(subscribeToSeconds, () =>
-        Math.max(0, Math.ceil(moment(deadline).diff(getServerTime(), 'minutes', true))),
-    );
+    return useClockValue(nowMs => Math.max(0, Math.ceil(moment(deadline).diff(nowMs, 'minutes', true))));
 }
 
 /** Renders its component once, when `deadline` passes. */
 export function useHasPassed(deadline: string | undefined): boolean {
-    const getServerTime = useServerClock();
-    return useSyncExternalStore(
-        subscribeToSeconds,
-        () => deadline !== undefined && moment(deadline).isSameOrBefore(getServerTime()),
-    );
+    return useClockValue(nowMs => deadline !== undefined && moment(deadline).isSameOrBefore(nowMs));
 }
