@@ -29,16 +29,9 @@ export interface SharedImage {
     baseName: string;
 }
 
-export interface SharedFile {
-    uri: string;
-    fileName: string;
-    mimeType: string;
-}
-
 export interface Sharing {
     shareText(text: string): Promise<ShareResult>;
     shareImage(image: SharedImage): Promise<ShareResult>;
-    shareFile(file: SharedFile): Promise<ShareResult>;
 }
 
 export interface Clipboard {

@@ -5,7 +5,6 @@ import type {
     ImagePicker,
     ImagePickerResult,
     ImageSource,
-    SharedFile,
     SharedImage,
     ShareResult,
     Sharing,
@@ -15,7 +14,6 @@ export class FakeSharing implements Sharing {
     result: ShareResult = 'shared';
     readonly texts: string[] = [];
     readonly images: SharedImage[] = [];
-    readonly files: SharedFile[] = [];
 
     async shareText(text: string): Promise<ShareResult> {
         this.texts.push(text);
@@ -24,11 +22,6 @@ export class FakeSharing implements Sharing {
 
     async shareImage(image: SharedImage): Promise<ShareResult> {
         this.images.push(image);
-        return this.result;
-    }
-
-    async shareFile(file: SharedFile): Promise<ShareResult> {
-        this.files.push(file);
         return this.result;
     }
 }

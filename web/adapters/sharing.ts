@@ -1,4 +1,4 @@
-import type {SharedFile, SharedImage, ShareResult, Sharing} from '../../src/platform/PlatformAdapters';
+import type {SharedImage, ShareResult, Sharing} from '../../src/platform/PlatformAdapters';
 
 /** The browser reads an object URL asynchronously after the click. */
 const OBJECT_URL_LIFETIME_MS = 60_000;
@@ -47,9 +47,4 @@ async function shareImage({dataUri, baseName}: SharedImage): Promise<ShareResult
     return shareOrDownloadFile(new File([bytes], `${baseName}.png`, {type: 'image/png'}));
 }
 
-async function shareFile({uri, fileName, mimeType}: SharedFile): Promise<ShareResult> {
-    const response = await fetch(uri);
-    return shareOrDownloadFile(new File([await response.blob()], fileName, {type: mimeType}));
-}
-
-export const sharing: Sharing = {shareText, shareImage, shareFile};
+export const sharing: Sharing = {shareText, shareImage};

@@ -1,7 +1,8 @@
 import {CachesDirectoryPath, exists, mkdir, unlink, writeFile} from '@dr.pogodin/react-native-fs';
 import {Platform} from 'react-native';
 import {zip} from 'react-native-zip-archive';
-import type {ArchiveEntry, ArchiveWriter, ShareResult, Sharing} from '../PlatformAdapters';
+import type {ArchiveEntry, ArchiveWriter, ShareResult} from '../PlatformAdapters';
+import {shareFile} from './sharing';
 
 const ARCHIVE_DIRECTORY = `${CachesDirectoryPath}/archive`;
 const ENTRY_DIRECTORY = `${ARCHIVE_DIRECTORY}/entries`;
@@ -31,7 +32,7 @@ async function writeArchive(archivePath: string, entries: ArchiveEntry[]): Promi
  * Android reports `shared` before the receiving app has read the file, so there a shared archive is removed at the
  * next start or the next export.
  */
-export function createArchiveWriter(sharing: Sharing): ArchiveWriter {
+export function createArchiveWriter(): ArchiveWriter {
     const startupCleanup = Promise.allSettled([removeArchiveDirectory()]);
 
     async function shareArchive(fileName: string, entries: ArchiveEntry[]): Promise<ShareResult> {
@@ -40,11 +41,7 @@ export function createArchiveWriter(sharing: Sharing): ArchiveWriter {
         let isArchiveInUse = false;
         try {
             await writeArchive(archivePath, entries);
-            const result = await sharing.shareFile({
-                uri: `file://${archivePath}`,
-                fileName,
-                mimeType: 'application/zip',
-            });
+            const result = await shareFile(`file://${archivePath}`, fileName, 'application/zip');
             isArchiveInUse = Platform.OS === 'android' && result === 'shared';
             return result;
         } finally {

@@ -22,7 +22,7 @@ export function createNativeAdapters(): PlatformAdapters {
         imagePicker,
         DateTimeInput,
         biometrics,
-        archiveWriter: createArchiveWriter(sharing),
+        archiveWriter: createArchiveWriter(),
         crashReporter,
         notifications,
         pushTokenSource,

@@ -1,6 +1,6 @@
 import {Platform} from 'react-native';
 import Share, {type ShareOptions} from 'react-native-share';
-import type {SharedFile, SharedImage, ShareResult, Sharing} from '../PlatformAdapters';
+import type {SharedImage, ShareResult, Sharing} from '../PlatformAdapters';
 
 async function openShareSheet(options: ShareOptions): Promise<ShareResult> {
     const {success} = await Share.open({...options, failOnCancel: false});
@@ -22,8 +22,8 @@ function shareImage({dataUri, baseName}: SharedImage): Promise<ShareResult> {
     });
 }
 
-function shareFile({uri, fileName, mimeType}: SharedFile): Promise<ShareResult> {
+export function shareFile(uri: string, fileName: string, mimeType: string): Promise<ShareResult> {
     return openShareSheet({url: uri, type: mimeType, subject: fileName});
 }
 
-export const sharing: Sharing = {shareText, shareImage, shareFile};
+export const sharing: Sharing = {shareText, shareImage};
