@@ -13,7 +13,8 @@ function getInputStyle(appearance: DateTimeInputProps['appearance'], isVisible: 
         width: '100%',
         height: '100%',
         boxSizing: 'border-box',
-        paddingInline: 14,
+        // A narrow field needs its width for a 12-hour time and the picker icon.
+        paddingInline: 'min(14px, 4%)',
         border: `2px solid ${appearance.accentColor}`,
         borderRadius: appearance.borderRadius,
         outline: 'none',

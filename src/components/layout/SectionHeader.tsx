@@ -6,15 +6,17 @@ import {SecondaryContent} from './SecondaryContent';
 
 interface SectionHeaderProps {
     title: string;
+    /** `title` is for a section that contains further headings. */
+    variant?: 'heading' | 'title';
     /** Secondary text, or an element such as a badge or a text button. */
     trailing?: ReactNode;
 }
 
-export function SectionHeader({title, trailing}: SectionHeaderProps): ReactElement {
+export function SectionHeader({title, variant = 'heading', trailing}: SectionHeaderProps): ReactElement {
     const styles = useStyles();
     return (
         <Row wrap justify="space-between" style={styles.header}>
-            <AppText role="heading" variant="heading">
+            <AppText role="heading" variant={variant}>
                 {title}
             </AppText>
             <SecondaryContent>{trailing}</SecondaryContent>

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {MenuItem} from '../../definitions/api';
 import type {MenuRow} from '../../entities/menuRows';
 import {useFormatters} from '../../hooks/useFormatters';
+import {Amount} from '../Amount';
 import {CardRow} from '../layout/CardRow';
 import {ListHeading} from '../layout/ListHeading';
 import {ListItem} from '../layout/ListItem';
@@ -24,14 +25,23 @@ export function MenuRowView({row, index, onPress, renderAction}: MenuRowViewProp
     }
     const {menuItem, isFirst, isLast} = row;
     const price = formatAmount(menuItem.priceCents);
+    const dishNumber = menuItem.dishNumber ? t('dishNumber', {number: menuItem.dishNumber}) : undefined;
     return (
         <CardRow isFirst={isFirst} isLast={isLast}>
-            <ListItem
-                title={menuItem.name}
-                subtitle={menuItem.dishNumber ? `${price} · ${t('dishNumber', {number: menuItem.dishNumber})}` : price}
-                action={renderAction?.(menuItem)}
-                onPress={onPress && (() => onPress(menuItem))}
-            />
+            {onPress || renderAction ? (
+                <ListItem
+                    title={menuItem.name}
+                    subtitle={dishNumber ? `${price} · ${dishNumber}` : price}
+                    action={renderAction?.(menuItem)}
+                    onPress={onPress && (() => onPress(menuItem))}
+                />
+            ) : (
+                <ListItem
+                    title={menuItem.name}
+                    subtitle={dishNumber}
+                    trailing={<Amount cents={menuItem.priceCents} />}
+                />
+            )}
         </CardRow>
     );
 }

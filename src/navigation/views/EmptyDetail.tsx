@@ -7,7 +7,7 @@ import type {TabName} from '../../definitions/Route';
 
 const ILLUSTRATIONS = {
     Today: 'other',
-    Restaurants: 'noRestaurants',
+    Restaurants: 'noodles',
     Ledger: 'allSettled',
     Profile: 'signInHero',
 } as const;

@@ -62,9 +62,11 @@ export function SignInScreen(): ReactElement {
             {requestError?.type === 'rate_limited' && (
                 <TextButton title={t('signIn.enterCode')} onPress={openCodeEntry} />
             )}
-            <AppText variant="secondary" color="textSecondary" align="center">
-                {t('signIn.reassurance')}
-            </AppText>
+            {!requestError && (
+                <AppText variant="secondary" color="textSecondary" align="center">
+                    {t('signIn.reassurance')}
+                </AppText>
+            )}
         </>
     );
     return (

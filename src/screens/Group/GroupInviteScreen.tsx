@@ -5,7 +5,7 @@ import {AppText} from '../../components/AppText';
 import {CompactButton} from '../../components/buttons/CompactButton';
 import {PrimaryButton} from '../../components/buttons/PrimaryButton';
 import {LoadErrorBanner} from '../../components/feedback/LoadErrorBanner';
-import {SkeletonCards} from '../../components/feedback/SkeletonCards';
+import {SkeletonFigure} from '../../components/feedback/SkeletonFigure';
 import {Row} from '../../components/layout/Row';
 import {BottomSheet} from '../../components/overlays/BottomSheet';
 import {QrCode} from '../../components/QrCode';
@@ -28,7 +28,7 @@ export function GroupInviteScreen(): ReactElement {
             onPress={() => shareText(t('invite.shareText', {name: group.name, url: group.inviteUrl}))}
         />
     );
-    const placeholder = error ? <LoadErrorBanner error={error} refetch={refetch} /> : <SkeletonCards count={3} />;
+    const placeholder = error ? <LoadErrorBanner error={error} refetch={refetch} /> : <SkeletonFigure />;
     return (
         <BottomSheet title={t('invite.title')} footer={shareButton} onClose={navigator.requestClose}>
             {group ? <InviteLink group={group} /> : placeholder}

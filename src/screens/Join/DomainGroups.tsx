@@ -16,6 +16,7 @@ import type {QueryState} from '../../definitions/QueryState';
 import {hasJoinRequest} from '../../entities/membership';
 import {useApiMutation} from '../../hooks/useApiMutation';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
 import {useNavigator} from '../../hooks/useNavigator';
 import {api} from '../../services/api/api';
 import {useAppTheme} from '../../styles/useAppTheme';
@@ -27,13 +28,15 @@ interface DomainGroupsProps {
 
 export function DomainGroups({discoveryQuery, groups}: DomainGroupsProps): ReactElement {
     const navigator = useNavigator();
-    const {sizes} = useAppTheme();
+    const {width, height} = useAppTheme().sizes.stateIllustration;
+    // At full size, the illustration pushes the invite link field off a small screen.
+    const scale = useIsNarrowLayout() ? 0.5 : 1;
     return (
         <>
             <DiscoveryStatus {...discoveryQuery} />
             {groups.length === 0 && discoveryQuery.currentData && (
                 <Stack align="center" padding="sm">
-                    <Illustration name="signInHero" {...sizes.stateIllustration} />
+                    <Illustration name="signInHero" width={width * scale} height={height * scale} />
                 </Stack>
             )}
             {groups.length > 0 && (

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {PrimaryButton} from '../../components/buttons/PrimaryButton';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {QueryScreen} from '../../components/feedback/QueryScreen';
-import {SkeletonCards} from '../../components/feedback/SkeletonCards';
+import {SkeletonFigure} from '../../components/feedback/SkeletonFigure';
 import {Screen} from '../../components/layout/Screen';
 import type {GroupSummary} from '../../definitions/api';
 import {getErrorCode} from '../../entities/RequestError';
@@ -48,7 +48,7 @@ export function InviteConfirmationScreen(): ReactElement {
         );
     }
     return (
-        <QueryScreen query={query} skeleton={<SkeletonCards count={1} />}>
+        <QueryScreen query={query} skeleton={<SkeletonFigure />}>
             {group => <Invitation key={inviteToken} inviteToken={inviteToken} initialGroup={group} />}
         </QueryScreen>
     );

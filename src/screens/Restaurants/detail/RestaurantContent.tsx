@@ -62,7 +62,7 @@ export function RestaurantContent({restaurant, query}: RestaurantContentProps): 
                         {restaurant.archived && <Banner icon="archive" message={t('archive.notice')} />}
                         <RestaurantHero restaurant={restaurant} />
                         <RatingCard restaurant={restaurant} />
-                        <SectionHeader title={t('menu.title')} trailing={editMenuButton} />
+                        <SectionHeader variant="title" title={t('menu.title')} trailing={editMenuButton} />
                         <MenuSearchField dishCount={dishCount} value={searchText} onChangeText={setSearchText} />
                     </>
                 }

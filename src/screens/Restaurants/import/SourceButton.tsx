@@ -32,4 +32,8 @@ export function SourceButton({source, onPress}: SourceButtonProps): ReactElement
     );
 }
 
-const styles = StyleSheet.create({button: {flexGrow: 1, flexBasis: MIN_WIDTH}, card: {flexGrow: 1}});
+const styles = StyleSheet.create({
+    // A basis above one third limits a row to two buttons.
+    button: {flexGrow: 1, flexBasis: '40%', minWidth: MIN_WIDTH},
+    card: {flexGrow: 1},
+});
