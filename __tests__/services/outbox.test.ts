@@ -1,7 +1,10 @@
+import {clearAllListeners} from '@reduxjs/toolkit';
+
 import {addItem, removeItem, updateItem} from '../../src/services/outbox/operations';
 import {signOut} from '../../src/services/session/session';
+import {createAppStore} from '../../src/store/createAppStore';
 import {selectOwnEntries, selectQueuedEntries, selectRejectedEntries, selectToday} from '../../src/store/selectors';
-import {advanceTimers, setNetworkConnected} from '../../test/device';
+import {advanceTimers, setAppState, setNetworkConnected} from '../../test/device';
 import {buildOrder, buildOrderItem, buildToday, jonas, mia} from '../../test/factories';
 import {InMemoryServer} from '../../test/server/InMemoryServer';
 import {startStore} from '../../test/startStore';
@@ -117,4 +120,34 @@ test('signing in to the same account again sends the entries', async () => {
     await startStore({...app, user: mia});
 
     expect(getServerItems(app.server)).toHaveLength(1);
+});
+
+describe('after another browser tab was closed with an unsent item', () => {
+    let app;
+
+    beforeEach(async () => {
+        const closedTab = await startWithOrder();
+        app = {...closedTab, store: createAppStore(closedTab.adapters)};
+        await advanceTimers(50);
+        closedTab.store.dispatch(clearAllListeners());
+        closedTab.store.dispatch(addItem(order, buildOrderItem({note: 'Closed tab'})));
+        await advanceTimers(50);
+    });
+
+    test('the remaining tab sends it on entering the foreground', async () => {
+        await setAppState('active');
+        await advanceTimers(50);
+
+        expect(getServerItems(app.server)).toMatchObject([{note: 'Closed tab'}]);
+    });
+
+    test('an unsent item of the remaining tab does not overwrite it', async () => {
+        app.store.dispatch(clearAllListeners());
+        app.store.dispatch(addItem(order, buildOrderItem({note: 'Remaining tab'})));
+
+        await startStore({...app, user: null});
+        await advanceTimers(50);
+
+        expect(getServerItems(app.server)).toMatchObject([{note: 'Closed tab'}, {note: 'Remaining tab'}]);
+    });
 });

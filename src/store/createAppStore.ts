@@ -13,6 +13,7 @@ import {startNotifications} from '../services/notifications/startNotifications';
 import {addOutboxListeners} from '../services/outbox/outboxListeners';
 import {addLanguageListener} from '../services/session/language';
 import {addSessionListeners} from '../services/session/sessionListeners';
+import {OutboxStorage} from './OutboxStorage';
 import {createRootReducer} from './rootReducer';
 import type {AppDispatch, RootState, StoreDependencies} from './types';
 
@@ -23,6 +24,7 @@ export function createAppStore(adapters: PlatformAdapters): AppStore {
         adapters,
         tokenMutex: new Mutex(),
         outboxMutex: new Mutex(),
+        outboxStorage: new OutboxStorage(),
         preferencesMutex: new Mutex(),
         feedMutex: new Mutex(),
         planMutex: new Mutex(),
@@ -30,7 +32,7 @@ export function createAppStore(adapters: PlatformAdapters): AppStore {
     };
     const {middleware, startListening} = createListenerMiddleware<RootState, AppDispatch, StoreDependencies>({extra});
     const store = configureStore({
-        reducer: createRootReducer(),
+        reducer: createRootReducer(extra.outboxStorage),
         middleware: getDefaultMiddleware =>
             // The two development checks traverse every menu on each action.
             getDefaultMiddleware({thunk: {extraArgument: extra}, serializableCheck: false, immutableCheck: false})

@@ -17,6 +17,10 @@ export const outboxSlice = createSlice({
         addEntry(state, {payload}: PayloadAction<Omit<OutboxEntry, 'delivery'>>) {
             state.entries.push({...payload, delivery: {status: 'queued', attemptCount: 0}});
         },
+        mergeEntries(state, {payload: entries}: PayloadAction<OutboxEntry[]>) {
+            const clientIds = state.entries.map(entry => entry.clientId);
+            state.entries.push(...entries.filter(entry => !clientIds.includes(entry.clientId)));
+        },
         setEntryDelivery(
             state,
             {payload: {clientId, delivery}}: PayloadAction<Pick<OutboxEntry, 'clientId' | 'delivery'>>,
@@ -41,4 +45,4 @@ export const outboxSlice = createSlice({
         }),
 });
 
-export const {addEntry, setEntryDelivery, removeEntries} = outboxSlice.actions;
+export const {addEntry, mergeEntries, setEntryDelivery, removeEntries} = outboxSlice.actions;

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {combineReducers, type Reducer} from '@reduxjs/toolkit';
-import {persistReducer} from 'redux-persist';
+import {persistReducer, type Storage} from 'redux-persist';
 
 import {api} from '../services/api/api';
 import {connectionSlice} from './connectionSlice';
@@ -18,16 +18,16 @@ import type {Persisted, RootState} from './types';
 const STORAGE_VERSION = 1;
 
 /** Each slice has its own storage key, so a change to the outbox does not rewrite the menus. */
-function persistSlice<State>(slice: {name: string; reducer: Reducer<State>}): Reducer<Persisted<State>> {
+function persistSlice<State>(
+    slice: {name: string; reducer: Reducer<State>},
+    storage: Storage = AsyncStorage,
+): Reducer<Persisted<State>> {
     // Without `timeout: 0`, a slow read is abandoned and the stored state overwritten.
-    return persistReducer(
-        {key: slice.name, storage: AsyncStorage, version: STORAGE_VERSION, timeout: 0},
-        slice.reducer,
-    );
+    return persistReducer({key: slice.name, storage, version: STORAGE_VERSION, timeout: 0}, slice.reducer);
 }
 
 /** A persisted reducer holds the state of its rehydration, so each store needs its own. */
-export function createRootReducer(): Reducer<RootState> {
+export function createRootReducer(outboxStorage: Storage): Reducer<RootState> {
     return combineReducers({
         api: api.reducer,
         connection: connectionSlice.reducer,
@@ -37,7 +37,7 @@ export function createRootReducer(): Reducer<RootState> {
         session: persistSlice(sessionSlice),
         settings: persistSlice(settingsSlice),
         snapshot: persistSlice(snapshotSlice),
-        outbox: persistSlice(outboxSlice),
+        outbox: persistSlice(outboxSlice, outboxStorage),
         notifications: persistSlice(notificationsSlice),
     });
 }

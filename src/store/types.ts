@@ -9,6 +9,7 @@ import type {ConnectionState} from './connectionSlice';
 import type {LockState} from './lockSlice';
 import type {NotificationsState} from './notificationsSlice';
 import type {OutboxState} from './outboxSlice';
+import type {OutboxStorage} from './OutboxStorage';
 import type {PreferenceChange} from './preferenceChangesSlice';
 import type {SessionState} from './sessionSlice';
 import type {SettingsState} from './settingsSlice';
@@ -19,6 +20,7 @@ export interface StoreDependencies {
     adapters: PlatformAdapters;
     tokenMutex: Mutex;
     outboxMutex: Mutex;
+    outboxStorage: OutboxStorage;
     preferencesMutex: Mutex;
     feedMutex: Mutex;
     planMutex: Mutex;

@@ -1,5 +1,7 @@
+import {isAnyOf} from '@reduxjs/toolkit';
+
 import {hasChanged} from '../../store/hasChanged';
-import {addEntry} from '../../store/outboxSlice';
+import {addEntry, mergeEntries} from '../../store/outboxSlice';
 import {selectQueuedEntries, selectUserId} from '../../store/selectors';
 import type {StartListening} from '../../store/types';
 import {isResumed} from '../deviceEvents';
@@ -13,9 +15,22 @@ function getRetryDelayMs(attemptCount: number): number {
 }
 
 export function addOutboxListeners(startListening: StartListening): void {
+    // The browser tab that created an entry may have been closed.
+    startListening({
+        predicate: isResumed,
+        async effect(_action, {dispatch, extra}) {
+            const entries = await extra.outboxStorage.readOtherTabsEntries();
+            if (entries.length > 0) {
+                dispatch(mergeEntries(entries));
+            }
+        },
+    });
+
     startListening({
         predicate: (action, ...states) =>
-            addEntry.match(action) || isResumed(action, ...states) || hasChanged(selectUserId)(action, ...states),
+            isAnyOf(addEntry, mergeEntries)(action) ||
+            isResumed(action, ...states) ||
+            hasChanged(selectUserId)(action, ...states),
         async effect(_action, {cancelActiveListeners, delay, dispatch, getState}) {
             // This run replaces one that is waiting for its next retry.
             cancelActiveListeners();
