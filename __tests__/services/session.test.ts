@@ -3,7 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {refreshQueries} from '../../src/services/api/refreshQueries';
 import {signOut} from '../../src/services/session/session';
 import {selectRootName, selectToday} from '../../src/store/selectors';
-import {advanceTimers} from '../../test/device';
+import {markMessageRead} from '../../src/store/settingsSlice';
+import {advanceTimers, setAppState} from '../../test/device';
 import {jonas} from '../../test/factories';
 import {createFakeAdapters} from '../../test/fakeAdapters';
 import {startStore} from '../../test/startStore';
@@ -107,4 +108,23 @@ test('a browser stays signed in while the server cannot remove its cookie', asyn
     await expect(store.dispatch(signOut())).rejects.toMatchObject({code: 'network_error'});
 
     expect(selectRootName(store.getState())).toBe('main');
+});
+
+test('a browser tab signs out in the foreground if another tab has removed the cookie', async () => {
+    const {server, store} = await startStore({adapters: createFakeAdapters({refreshTokenTransport: 'cookie'})});
+    server.setRouteError('POST /auth/refresh', 401, 'unauthorized');
+
+    await setAppState('active');
+    await advanceTimers(50);
+
+    expect(selectRootName(store.getState())).toBe('auth');
+});
+
+test('signing out forgets which messages were read', async () => {
+    const {store} = await startStore();
+    store.dispatch(markMessageRead('message-1'));
+
+    await store.dispatch(signOut());
+
+    expect(store.getState().settings.readMessageIds).toEqual([]);
 });

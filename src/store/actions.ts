@@ -3,7 +3,7 @@ import {createAction} from '@reduxjs/toolkit';
 
 import type {User} from '../definitions/api';
 
-export const setAccessToken = createAction<string>('session/setAccessToken');
+export const setAccessToken = createAction<string | null>('session/setAccessToken');
 export const setUser = createAction<User>('session/setUser');
 /** Removes everything of the account from the device, except its outbox. */
 export const endSession = createAction('session/endSession');

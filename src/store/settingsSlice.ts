@@ -47,6 +47,7 @@ export const settingsSlice = createSlice({
             })
             .addCase(endSession, state => {
                 state.selectedGroupId = null;
+                state.readMessageIds = [];
             })
             // Without a stored selection, an approval into a group that sorts first would switch to that group.
             .addMatcher(api.endpoints.listGroups.matchFulfilled, (state, {payload: groups}) => {

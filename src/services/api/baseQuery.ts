@@ -32,7 +32,8 @@ export async function baseQuery(request: FetchArgs, queryApi: BaseQueryApi): Pro
             return SESSION_ENDED_ERROR;
         }
         // Another request may have renewed the token while this one waited.
-        return current.accessToken === accessToken ? renewTokens(userId, queryApi) : undefined;
+        const isRenewed = current.accessToken !== null && current.accessToken !== accessToken;
+        return isRenewed ? undefined : renewTokens(userId, queryApi);
     });
     return error ? {error} : sendRequest(request, getCredentials(queryApi).accessToken, queryApi);
 }

@@ -1,8 +1,9 @@
-import {endSession} from '../../store/actions';
+import {endSession, setAccessToken} from '../../store/actions';
 import {hasChanged} from '../../store/hasChanged';
 import {selectIsRehydrated} from '../../store/selectors';
 import type {StartListening} from '../../store/types';
 import {api} from '../api/api';
+import {enterForeground} from '../deviceEvents';
 import {restoreSession} from './session';
 
 export function addSessionListeners(startListening: StartListening): void {
@@ -10,6 +11,16 @@ export function addSessionListeners(startListening: StartListening): void {
         predicate: hasChanged(selectIsRehydrated),
         effect: (_action, {dispatch}) => dispatch(restoreSession()),
     });
+    // Another browser tab may have signed out. Without an access token, the next request checks the cookie.
+    startListening({
+        actionCreator: enterForeground,
+        effect(_action, {dispatch, extra}) {
+            if (extra.adapters.configuration.refreshTokenTransport === 'cookie') {
+                dispatch(setAccessToken(null));
+            }
+        },
+    });
+
     startListening({
         actionCreator: endSession,
         async effect(_action, {dispatch, extra}) {
