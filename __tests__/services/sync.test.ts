@@ -61,3 +61,13 @@ test('the clock offset follows the Date header', async () => {
 
     expect(store.getState().settings.clockOffsetMs / 60_000).toBeCloseTo(7, 1);
 });
+
+test('the clock offset ignores the Date header of a cached response', async () => {
+    const {server, store} = await startStore();
+    const headers = {Date: new Date(Date.now() - 600_000).toUTCString(), ETag: '"1"'};
+    jest.mocked(fetch).mockResolvedValueOnce(new Response(JSON.stringify(server.state.today), {headers}));
+
+    await store.dispatch(refreshQueries(['today']));
+
+    expect(store.getState().settings.clockOffsetMs).toBe(0);
+});

@@ -24,7 +24,8 @@ export async function sendRequest(
         queryApi.dispatch(setOnline(meta?.response !== undefined));
     }
     const serverDate = meta?.response?.headers.get('Date');
-    if (serverDate) {
+    // A response with an ETag can come from the HTTP cache, with the date on which it was stored.
+    if (serverDate && !meta?.response?.headers.has('ETag')) {
         queryApi.dispatch(setClockOffset(Date.parse(serverDate) - Date.now()));
     }
     return error ? {error: convertError(error)} : {data};
