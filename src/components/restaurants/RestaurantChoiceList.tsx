@@ -57,6 +57,7 @@ export function RestaurantChoiceList({onSelect, excludedIds = []}: RestaurantCho
                     <SearchField label={t('list.search')} value={searchText} onChangeText={setSearchText} />
                 ) : null
             }
+            onRefresh={refetch}
             ListEmptyComponent={renderEmptyState()}
             renderItem={({item, index}) => (
                 <CardRow isFirst={index === 0} isLast={index === matches.length - 1}>
