@@ -52,7 +52,9 @@ async function showOrderStatuses(orderer: ScenePage, member: ScenePage, {office}
     await showStatus('settled');
 
     const {id: restaurantId} = await office.addRestaurant(SUSHI_BAR);
-    await office.setStatus(office.anna, await office.startOrder(office.anna, {restaurantId}), 'cancelled');
+    const sushiOrder = await office.startOrder(office.anna, {restaurantId});
+    await office.addItem(office.ben, sushiOrder, 'Miso soup');
+    await office.setStatus(office.anna, sushiOrder, 'cancelled');
     for (const [role, scenePage] of Object.entries({orderer, member})) {
         await scenePage.showScene(TODAY, `cancelled-${role}`, {
             reload: true,

@@ -3,7 +3,7 @@ import {expect, type Locator, type Page, type Request, type Route as NetworkRout
 import type {Route, ScreenName, TabName} from '../../../src/definitions/Route';
 import type {Locale} from '../../../src/definitions/api';
 import {writeHistoryEntry} from './history';
-import {waitForRendering} from './rendering';
+import {countLoadingIndicators, waitForRendering} from './rendering';
 import {createTextPattern, type TextKey} from './texts';
 
 /** One screen in one state. */
@@ -114,9 +114,6 @@ export class ScenePage {
     }
 
     private async waitForIdle(): Promise<void> {
-        const skeletons = this.page
-            .locator('[role=progressbar]:not([aria-valuenow], [inert] *)')
-            .filter({visible: true});
         await expect(async () => {
             await waitForRendering(this.page);
             if (!this.isLoading) {
@@ -124,7 +121,7 @@ export class ScenePage {
                     [...this.pendingRequests].map(request => request.url()),
                     'pending requests',
                 ).toEqual([]);
-                expect(await skeletons.count(), 'loading indicators').toBe(0);
+                expect(await countLoadingIndicators(this.page), 'loading indicators').toBe(0);
             }
         }).toPass({intervals: [20], timeout: test.info().project.use.actionTimeout});
     }

@@ -34,3 +34,13 @@ export async function scrollByPages(page: Page, pageCount: number): Promise<bool
     }
     return hasMoved;
 }
+
+/** Excludes indicators below the viewport, because a paged list ends in one until it is scrolled there. */
+export function countLoadingIndicators(page: Page): Promise<number> {
+    return page
+        .locator('[role=progressbar]:not([aria-valuenow], [inert] *)')
+        .filter({visible: true})
+        .evaluateAll(
+            elements => elements.filter(element => element.getBoundingClientRect().top < window.innerHeight).length,
+        );
+}
