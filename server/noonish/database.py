@@ -1,8 +1,9 @@
+from collections.abc import Iterable
 from datetime import datetime
 from enum import StrEnum
 from typing import Any, ClassVar
 
-from sqlalchemy import URL, DateTime, Enum, MetaData, SmallInteger, Text, event, make_url
+from sqlalchemy import URL, BindParameter, DateTime, Enum, MetaData, SmallInteger, Text, bindparam, event, make_url
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.engine import Dialect, ExceptionContext
 from sqlalchemy.engine.interfaces import DBAPIConnection
@@ -26,6 +27,14 @@ class DatabaseUnavailableError(Exception):
 def build_enum_type(enum_class: type[StrEnum]) -> Enum:
     """Store enum values as text, so that a new member needs no migration."""
     return Enum(enum_class, native_enum=False, length=32, values_callable=lambda members: list(map(str, members)))
+
+
+def inline_enum_values(values: Iterable[StrEnum]) -> BindParameter[Any]:
+    """Write values into the SQL text of an IN clause.
+
+    A prepared statement's generic plan cannot know that they are rare, and would read all rows of a group.
+    """
+    return bindparam(None, list(values), expanding=True, literal_execute=True)
 
 
 class Base(DeclarativeBase):

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import Row, Select, desc, or_, select, union_all
 from sqlalchemy.orm import InstrumentedAttribute
 
+from noonish.database import inline_enum_values
 from noonish.groups.access import MemberContext
 from noonish.ledger import schemas
 from noonish.ledger.models import OPEN_REQUEST_STATUSES, LedgerEntry, PairBalance, PaymentRequest
@@ -20,7 +21,8 @@ async def get_balances(context: MemberContext) -> schemas.Balances:
     requests = (
         await context.session.scalars(
             select(PaymentRequest)
-            .where(PaymentRequest.group_id == context.group.id, PaymentRequest.status.in_(OPEN_REQUEST_STATUSES))
+            .where(PaymentRequest.group_id == context.group.id)
+            .where(PaymentRequest.status.in_(inline_enum_values(OPEN_REQUEST_STATUSES)))
             .where(or_(PaymentRequest.creditor_id == context.actor_id, PaymentRequest.debtor_id == context.actor_id))
             .order_by(PaymentRequest.updated_at.desc())
         )

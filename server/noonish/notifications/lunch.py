@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import or_, select
 from sqlalchemy.orm import joinedload
 
+from noonish.database import inline_enum_values
 from noonish.groups.access import GroupContext
 from noonish.groups.opt_outs import get_opted_out_user_ids
 from noonish.orders.models import UNSETTLED_STATUSES, Order, OrderStatus
@@ -43,7 +44,7 @@ class Lunch:
 async def load_lunch(context: GroupContext) -> Lunch:
     orders = await context.session.scalars(
         select(Order)
-        .where(Order.group_id == context.group.id, Order.status.in_(UNSETTLED_STATUSES))
+        .where(Order.group_id == context.group.id, Order.status.in_(inline_enum_values(UNSETTLED_STATUSES)))
         .where(or_(Order.date == context.local_date, Order.deadline > context.now - MAX_DELIVERY_DURATION))
         .order_by(Order.sequence_number)
         .options(joinedload(Order.items), joinedload(Order.restaurant))

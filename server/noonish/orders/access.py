@@ -9,6 +9,7 @@ from fastapi import Depends
 from sqlalchemy import ScalarSelect, Select, select
 from sqlalchemy.orm import joinedload
 
+from noonish.database import inline_enum_values
 from noonish.errors import ApiError, ErrorCode
 from noonish.groups.access import Authorizer, GroupContext, MemberContext
 from noonish.groups.memberships import require_active_member
@@ -58,7 +59,9 @@ def _select_orders() -> Select[Order]:
 
 
 async def list_orders_by_status(context: GroupContext, statuses: Collection[OrderStatus]) -> list[Order]:
-    statement = _select_orders().where(Order.group_id == context.group.id, Order.status.in_(statuses))
+    statement = _select_orders().where(
+        Order.group_id == context.group.id, Order.status.in_(inline_enum_values(statuses))
+    )
     return list((await context.session.scalars(statement)).unique())
 
 

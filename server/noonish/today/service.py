@@ -1,5 +1,6 @@
 from sqlalchemy import func, or_, select
 
+from noonish.database import inline_enum_values
 from noonish.groups.access import GroupContext
 from noonish.groups.models import Membership, MembershipStatus
 from noonish.groups.opt_outs import get_opted_out_user_ids
@@ -18,7 +19,7 @@ async def build_today(context: GroupContext) -> Today:
     group = context.group
     members, pending_member_count = await _get_members(context)
     occurrence = await find_next_occurrence(context)
-    is_current_order = or_(Order.date == context.local_date, Order.status.in_(UNSETTLED_STATUSES))
+    is_current_order = or_(Order.date == context.local_date, Order.status.in_(inline_enum_values(UNSETTLED_STATUSES)))
     return Today(
         group_id=group.id,
         revision=group.revision,
