@@ -1,7 +1,8 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {v4 as createUuid} from 'uuid';
 
 import {PrimaryButton} from '../../../components/buttons/PrimaryButton';
 import {Banner} from '../../../components/feedback/Banner';
@@ -26,6 +27,7 @@ export function PayForm({profile, ledger, names, error}: CounterpartData & {erro
     const {formatAmount} = useFormatters();
     const navigator = useNavigator();
     const groupId = useCurrentGroup().id;
+    const [clientId] = useState(() => createUuid());
     const [reportPayment, isPending] = useApiMutation(api.endpoints.reportPayment);
     const {id: creditorId, paymentDetails} = profile;
     const name = names.getName(creditorId);
@@ -49,7 +51,11 @@ export function PayForm({profile, ledger, names, error}: CounterpartData & {erro
 
     const submitForm = handleSubmit(async ({amountCents}) => {
         if (amountCents <= debtCents || (await confirmOverpayment(amountCents))) {
-            await reportPayment({groupId, paymentInput: {creditorId, amountCents}});
+            const result = await reportPayment({groupId, paymentInput: {clientId, creditorId, amountCents}});
+            // After a lost response, the creditor can have resolved the payment before this retry.
+            if (result && result.data.status !== 'marked_paid') {
+                navigator.close();
+            }
         }
     });
 

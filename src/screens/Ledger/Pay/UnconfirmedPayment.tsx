@@ -12,7 +12,9 @@ import {Card} from '../../../components/layout/Card';
 import {Row} from '../../../components/layout/Row';
 import {Stack} from '../../../components/layout/Stack';
 import type {PaymentDetails, PaymentRequest} from '../../../definitions/api';
+import {useApiMutation} from '../../../hooks/useApiMutation';
 import type {UserNames} from '../../../hooks/useUserNames';
+import {api} from '../../../services/api/api';
 import {PaymentMethods} from './PaymentMethods';
 
 interface UnconfirmedPaymentProps {
@@ -42,7 +44,21 @@ export function UnconfirmedPayment({request, names, details}: UnconfirmedPayment
                     amountCents={request.amountCents}
                 />
             )}
+            <WithdrawButton request={request} />
         </>
+    );
+}
+
+function WithdrawButton({request: {id: requestId, amountCents}}: {request: PaymentRequest}): ReactElement {
+    const {t} = useTranslation('ledger');
+    const [setStatus, isPending] = useApiMutation(api.endpoints.setPaymentRequestStatus);
+    return (
+        <TextButton
+            icon="undo-2"
+            title={t('pay.waiting.withdraw')}
+            busy={isPending}
+            onPress={() => setStatus({requestId, paymentStatusInput: {status: 'withdrawn', amountCents}})}
+        />
     );
 }
 
