@@ -1,5 +1,10 @@
 import type {TimezoneOption} from '../definitions/api';
 
+/** A device without a named zone reports an offset such as `GMT+01:00`, or `Etc/Unknown`, which the server refuses. */
+export function getIanaTimezone(deviceTimezone: string): string {
+    return /:|Unknown/.test(deviceTimezone) ? 'UTC' : deviceTimezone;
+}
+
 /** "New York", from the IANA name `America/New_York`. */
 export function getTimezoneCity(timezone: string): string {
     return timezone.slice(timezone.lastIndexOf('/') + 1).replaceAll('_', ' ');

@@ -23,7 +23,7 @@ test('a new group gets the device’s time zone and opens on Today', async () =>
 
     await expectTodayOf('Friday club');
     expect(server.getRequestBodies('POST /groups')).toEqual([
-        {name: 'Friday club', timezone: getTimeZone(), domainDiscovery: false},
+        {clientId: expect.any(String), name: 'Friday club', timezone: getTimeZone(), domainDiscovery: false},
     ]);
 });
 

@@ -3,6 +3,7 @@ import {type ReactElement, useState} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {getTimeZone} from 'react-native-localize';
+import {v4 as createUuid} from 'uuid';
 import {z} from 'zod';
 
 import {AppText} from '../../components/AppText';
@@ -13,7 +14,7 @@ import {createTextSchema} from '../../components/forms/fieldSchemas';
 import {FormTextField} from '../../components/forms/FormTextField';
 import {ListCard} from '../../components/layout/ListCard';
 import {Screen} from '../../components/layout/Screen';
-import {getTimezoneCity} from '../../entities/timezone';
+import {getIanaTimezone, getTimezoneCity} from '../../entities/timezone';
 import {useApiMutation} from '../../hooks/useApiMutation';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useDiscardConfirmation} from '../../hooks/useDiscardConfirmation';
@@ -28,7 +29,8 @@ export function CreateGroupScreen(): ReactElement {
     const {t} = useTranslation('join');
     const {companyDomain} = useCurrentUser();
     const enterGroup = useEnterGroup();
-    const [timezone] = useState(getTimeZone);
+    const [clientId] = useState(() => createUuid());
+    const [timezone] = useState(() => getIanaTimezone(getTimeZone()));
     const [error, setError] = useState<string>();
     const [createGroup] = useApiMutation(api.endpoints.createGroup, {onError: message => setError(message)});
     const {control, handleSubmit, formState} = useForm({
@@ -41,7 +43,7 @@ export function CreateGroupScreen(): ReactElement {
 
     const submitForm = handleSubmit(async values => {
         setError(undefined);
-        const result = await createGroup({groupCreate: {...values, timezone}});
+        const result = await createGroup({groupCreate: {...values, clientId, timezone}});
         if (result) {
             enterGroup(result.data.id);
         }
