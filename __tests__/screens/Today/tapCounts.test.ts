@@ -1,4 +1,4 @@
-import {fireEventAsync} from '@testing-library/react-native';
+import {userEvent} from '@testing-library/react-native';
 
 import {advanceTimers} from '../../../test/device';
 import {buildOrder, buildOrderItem, buildShare, jonas, mia} from '../../../test/factories';
@@ -88,7 +88,8 @@ test('a double tap does not reach the next step of the order', async () => {
 
     await pressButton('Food is here');
     await advanceTimers(250);
-    await fireEventAsync.press(visibleScreen.getByRole('button', {name: 'Everything arrived', busy: false}));
+    // `press` would wait for the end of the cooldown.
+    await userEvent.press(visibleScreen.getByRole('button', {name: 'Everything arrived', busy: false}));
     await advanceTimers(100);
 
     expect(confirmItems).not.toHaveBeenCalled();
