@@ -1,4 +1,5 @@
 import type {MenuItem} from '../definitions/api';
+import {normalizeText} from './text';
 
 type Dish = Pick<MenuItem, 'name' | 'category' | 'dishNumber'>;
 
@@ -6,11 +7,6 @@ type Dish = Pick<MenuItem, 'name' | 'category' | 'dishNumber'>;
 type DishKey = Record<keyof Dish, string>;
 
 type MatchRule = (imported: DishKey, known: DishKey) => boolean;
-
-function normalizeText(text: string | null): string {
-    const lowerCaseText = (text ?? '').normalize('NFKD').toLowerCase().replace(/ß/g, 'ss');
-    return lowerCaseText.replace(/[^\p{L}\p{N}]/gu, '') || lowerCaseText;
-}
 
 function buildKey({name, category, dishNumber}: Dish): DishKey {
     return {name: normalizeText(name), category: normalizeText(category), dishNumber: normalizeText(dishNumber)};

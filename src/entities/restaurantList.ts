@@ -2,6 +2,7 @@ import moment from 'moment';
 
 import type {RestaurantListItem} from '../definitions/api';
 import {moveToFront} from './moveToFront';
+import {normalizeText} from './text';
 
 export const restaurantFilters = ['all', 'favourites', 'topRated'] as const;
 
@@ -20,6 +21,11 @@ export function filterRestaurants(restaurants: RestaurantListItem[], filter: Res
         case 'topRated':
             return restaurants.filter(({ratingCount}) => ratingCount > 0).sort(compareByRating);
     }
+}
+
+export function findRestaurantByName(restaurants: RestaurantListItem[], name: string): RestaurantListItem | undefined {
+    const normalizedName = normalizeText(name);
+    return restaurants.find(restaurant => normalizeText(restaurant.name) === normalizedName);
 }
 
 /** `date` is the group's local date. */

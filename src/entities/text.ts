@@ -12,3 +12,9 @@ export function getInitials(name: string): string[] {
     const initials = first ? [first, ...others.slice(-1)] : Array.from(name.trim()).slice(0, 1);
     return initials.map(initial => initial.toUpperCase());
 }
+
+/** A comparison key without case, accents, spaces and punctuation. */
+export function normalizeText(text: string | null): string {
+    const lowerCaseText = (text ?? '').normalize('NFKD').toLowerCase().replace(/ß/g, 'ss');
+    return lowerCaseText.replace(/[^\p{L}\p{N}]/gu, '') || lowerCaseText;
+}

@@ -22,6 +22,14 @@ async function openDetailsEditor() {
     return server;
 }
 
+test('a new restaurant with an existing name shows a warning', async () => {
+    await openNewRestaurant();
+
+    await fillField('Restaurant name', ' pizzeria lucía');
+
+    expect(await visibleScreen.findByText(/^Your group already has Pizzeria Lucia\./)).toBeOnTheScreen();
+});
+
 test('a new restaurant is created with all fields, as a favourite', async () => {
     const server = await openNewRestaurant();
 

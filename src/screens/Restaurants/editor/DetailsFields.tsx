@@ -12,11 +12,17 @@ import {Row} from '../../../components/layout/Row';
 import {Stack} from '../../../components/layout/Stack';
 import {urlInputProps} from '../urlInputProps';
 import {CuisinePicker} from './CuisinePicker';
+import {DuplicateNameWarning} from './DuplicateNameWarning';
 import type {DetailsForm} from './useDetailsForm';
 
 const MIN_FIELD_WIDTH = 160;
 
-export function DetailsFields({form}: {form: DetailsForm}): ReactElement {
+interface DetailsFieldsProps {
+    form: DetailsForm;
+    checksDuplicateName: boolean;
+}
+
+export function DetailsFields({form, checksDuplicateName}: DetailsFieldsProps): ReactElement {
     const {t} = useTranslation('restaurants');
     const {control} = form;
     return (
@@ -29,6 +35,7 @@ export function DetailsFields({form}: {form: DetailsForm}): ReactElement {
                 autoCorrect={false}
                 enterKeyHint="done"
             />
+            {checksDuplicateName && <DuplicateNameWarning form={form} />}
             <Controller
                 control={control}
                 name="cuisine"

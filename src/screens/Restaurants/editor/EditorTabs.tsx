@@ -45,7 +45,7 @@ export function EditorTabs({editor, menuImport}: EditorTabsProps): ReactElement 
             footer={footer}
             footerError={limitError ?? editor.saveError}>
             {tab === 'details' ? (
-                <DetailsFields form={detailsForm} />
+                <DetailsFields form={detailsForm} checksDuplicateName={isNew && !editor.isSaving} />
             ) : (
                 <MenuEditor editor={editor} menuImport={menuImport} />
             )}
