@@ -8,6 +8,7 @@ import {useCurrentGroup} from '../../hooks/useCurrentGroup';
 import {getErrorMessage} from '../../locales/getErrorMessage';
 import {api} from '../../services/api/api';
 import {selectServerToday} from '../../store/selectors';
+import {SelectionMark} from '../controls/SelectionMark';
 import {Banner} from '../feedback/Banner';
 import {SkeletonRows} from '../feedback/SkeletonRows';
 import {SearchField} from '../forms/SearchField';
@@ -24,10 +25,15 @@ const MIN_SEARCHABLE_COUNT = 7;
 interface RestaurantChoiceListProps {
     onSelect: (restaurant: RestaurantListItem) => void;
     excludedIds?: string[];
+    selectedId?: string | null;
 }
 
 /** Lists the current group's restaurants. Its parent is a `Screen` or `BottomSheet` with `scroll={false}`. */
-export function RestaurantChoiceList({onSelect, excludedIds = []}: RestaurantChoiceListProps): ReactElement {
+export function RestaurantChoiceList({
+    onSelect,
+    excludedIds = [],
+    selectedId,
+}: RestaurantChoiceListProps): ReactElement {
     const {t} = useTranslation(['restaurants', 'common']);
     const {currentData, error, refetch} = api.endpoints.listRestaurants.useQuery({groupId: useCurrentGroup().id});
     const date = useAppSelector(state => selectServerToday(state)?.date);
@@ -66,6 +72,8 @@ export function RestaurantChoiceList({onSelect, excludedIds = []}: RestaurantCho
                         overline={isClosedOn(item, date) ? t('summary.closedToday') : undefined}
                         subtitle={<RestaurantFacts restaurant={item} />}
                         leading={<CuisineTile cuisine={item.cuisine} />}
+                        trailing={item.id === selectedId && <SelectionMark shape="radio" checked />}
+                        chevron={item.id !== selectedId}
                         onPress={() => onSelect(item)}
                     />
                 </CardRow>

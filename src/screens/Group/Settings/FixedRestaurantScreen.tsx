@@ -24,7 +24,7 @@ export function FixedRestaurantScreen({restaurantId}: ScreenParams['FixedRestaur
             scroll={false}
             footer={restaurantId ? clearButton : undefined}
             onClose={navigator.requestClose}>
-            <RestaurantChoiceList onSelect={({id}) => applyChoice({fixedRestaurantId: id})} />
+            <RestaurantChoiceList selectedId={restaurantId} onSelect={({id}) => applyChoice({fixedRestaurantId: id})} />
         </BottomSheet>
     );
 }
