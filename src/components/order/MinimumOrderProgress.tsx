@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {Order} from '../../definitions/api';
 import {getMinimumShortfallCents} from '../../entities/order';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
 import {AppText} from '../AppText';
 import {Row} from '../layout/Row';
 import {Stack} from '../layout/Stack';
@@ -15,6 +16,7 @@ const MIN_BAR_WIDTH = 32;
 export function MinimumOrderProgress({order}: {order: Order}): ReactElement | null {
     const {t} = useTranslation('order');
     const {formatAmount} = useFormatters();
+    const isNarrow = useIsNarrowLayout();
     const shortfallCents = getMinimumShortfallCents(order);
     if (order.restaurant.minOrderCents === 0) {
         return null;
@@ -24,7 +26,10 @@ export function MinimumOrderProgress({order}: {order: Order}): ReactElement | nu
             <Stack grow minWidth={MIN_BAR_WIDTH}>
                 <MinimumOrderBar order={order} />
             </Stack>
-            <AppText variant="label" align="right" color={shortfallCents > 0 ? 'accentText' : 'positive'}>
+            <AppText
+                variant={isNarrow ? 'caption' : 'label'}
+                align="right"
+                color={shortfallCents > 0 ? 'accentText' : 'positive'}>
                 {shortfallCents > 0
                     ? t('minimum.shortfall', {amount: formatAmount(shortfallCents)})
                     : t('minimum.reached')}
