@@ -1,6 +1,7 @@
 /** The behaviour that the app's tests assume of the in-memory server, checked against it and the real server. */
 import {randomUUID} from 'node:crypto';
 
+import type {OrderItem} from '../src/definitions/api';
 import {type ContractTarget, createInMemoryTarget, createRealTarget} from './support/contractTargets';
 import {expect, test as baseTest} from './support/fixtures';
 
@@ -23,7 +24,7 @@ async function signIn(target: ContractTarget, address?: string) {
     const {email, code} = await requestCode(target, address);
     const {accessToken, refreshToken, user} = (await sendRequest(target, '/auth/verify', {email, code})).body;
     const getToday = () => sendRequest(target, `/groups/${target.groupId}/today`, undefined, accessToken);
-    const submitOperation = (op: object, clientId = randomUUID()) =>
+    const submitOperation = (op: object, clientId: string = randomUUID()) =>
         sendRequest(target, '/outbox', {clientId, op: {groupId: target.groupId, ...op}}, accessToken);
     const {body: today} = await getToday();
     return {
@@ -32,12 +33,13 @@ async function signIn(target: ContractTarget, address?: string) {
         today,
         getToday,
         submitOperation,
-        addItem: (fields = {}, clientId?) =>
+        addItem: (fields = {}, clientId?: string) =>
             submitOperation(
                 {type: 'add_item', orderId: today.orders[0].id, menuItemId: target.menuItemId, quantity: 1, ...fields},
                 clientId,
             ),
-        listOwnItems: async () => (await getToday()).body.orders[0].items.filter(item => item.userId === user.id),
+        listOwnItems: async () =>
+            (await getToday()).body.orders[0].items.filter((item: OrderItem) => item.userId === user.id),
     };
 }
 

@@ -38,7 +38,7 @@ export async function createRealTarget(serverUrl: string, inbox: Inbox, office: 
     return {
         groupId: order.groupId,
         memberEmail: office.ben.email,
-        menuItemId: office.restaurant.menuItems[0].id,
+        menuItemId: office.restaurant.menuItems[0]?.id ?? '',
         fetchPath: (path, options) => fetch(serverUrl + path, options),
         readCode: email => inbox.readCode(email),
         async closeLunch() {
