@@ -6,6 +6,7 @@ import {selectOption} from '../../../test/selectOption';
 import {openOrder, runCommand} from './orderApp';
 
 const OFFER_ROUTE = 'POST /orders/:orderId/handover';
+const CANCEL_ROUTE = 'DELETE /orders/:orderId/handover';
 const handover = {offeredById: jonas.id, recipientId: mia.id, alreadyPaid: false, expiresAt: '2027-01-12T10:15:00Z'};
 const INCOMING_TITLE = 'Jonas asks you to take over this order';
 
@@ -65,11 +66,21 @@ test.each([
     ['Withdraw offer', jonas],
 ])('"%s" ends the offer', async (name, user) => {
     const {server, order} = await openOrder({handover}, {user});
-    server.setRoute('DELETE /orders/:orderId/handover', () => server.updateOrder(order.id, {handover: null}));
+    server.setRoute(CANCEL_ROUTE, () => server.updateOrder(order.id, {handover: null}));
 
     await pressButton(name);
 
     expect(visibleScreen.queryByRole('button', {name})).toBeNull();
+});
+
+test('a second tap does not repeat a pending withdrawal', async () => {
+    const {server} = await openOrder({handover}, {user: jonas});
+    server.setRoute(CANCEL_ROUTE, () => new Promise(() => {}));
+
+    await pressButton('Withdraw offer');
+    await pressButton('Withdraw offer');
+
+    expect(server.getRequestBodies(CANCEL_ROUTE)).toHaveLength(1);
 });
 
 test('the offer disappears when it expires', async () => {

@@ -27,7 +27,7 @@ interface BannerProps {
     icon?: IconName;
     title?: string;
     message?: string;
-    action?: {label: string; onPress: () => void};
+    action?: {label: string; busy?: boolean; onPress: () => void};
     /** A button beside `action`. */
     secondaryAction?: ReactNode;
     onDismiss?: () => void;
@@ -65,7 +65,13 @@ export function Banner({
                 </View>
                 {action && (
                     <Row wrap style={styles.action}>
-                        <CompactButton variant="surface" tone={tone} title={action.label} onPress={action.onPress} />
+                        <CompactButton
+                            variant="surface"
+                            tone={tone}
+                            title={action.label}
+                            busy={action.busy}
+                            onPress={action.onPress}
+                        />
                         {secondaryAction}
                     </Row>
                 )}

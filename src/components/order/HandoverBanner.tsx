@@ -106,7 +106,7 @@ function OutgoingHandover({
     const {t} = useTranslation('order');
     const {getName} = useUserNames(order.users);
     const isOrderer = useCurrentUser().id === ordererId;
-    const [withdrawHandover] = useApiMutation(api.endpoints.cancelHandover);
+    const [withdrawHandover, isPending] = useApiMutation(api.endpoints.cancelHandover);
     return (
         <Banner
             tone="warning"
@@ -117,7 +117,11 @@ function OutgoingHandover({
                     ? t('handover.ownFallback', {duration})
                     : t('handover.fallback', {duration, name: getName(ordererId)})
             }
-            action={{label: t('handover.withdraw'), onPress: () => withdrawHandover({orderId: order.id})}}
+            action={{
+                label: t('handover.withdraw'),
+                busy: isPending,
+                onPress: () => withdrawHandover({orderId: order.id}),
+            }}
         />
     );
 }

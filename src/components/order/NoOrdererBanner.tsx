@@ -15,11 +15,11 @@ interface NoOrdererBannerProps {
 /** Empty if the order has an orderer or is cancelled. */
 export function NoOrdererBanner({order, hasAction = true}: NoOrdererBannerProps): ReactElement | null {
     const {t} = useTranslation('order');
-    const [claimOrder] = useApiMutation(api.endpoints.claimOrder);
+    const [claimOrder, isPending] = useApiMutation(api.endpoints.claimOrder);
     if (order.ordererId !== null || order.status === 'cancelled') {
         return null;
     }
-    const action = {label: t('steps.claim'), onPress: () => claimOrder({orderId: order.id})};
+    const action = {label: t('steps.claim'), busy: isPending, onPress: () => claimOrder({orderId: order.id})};
     return (
         <Banner
             tone="warning"
