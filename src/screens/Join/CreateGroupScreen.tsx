@@ -15,10 +15,10 @@ import {FormTextField} from '../../components/forms/FormTextField';
 import {ListCard} from '../../components/layout/ListCard';
 import {Screen} from '../../components/layout/Screen';
 import {getIanaTimezone, getTimezoneCity} from '../../entities/timezone';
-import {useApiMutation} from '../../hooks/useApiMutation';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useDiscardConfirmation} from '../../hooks/useDiscardConfirmation';
 import {useEnterGroup} from '../../hooks/useEnterGroup';
+import {useFormMutation} from '../../hooks/useFormMutation';
 import {useTopBar} from '../../hooks/useTopBar';
 import {api} from '../../services/api/api';
 import {limits} from '../../services/api/generated/limits';
@@ -31,8 +31,7 @@ export function CreateGroupScreen(): ReactElement {
     const enterGroup = useEnterGroup();
     const [clientId] = useState(() => createUuid());
     const [timezone] = useState(() => getIanaTimezone(getTimeZone()));
-    const [error, setError] = useState<string>();
-    const [createGroup] = useApiMutation(api.endpoints.createGroup, {onError: message => setError(message)});
+    const [createGroup, isPending, error] = useFormMutation(api.endpoints.createGroup);
     const {control, handleSubmit, formState} = useForm({
         resolver: zodResolver(schema),
         defaultValues: {name: '', domainDiscovery: false},
@@ -42,7 +41,6 @@ export function CreateGroupScreen(): ReactElement {
     useDiscardConfirmation(formState.isDirty);
 
     const submitForm = handleSubmit(async values => {
-        setError(undefined);
         const result = await createGroup({groupCreate: {...values, clientId, timezone}});
         if (result) {
             enterGroup(result.data.id);
@@ -51,7 +49,7 @@ export function CreateGroupScreen(): ReactElement {
 
     return (
         <Screen
-            footer={<PrimaryButton title={t('create.action')} busy={formState.isSubmitting} onPress={submitForm} />}
+            footer={<PrimaryButton title={t('create.action')} busy={isPending} onPress={submitForm} />}
             footerError={error}>
             <AppText role="heading" variant="display">
                 {t('create.heading')}
