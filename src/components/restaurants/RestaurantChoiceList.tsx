@@ -5,11 +5,10 @@ import type {RestaurantListItem} from '../../definitions/api';
 import {isClosedOn, sortRestaurantChoices} from '../../entities/restaurantList';
 import {useAppSelector} from '../../hooks/useAppSelector';
 import {useCurrentGroup} from '../../hooks/useCurrentGroup';
-import {getErrorMessage} from '../../locales/getErrorMessage';
 import {api} from '../../services/api/api';
 import {selectServerToday} from '../../store/selectors';
 import {SelectionMark} from '../controls/SelectionMark';
-import {Banner} from '../feedback/Banner';
+import {LoadErrorBanner} from '../feedback/LoadErrorBanner';
 import {SkeletonRows} from '../feedback/SkeletonRows';
 import {SearchField} from '../forms/SearchField';
 import {CuisineTile} from '../illustrations/CuisineTile';
@@ -34,7 +33,7 @@ export function RestaurantChoiceList({
     excludedIds = [],
     selectedId,
 }: RestaurantChoiceListProps): ReactElement {
-    const {t} = useTranslation(['restaurants', 'common']);
+    const {t} = useTranslation('restaurants');
     const {currentData, error, refetch} = api.endpoints.listRestaurants.useQuery({groupId: useCurrentGroup().id});
     const date = useAppSelector(state => selectServerToday(state)?.date);
     const [searchText, setSearchText] = useState('');
@@ -46,12 +45,7 @@ export function RestaurantChoiceList({
             const reason = choices.length > 0 ? 'search' : currentData.length > 0 ? 'excluded' : 'all';
             return <RestaurantsEmptyState compact reason={reason} />;
         }
-        const retryAction = {label: t('common:actions.retry'), onPress: refetch};
-        return error ? (
-            <Banner tone="error" message={getErrorMessage(error)} action={retryAction} />
-        ) : (
-            <SkeletonRows leading="tile" />
-        );
+        return error ? <LoadErrorBanner error={error} refetch={refetch} /> : <SkeletonRows leading="tile" />;
     }
 
     return (
