@@ -14,12 +14,17 @@ from noonish.localization import Locale
 _NON_COUNTRY_TERRITORIES = {"001", "ZZ"}
 
 
+def _get_city_name(timezone: str, locale: Locale) -> str:
+    # Without a CLDR name, Babel returns the identifier after its first slash: "Argentina/Salta".
+    return get_timezone_location(ZoneInfo(timezone), locale, return_city=True).rpartition("/")[2]
+
+
 def list_timezone_options(locale: Locale, now: datetime) -> list[TimezoneOption]:
     country_names = babel.Locale(locale).territories
     options = [
         TimezoneOption(
             id=timezone,
-            city=get_timezone_location(ZoneInfo(timezone), locale, return_city=True),
+            city=_get_city_name(timezone, locale),
             country=country_names[territory],
             utc_offset=now.astimezone(ZoneInfo(timezone)).isoformat()[-len("+01:00") :],
         )

@@ -13,6 +13,12 @@ async def test_names_are_in_the_requested_language(office):
     assert (option["city"], option["country"]) == ("Wien", "Österreich")
 
 
+async def test_city_name_excludes_the_region_of_a_three_part_identifier(office):
+    option = (await get_options_by_id(office.anna, "en"))["America/Argentina/Salta"]
+
+    assert option["city"] == "Salta"
+
+
 @pytest.mark.parametrize(
     ("timezone", "instant", "expected_offset"),
     [
