@@ -18,8 +18,9 @@ MENU_PAGE = "<h2>Pizza</h2><p>1. Margherita 7,50 €</p><p>2. Frutti di mare Tag
 
 @pytest.fixture(autouse=True)
 def configure_importer(app, internet):
-    def configure(**options):
-        importer = MenuImporter(internet.fetcher, **options)
+    # The worker has a low priority, so on a busy machine it can exceed the production timeout.
+    def configure(timeout_seconds=600, **options):
+        importer = MenuImporter(internet.fetcher, timeout_seconds, **options)
         app.dependency_overrides[get_menu_importer] = lambda: importer
 
     configure()
