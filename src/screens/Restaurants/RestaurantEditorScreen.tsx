@@ -7,11 +7,11 @@ import type {ScreenParams} from '../../definitions/screenParams';
 import type {RestaurantEditorTab} from '../../definitions/screenParams/restaurants';
 import {useDiscardConfirmation} from '../../hooks/useDiscardConfirmation';
 import {api} from '../../services/api/api';
-import {EditorTabs} from './editor/EditorTabs';
-import {useRestaurantEditor} from './editor/useRestaurantEditor';
-import {ImportReview} from './import/ImportReview';
-import {useMenuImport} from './import/useMenuImport';
-import {useMenuReview} from './import/useMenuReview';
+import {EditorTabs} from './Editor/EditorTabs';
+import {useRestaurantEditor} from './Editor/useRestaurantEditor';
+import {ImportReview} from './Import/ImportReview';
+import {useMenuImport} from './Import/useMenuImport';
+import {useMenuReview} from './Import/useMenuReview';
 
 type RestaurantEditorParams = ScreenParams['RestaurantEditor'];
 

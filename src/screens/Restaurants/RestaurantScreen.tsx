@@ -6,9 +6,9 @@ import type {ScreenParams} from '../../definitions/screenParams';
 import {useNavigator} from '../../hooks/useNavigator';
 import {useTopBar} from '../../hooks/useTopBar';
 import {api} from '../../services/api/api';
-import {RestaurantContent} from './detail/RestaurantContent';
-import {RestaurantSkeleton} from './detail/RestaurantSkeleton';
-import {useRestaurantActions} from './detail/useRestaurantActions';
+import {RestaurantContent} from './Detail/RestaurantContent';
+import {RestaurantSkeleton} from './Detail/RestaurantSkeleton';
+import {useRestaurantActions} from './Detail/useRestaurantActions';
 
 export function RestaurantScreen({restaurantId}: ScreenParams['Restaurant']): ReactElement {
     const {t} = useTranslation('restaurants');

@@ -5,7 +5,7 @@ import {PrimaryButton} from '../../../components/buttons/PrimaryButton';
 import {TabStrip} from '../../../components/controls/TabStrip';
 import {Screen} from '../../../components/layout/Screen';
 import {useTopBar} from '../../../hooks/useTopBar';
-import type {MenuImport} from '../import/useMenuImport';
+import type {MenuImport} from '../Import/useMenuImport';
 import {DetailsFields} from './DetailsFields';
 import {MenuEditor} from './MenuEditor';
 import {getMenuLimitError} from './restaurantSchemas';

@@ -6,7 +6,7 @@ import {Screen} from '../../../components/layout/Screen';
 import {groupBy} from '../../../entities/groupBy';
 import {useNavigator} from '../../../hooks/useNavigator';
 import {useTopBar} from '../../../hooks/useTopBar';
-import type {RestaurantEditor} from '../editor/useRestaurantEditor';
+import type {RestaurantEditor} from '../Editor/useRestaurantEditor';
 import {buildConfirmedItems, type ReviewDish} from './reviewDishes';
 import {ReviewFooter} from './ReviewFooter';
 import {ReviewHeader} from './ReviewHeader';

@@ -11,7 +11,7 @@ import {CardSection} from '../../../components/layout/CardSection';
 import {Row} from '../../../components/layout/Row';
 import {Stack} from '../../../components/layout/Stack';
 import {makeStyles} from '../../../styles/makeStyles';
-import type {DishFields} from '../editor/restaurantSchemas';
+import type {DishFields} from '../Editor/restaurantSchemas';
 import {getFieldError, isBlocking, type ReviewDish} from './reviewDishes';
 import {ReviewLabel} from './ReviewLabel';
 import type {UpdateDish} from './useMenuReview';

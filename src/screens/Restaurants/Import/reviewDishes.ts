@@ -2,7 +2,7 @@ import {v4 as createUuid} from 'uuid';
 
 import type {ImportedMenuItem, MenuItem} from '../../../definitions/api';
 import {matchDishes, mergeImportedItem} from '../../../entities/dishMatching';
-import {type DishFields, dishSchema, formatDishFields} from '../editor/restaurantSchemas';
+import {type DishFields, dishSchema, formatDishFields} from '../Editor/restaurantSchemas';
 
 /** A suggested dish while the user reviews it. */
 export interface ReviewDish extends DishFields {
