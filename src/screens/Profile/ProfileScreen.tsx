@@ -10,6 +10,7 @@ import {useDefaultDetail} from '../../hooks/useDefaultDetail';
 import {useNavigator} from '../../hooks/useNavigator';
 import {usePlatform} from '../../hooks/usePlatform';
 import {useTopBar} from '../../hooks/useTopBar';
+import {api} from '../../services/api/api';
 import {AccountSection} from './AccountSection';
 import {AppearanceCard} from './AppearanceCard';
 import {NotificationSettings} from './Notifications/NotificationSettings';
@@ -23,6 +24,7 @@ export function ProfileScreen(): ReactElement {
     const navigator = useNavigator();
     const {appVersion} = usePlatform().configuration;
     const hasPaymentDetails = hasPaymentMethod(useCurrentUser());
+    const {refetch} = api.endpoints.getCurrentUser.useQuerySubscription();
     useTopBar({
         title: t('title'),
         rightButtons: [{icon: 'circle-help', label: t('help:title'), onPress: () => navigator.openDetail('Help')}],
@@ -33,7 +35,7 @@ export function ProfileScreen(): ReactElement {
         <PrimaryButton icon="landmark" title={t('payment.add')} onPress={() => navigator.showModal('PaymentDetails')} />
     );
     return (
-        <Screen footer={hasPaymentDetails ? undefined : addButton}>
+        <Screen footer={hasPaymentDetails ? undefined : addButton} onRefresh={refetch}>
             <ProfileHeader />
             {hasPaymentDetails && <PaymentDetailsCard />}
             <NotificationSettings />
