@@ -1,5 +1,5 @@
 import {Avatar as ElementsAvatar} from '@rneui/themed';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import type {UserSummary} from '../definitions/api';
 import {getInitials} from '../entities/text';
@@ -16,7 +16,7 @@ interface AvatarProps {
 }
 
 /** Decorative: the name is expected beside it. */
-export function Avatar({person, size = 'md'}: AvatarProps): ReactElement {
+function AvatarContent({person, size = 'md'}: AvatarProps): ReactElement {
     const theme = useAppTheme();
     const tint = getAvatarTint(theme, person.id);
     const initials = getInitials(person.displayName ?? '?').slice(0, size === 'sm' ? 1 : 2);
@@ -36,3 +36,5 @@ export function Avatar({person, size = 'md'}: AvatarProps): ReactElement {
         </View>
     );
 }
+
+export const Avatar = memo(AvatarContent);

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import type {Cuisine} from '../../definitions/api';
 import {useAppTheme} from '../../styles/useAppTheme';
 import {Tile} from '../Tile';
@@ -9,7 +9,7 @@ interface CuisineTileProps {
     size?: 'sm' | 'md' | 'lg';
 }
 
-export function CuisineTile({cuisine, size = 'md'}: CuisineTileProps): ReactElement {
+function CuisineTileContent({cuisine, size = 'md'}: CuisineTileProps): ReactElement {
     const {cuisineTints, sizes, spacing} = useAppTheme();
     const tileSize = sizes.cuisineTile[size];
     return (
@@ -18,3 +18,5 @@ export function CuisineTile({cuisine, size = 'md'}: CuisineTileProps): ReactElem
         </Tile>
     );
 }
+
+export const CuisineTile = memo(CuisineTileContent);

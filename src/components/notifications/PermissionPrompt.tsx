@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useAppDispatch} from '../../hooks/useAppDispatch';
@@ -8,7 +8,7 @@ import {dismissPermissionPrompt} from '../../store/notificationsSlice';
 import {Banner} from '../feedback/Banner';
 
 /** Says what notifications are for before the system asks, which it does only once. */
-export function PermissionPrompt({dismissible}: {dismissible?: boolean}): ReactElement | null {
+function PermissionPromptContent({dismissible}: {dismissible?: boolean}): ReactElement | null {
     const {t} = useTranslation('notifications');
     const dispatch = useAppDispatch();
     const permission = useAppSelector(state => state.notifications.permission);
@@ -27,3 +27,5 @@ export function PermissionPrompt({dismissible}: {dismissible?: boolean}): ReactE
         />
     );
 }
+
+export const PermissionPrompt = memo(PermissionPromptContent);

@@ -1,7 +1,5 @@
 import {type ReactElement, type ReactNode, useCallback, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
-import {FilterChips} from '../../../components/controls/FilterChips';
 import {ScreenList} from '../../../components/layout/ScreenList';
 import {Stack} from '../../../components/layout/Stack';
 import type {RefreshHandler} from '../../../components/layout/useRefreshControl';
@@ -11,6 +9,7 @@ import type {DishChoice} from '../../../definitions/screenParams/order';
 import {listCategories, type MenuRow} from '../../../entities/menuRows';
 import {useMenuQuery} from '../../../hooks/useMenuQuery';
 import {useMenuRows} from '../../../hooks/useMenuRows';
+import {CategoryChips} from './CategoryChips';
 import {MenuPlaceholder} from './MenuPlaceholder';
 import {MenuSearchRow} from './MenuSearchRow';
 import {useHeaderAnchor} from './useHeaderAnchor';
@@ -40,7 +39,6 @@ export function MenuList({
     onSelect,
     onRefresh,
 }: MenuListProps): ReactElement {
-    const {t} = useTranslation('order');
     const query = useMenuQuery(restaurantId);
     const [searchText, setSearchText] = useState('');
     const [selectedCategory, setSelectedCategory] = useState<string | null>(null);
@@ -50,11 +48,7 @@ export function MenuList({
     const pattern = searchText.trim();
     const isSearching = pattern !== '';
     const {listProps, onHeaderLayout, anchorRows} = useHeaderAnchor<MenuRow>(!isSearching);
-    const selectCustomItem = (): void => onSelect({customName: pattern});
-    const categoryOptions = [
-        {value: null, label: t('menu.allCategories')},
-        ...categories.map(name => ({value: name, label: name})),
-    ];
+    const selectCustomItem = useCallback(() => onSelect({customName: pattern}), [onSelect, pattern]);
     // Stable while the user types, so that a keystroke renders only the rows that it changes.
     const renderRow = useCallback(
         ({item, index}: {item: MenuRow; index: number}) => (
@@ -81,12 +75,7 @@ export function MenuList({
                     {!isSearching && header}
                     <MenuSearchRow value={searchText} onChangeText={setSearchText} onCustomItem={selectCustomItem} />
                     {!isSearching && categories.length > 1 && (
-                        <FilterChips
-                            label={t('menu.categories')}
-                            options={categoryOptions}
-                            value={category}
-                            onChange={setSelectedCategory}
-                        />
+                        <CategoryChips categories={categories} value={category} onChange={setSelectedCategory} />
                     )}
                 </Stack>
             }

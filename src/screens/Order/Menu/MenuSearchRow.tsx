@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {CompactButton} from '../../../components/buttons/CompactButton';
@@ -14,7 +14,7 @@ interface MenuSearchRowProps {
     onCustomItem: () => void;
 }
 
-export function MenuSearchRow({onCustomItem, ...searchProps}: MenuSearchRowProps): ReactElement {
+function MenuSearchRowContent({onCustomItem, ...searchProps}: MenuSearchRowProps): ReactElement {
     const {t} = useTranslation('order');
     const isNarrow = useIsNarrowLayout();
     return (
@@ -30,3 +30,5 @@ export function MenuSearchRow({onCustomItem, ...searchProps}: MenuSearchRowProps
         </Row>
     );
 }
+
+export const MenuSearchRow = memo(MenuSearchRowContent);

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Amount} from '../../../components/Amount';
@@ -21,33 +21,55 @@ interface OwnItemsProps {
 }
 
 export function OwnItems({orderId, items}: OwnItemsProps): ReactElement {
-    const {t} = useTranslation(['order', 'outbox']);
-    const navigator = useNavigator();
-    const isNarrow = useIsNarrowLayout();
+    const {t} = useTranslation('order');
     const unsentIds = useUnsentItemIds();
     const hasUnsentItem = items.some(({id}) => unsentIds.includes(id));
-    const sentLabel = hasUnsentItem && <IconLabel icon="check" color="positive" text={t('outbox:sent')} />;
     return (
         <>
             <SectionHeader title={t('ownItems')} trailing={<Amount cents={getTotalCents(items)} />} />
             <ListCard>
                 {items.map(item => (
-                    <ListItem
+                    <OwnItemRow
                         key={item.id}
-                        leading={<QuantityTile quantity={item.quantity} />}
-                        title={item.name}
-                        subtitle={
-                            <>
-                                <SecondaryContent>{item.note}</SecondaryContent>
-                                {unsentIds.includes(item.id) ? <UnsentLabel /> : sentLabel}
-                            </>
-                        }
-                        trailing={<Amount cents={getTotalCents([item])} />}
-                        chevron={!isNarrow}
-                        onPress={() => navigator.showSheet('EditOrderItem', {orderId, itemId: item.id})}
+                        orderId={orderId}
+                        item={item}
+                        isUnsent={unsentIds.includes(item.id)}
+                        showsSentLabel={hasUnsentItem}
                     />
                 ))}
             </ListCard>
         </>
     );
 }
+
+interface OwnItemRowProps {
+    orderId: string;
+    item: OrderItem;
+    isUnsent: boolean;
+    /** Labels the item as sent, unless `isUnsent` is true. */
+    showsSentLabel: boolean;
+}
+
+function OwnItemRowContent({orderId, item, isUnsent, showsSentLabel}: OwnItemRowProps): ReactElement {
+    const {t} = useTranslation('outbox');
+    const navigator = useNavigator();
+    const isNarrow = useIsNarrowLayout();
+    const sentLabel = showsSentLabel && <IconLabel icon="check" color="positive" text={t('sent')} />;
+    return (
+        <ListItem
+            leading={<QuantityTile quantity={item.quantity} />}
+            title={item.name}
+            subtitle={
+                <>
+                    <SecondaryContent>{item.note}</SecondaryContent>
+                    {isUnsent ? <UnsentLabel /> : sentLabel}
+                </>
+            }
+            trailing={<Amount cents={getTotalCents([item])} />}
+            chevron={!isNarrow}
+            onPress={() => navigator.showSheet('EditOrderItem', {orderId, itemId: item.id})}
+        />
+    );
+}
+
+const OwnItemRow = memo(OwnItemRowContent);
