@@ -27,31 +27,41 @@ from noonish.today.router import router as today_router
 from noonish.usage.router import router as usage_router
 from noonish.users.router import router as users_router
 
-# A route's function name is its operation id, which names the endpoint in the generated client.
-router = APIRouter(responses={"default": {"model": Problem}}, generate_unique_id_function=lambda route: route.name)
-
 # Routes are matched in order. The most frequent come first, and /groups/discoverable precedes /groups/{group_id}.
-router.include_router(today_router)
-router.include_router(outbox_router)
-router.include_router(notifications_router)
-router.include_router(ledger_router)
-router.include_router(orders_router)
-router.include_router(settlement_router)
-router.include_router(members_router)
-router.include_router(groups_router)
-router.include_router(polls_router)
-router.include_router(restaurants_router)
-router.include_router(menu_import_router)
-router.include_router(auth_router)
-router.include_router(users_router)
-router.include_router(account_router)
-router.include_router(reports_router)
-router.include_router(usage_router)
-router.include_router(unsubscribe.router)
-router.include_router(health.router)
+ROUTERS = [
+    today_router,
+    outbox_router,
+    notifications_router,
+    ledger_router,
+    orders_router,
+    settlement_router,
+    members_router,
+    groups_router,
+    polls_router,
+    restaurants_router,
+    menu_import_router,
+    auth_router,
+    users_router,
+    account_router,
+    reports_router,
+    usage_router,
+    unsubscribe.router,
+    health.router,
+]
+
+
+def include_api_routers(parent: APIRouter) -> None:
+    """Include each router directly, because FastAPI traverses nested routers on every request."""
+    for router in ROUTERS:
+        # A route's function name is its operation id, which names the endpoint in the generated client.
+        parent.include_router(
+            router, responses={"default": {"model": Problem}}, generate_unique_id_function=lambda route: route.name
+        )
 
 
 def build_openapi_document() -> dict[str, Any]:
+    router = APIRouter()
+    include_api_routers(router)
     document = get_openapi(title="Noonish", version=version("noonish"), routes=router.routes)
     document["info"]["x-limits"] = CLIENT_LIMITS
     return document

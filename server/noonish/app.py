@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -24,6 +25,9 @@ from noonish.middleware.response_headers import ResponseHeadersMiddleware
 from noonish.notifications.push_sender import GorushPushSender, PushSender
 from noonish.scheduler import run_scheduler
 
+# With the default of 700, frequent full collections stall the event loop of a process with many connections.
+GC_ALLOCATION_THRESHOLD = 50_000
+
 # From the outermost to the innermost.
 MIDDLEWARE = [
     Middleware(RequestLogMiddleware),
@@ -45,11 +49,17 @@ def create_app(settings: Settings, mailer: Mailer, push_sender: PushSender | Non
             yield
         await services.database.close()
 
-    app = FastAPI(lifespan=run_services, middleware=MIDDLEWARE, openapi_url=None)
+    app = FastAPI(
+        lifespan=run_services,
+        middleware=MIDDLEWARE,
+        openapi_url=None,
+        # Otherwise every request looks for OpenTelemetry providers.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
+    )
     app.state.services = services
     app.state.menu_importer = MenuImporter(MenuFetcher())
     register_error_handlers(app)
-    app.include_router(api.router)
+    api.include_api_routers(app.router)
     app.include_router(web_app.router)
     app.include_router(app_links.router)
     if settings.web_build_directory:
@@ -60,6 +70,7 @@ def create_app(settings: Settings, mailer: Mailer, push_sender: PushSender | Non
 def create_production_app() -> FastAPI:
     settings = Settings()
     configure_logging(settings.log_level)
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     push_sender = None
     if settings.push_relay_url:
         push_sender = GorushPushSender(httpx.AsyncClient(base_url=str(settings.push_relay_url)), settings.ios_bundle_id)
