@@ -11,8 +11,9 @@ from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async
 from sqlalchemy.orm import DeclarativeBase
 from sqlalchemy.pool import ConnectionPoolEntry
 
-TRANSACTION_POOL_SIZE = 15
-AUTOCOMMIT_POOL_SIZE = 5
+TRANSACTION_POOL_SIZE = 10
+# Serves the polls of Today, which are most of the requests.
+AUTOCOMMIT_POOL_SIZE = 15
 POOL_TIMEOUT_SECONDS = 5
 CONNECT_TIMEOUT_SECONDS = 5
 STATEMENT_TIMEOUT_SECONDS = 10

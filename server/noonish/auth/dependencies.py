@@ -1,19 +1,27 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from fastapi import Depends, Request
+from fastapi.security import HTTPBearer
+from fastapi.security.utils import get_authorization_scheme_param
 
 from noonish.auth.tokens import ACCESS_AUDIENCE, decode_token
-from noonish.dependencies import AppServices, Session
+from noonish.dependencies import AppServices, Services, Session
 from noonish.errors import ApiError, ErrorCode
 from noonish.users.models import User
 
 
+def authenticate_request(services: Services, request: Request) -> UUID:
+    """Return the user id of the request's access token, or raise unauthorized."""
+    _scheme, token = get_authorization_scheme_param(request.headers.get("Authorization"))
+    return UUID(decode_token(services, ACCESS_AUDIENCE, token)["sub"])
+
+
 async def get_current_user_id(
-    services: AppServices, credentials: Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
+    services: AppServices, request: Request, _scheme: Annotated[object, Depends(HTTPBearer())]
 ) -> UUID:
-    return UUID(decode_token(services, ACCESS_AUDIENCE, credentials.credentials)["sub"])
+    """_scheme declares the bearer scheme in the OpenAPI document."""
+    return authenticate_request(services, request)
 
 
 # Checks only the token. Use it where a membership check follows: a deleted account has no memberships.

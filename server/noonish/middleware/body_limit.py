@@ -7,10 +7,9 @@ import re
 from http import HTTPStatus
 
 from fastapi import HTTPException, Request
-from fastapi.security.utils import get_authorization_scheme_param
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from noonish.auth.tokens import ACCESS_AUDIENCE, decode_token
+from noonish.auth.dependencies import authenticate_request
 from noonish.dependencies import get_services
 from noonish.error_handlers import build_error_response
 from noonish.errors import ApiError, ErrorCode
@@ -49,8 +48,7 @@ async def _validate_headers(request: Request) -> int:
     max_byte_count = MAX_JSON_BODY_BYTES
     if UPLOAD_PATH_PATTERN.fullmatch(request.scope["path"]):
         # FastAPI spools a form to disk before it runs the dependency that checks the token.
-        _scheme, token = get_authorization_scheme_param(request.headers.get("Authorization"))
-        decode_token(await get_services(request), ACCESS_AUDIENCE, token)
+        authenticate_request(await get_services(request), request)
         max_byte_count = MAX_UPLOAD_BYTES
     # int() raises for more than 4,300 digits, which the HTTP parser admits as leading zeros.
     if float(request.headers.get("Content-Length", 0)) > max_byte_count:

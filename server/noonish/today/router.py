@@ -2,8 +2,8 @@ from uuid import UUID
 
 from fastapi import APIRouter, Request, Response
 
-from noonish.auth.dependencies import CurrentUserId
-from noonish.dependencies import AppServices
+from noonish.auth.dependencies import authenticate_request
+from noonish.dependencies import get_services
 from noonish.today import cache
 from noonish.today.schemas import Today
 
@@ -13,8 +13,11 @@ router = APIRouter(tags=["today"])
 CACHE_CONTROL = "private, no-cache"
 
 
-@router.get("/groups/{group_id}/today", response_model=Today)
-async def get_today(request: Request, services: AppServices, caller_id: CurrentUserId, group_id: UUID) -> Response:
+@router.get("/groups/{group_id}/today", response_model=Today, openapi_extra={"security": [{"HTTPBearer": []}]})
+async def get_today(request: Request, group_id: UUID) -> Response:
+    # Called directly, because resolving them as dependencies takes a quarter of this route's time.
+    services = await get_services(request)
+    caller_id = authenticate_request(services, request)
     etag = await cache.get_current_etag(services, group_id, caller_id)
     headers = {"ETag": etag, "Cache-Control": CACHE_CONTROL}
     # A substring test, because a compressing proxy adds the prefix W/.
