@@ -3,6 +3,8 @@ import {delimiter, join} from 'node:path';
 
 import {defineConfig} from '@playwright/test';
 
+import {getNoonTimezone} from './e2e/support/getNoonTimezone';
+
 function findChromium(): string | undefined {
     return (process.env.PATH ?? '')
         .split(delimiter)
@@ -30,7 +32,7 @@ export default defineConfig({
         ...(executablePath ? {launchOptions: {executablePath}} : {channel: 'chrome'}),
         viewport: {width: 390, height: 844},
         locale: 'en-GB',
-        timezoneId: 'Europe/Berlin',
+        timezoneId: getNoonTimezone(),
         actionTimeout: 20_000,
         screenshot: 'only-on-failure',
     },

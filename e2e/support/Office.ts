@@ -2,6 +2,7 @@ import {ok} from 'node:assert';
 import {randomUUID} from 'node:crypto';
 
 import type * as Api from '../../src/definitions/api';
+import {getNoonTimezone} from './getNoonTimezone';
 import type {TestUser} from './TestUser';
 
 type ItemFields = Partial<
@@ -151,7 +152,7 @@ export async function createOffice(createUser: (displayName: string) => Promise<
     ]);
     const group = await anna.post<Api.Group>('/groups', {
         name: 'Studio Nord',
-        timezone: 'Europe/Berlin',
+        timezone: getNoonTimezone(),
     } satisfies Api.GroupCreate);
     const restaurant = await anna.post<Api.Restaurant>(`/groups/${group.id}/restaurants`, PIZZERIA);
     const office = new Office(group, restaurant, anna, ben, cara);
