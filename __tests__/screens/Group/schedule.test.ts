@@ -98,10 +98,18 @@ describe('the fixed restaurant', () => {
         const {server} = await renderSettings({group: {orderWeekdays: [2, 5]}});
 
         await pressButton(/Fixed restaurant/);
-        await pressButton(/Pizzeria Lucia/);
+        await pressControl('radio', /Pizzeria Lucia/);
         await toggleWeekday('Friday', 'Days with the fixed restaurant');
 
         expect(await saveChanges(server)).toEqual({fixedRestaurantId: pizzeria.id, fixedWeekdays: [5]});
+    });
+
+    test('is checked in the restaurant list', async () => {
+        await renderSettings({group: {fixedRestaurantId: pizzeria.id}});
+
+        await pressButton(/Fixed restaurant/);
+
+        expect(await visibleScreen.findByRole('radio', {name: /Pizzeria Lucia/})).toBeChecked();
     });
 
     test('is cleared with its weekdays', async () => {

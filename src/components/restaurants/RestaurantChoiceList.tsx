@@ -24,6 +24,7 @@ const MIN_SEARCHABLE_COUNT = 7;
 interface RestaurantChoiceListProps {
     onSelect: (restaurant: RestaurantListItem) => void;
     excludedIds?: string[];
+    /** Makes the rows radio buttons. `null` leaves all of them unchecked. */
     selectedId?: string | null;
 }
 
@@ -62,6 +63,7 @@ export function RestaurantChoiceList({
             renderItem={({item, index}) => (
                 <CardRow isFirst={index === 0} isLast={index === matches.length - 1}>
                     <ListItem
+                        {...(selectedId !== undefined && {role: 'radio', 'aria-checked': item.id === selectedId})}
                         title={item.name}
                         overline={isClosedOn(item, date) ? t('summary.closedToday') : undefined}
                         subtitle={<RestaurantFacts restaurant={item} />}
