@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {Controller} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 
 import {ToggleRow} from '../../../components/controls/ToggleRow';
 import {WeekdayChips} from '../../../components/controls/WeekdayChips';
@@ -24,6 +25,8 @@ interface DetailsFieldsProps {
 
 export function DetailsFields({form, checksDuplicateName}: DetailsFieldsProps): ReactElement {
     const {t} = useTranslation('restaurants');
+    const {fontScale} = useWindowDimensions();
+    const minFieldWidth = MIN_FIELD_WIDTH * Math.min(fontScale, 1.5);
     const {control} = form;
     return (
         <Stack gap="lg">
@@ -51,7 +54,7 @@ export function DetailsFields({form, checksDuplicateName}: DetailsFieldsProps): 
                 onSubmitEditing={() => form.setFocus('phone')}
             />
             <Row wrap gap="md" align="flex-start">
-                <Stack grow minWidth={MIN_FIELD_WIDTH}>
+                <Stack grow minWidth={minFieldWidth}>
                     <FormTextField
                         control={control}
                         name="phone"
@@ -61,7 +64,7 @@ export function DetailsFields({form, checksDuplicateName}: DetailsFieldsProps): 
                         autoComplete="off"
                     />
                 </Stack>
-                <Stack grow minWidth={MIN_FIELD_WIDTH}>
+                <Stack grow minWidth={minFieldWidth}>
                     <FormMoneyField
                         control={control}
                         name="minOrderCents"

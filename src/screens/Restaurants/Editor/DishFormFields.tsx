@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {useWindowDimensions} from 'react-native';
 
 import {FieldError} from '../../../components/forms/FieldError';
 import {FormMoneyField} from '../../../components/forms/FormMoneyField';
@@ -22,6 +22,9 @@ interface DishFormFieldsProps {
 /** Return moves from the name to the price, and submits from there, without closing the keyboard. */
 export function DishFormFields({form, autoFocus, onSubmit}: DishFormFieldsProps): ReactElement {
     const {t} = useTranslation('restaurants');
+    const {fontScale} = useWindowDimensions();
+    const longFieldStyle = {flexGrow: 5, flexShrink: 1, flexBasis: 1.5 * SHORT_FIELD_WIDTH * fontScale};
+    const shortFieldStyle = {flexGrow: 1, flexShrink: 1, flexBasis: SHORT_FIELD_WIDTH * fontScale};
     const fieldProps = {
         control: form.control,
         compact: true,
@@ -34,7 +37,7 @@ export function DishFormFields({form, autoFocus, onSubmit}: DishFormFieldsProps)
     return (
         <Stack gap="sm">
             <Row wrap align="flex-start">
-                <Stack style={styles.longField}>
+                <Stack style={longFieldStyle}>
                     <FormTextField
                         {...fieldProps}
                         autoFocus={autoFocus}
@@ -44,13 +47,13 @@ export function DishFormFields({form, autoFocus, onSubmit}: DishFormFieldsProps)
                         onSubmitEditing={() => form.setFocus('priceCents')}
                     />
                 </Stack>
-                <Stack style={styles.shortField}>
+                <Stack style={shortFieldStyle}>
                     <FormMoneyField {...fieldProps} hideErrorMessage name="priceCents" label={t('dish.price')} />
                 </Stack>
             </Row>
             <ShortFieldError form={form} name="priceCents" />
             <Row wrap align="flex-start">
-                <Stack style={styles.longField}>
+                <Stack style={longFieldStyle}>
                     <FormTextField
                         {...fieldProps}
                         name="category"
@@ -58,7 +61,7 @@ export function DishFormFields({form, autoFocus, onSubmit}: DishFormFieldsProps)
                         placeholder={t('editor.optional')}
                     />
                 </Stack>
-                <Stack style={styles.shortField}>
+                <Stack style={shortFieldStyle}>
                     <FormTextField
                         {...fieldProps}
                         hideErrorMessage
@@ -77,8 +80,3 @@ function ShortFieldError({form, name}: {form: DishEditor['form']; name: keyof Di
     const message = useFormState({control: form.control, name}).errors[name]?.message;
     return message ? <FieldError message={message} /> : null;
 }
-
-const styles = StyleSheet.create({
-    longField: {flexGrow: 5, flexBasis: 1.5 * SHORT_FIELD_WIDTH},
-    shortField: {flexGrow: 1, flexBasis: SHORT_FIELD_WIDTH},
-});

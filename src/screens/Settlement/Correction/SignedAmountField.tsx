@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 
 import {SegmentedControl} from '../../../components/controls/SegmentedControl';
 import {FieldError} from '../../../components/forms/FieldError';
@@ -18,6 +19,7 @@ const MIN_FIELD_WIDTH = 100;
 export function SignedAmountField({form: {control, setValue}}: {form: CorrectionForm}): ReactElement {
     const {t} = useTranslation('settlement');
     const {formatAmount} = useFormatters();
+    const {fontScale} = useWindowDimensions();
     const direction = useWatch({control, name: 'direction'});
     const amount = useFormField({control, name: 'amountCents'});
 
@@ -52,7 +54,7 @@ export function SignedAmountField({form: {control, setValue}}: {form: Correction
                         onChange={selectDirection}
                     />
                 </Stack>
-                <Stack grow minWidth={MIN_FIELD_WIDTH}>
+                <Stack grow minWidth={MIN_FIELD_WIDTH * Math.min(fontScale, 2)}>
                     <MoneyField {...amount} label={t('correction.amount')} hideErrorMessage onChangeText={changeText} />
                 </Stack>
             </Row>
