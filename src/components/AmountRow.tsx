@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import type {ColorName} from '../styles/colors';
 import type {TextVariant} from '../styles/typography';
 import {Amount} from './Amount';
@@ -18,7 +19,7 @@ interface AmountRowProps {
 export function AmountRow({title, detail, cents, variant = 'body', color}: AmountRowProps): ReactElement {
     return (
         <Row accessible gap="md" align="flex-start" justify="space-between">
-            <AppText variant={variant} color={color}>
+            <AppText variant={variant} color={color} style={styles.title}>
                 {title}
                 {detail ? <AppText color="textSecondary">{` · ${detail}`}</AppText> : null}
             </AppText>
@@ -26,3 +27,6 @@ export function AmountRow({title, detail, cents, variant = 'body', color}: Amoun
         </Row>
     );
 }
+
+// Lets a browser break a long word instead of pushing the amount out of the row.
+const styles = StyleSheet.create({title: {minWidth: 0}});

@@ -1,6 +1,6 @@
 import {ListItem as ElementsListItem} from '@rneui/themed';
 import type {ReactElement, ReactNode} from 'react';
-import {View, type ViewProps} from 'react-native';
+import {useWindowDimensions, View, type ViewProps} from 'react-native';
 import type {ColorName, Tone} from '../../styles/colors';
 import {makeStyles} from '../../styles/makeStyles';
 import {useSoftBackground} from '../../styles/useSoftBackground';
@@ -9,6 +9,9 @@ import {Touchable} from '../buttons/Touchable';
 import {Icon, type IconName} from '../Icon';
 import {Row} from './Row';
 import {SecondaryContent} from './SecondaryContent';
+
+const MIN_WRAPPING_FONT_SCALE = 1.5;
+const MIN_TITLE_WIDTH = 168;
 
 export interface ListItemProps extends Pick<ViewProps, 'role' | 'aria-checked'> {
     title: string;
@@ -61,7 +64,7 @@ export function ListItem(props: ListItemProps): ReactElement {
 }
 
 function ListItemContent(props: ListItemProps): ReactElement {
-    const {title, titleColor, overline, subtitle, icon, leading, value, trailing, action, disabled} = props;
+    const {titleColor, icon, leading, action} = props;
     const {chevron = Boolean(props.onPress) && !action} = props;
     const styles = useStyles();
     return (
@@ -69,23 +72,7 @@ function ListItemContent(props: ListItemProps): ReactElement {
             <Row grow gap="md">
                 {icon && <Icon name={icon} color={titleColor ?? 'textSecondary'} />}
                 {leading}
-                <ElementsListItem.Content style={styles.content}>
-                    {overline ? (
-                        <AppText variant="caption" color="textSecondary">
-                            {overline}
-                        </AppText>
-                    ) : null}
-                    <AppText variant="bodyStrong" color={disabled ? 'textSecondary' : titleColor}>
-                        {title}
-                    </AppText>
-                    <SecondaryContent>{subtitle}</SecondaryContent>
-                </ElementsListItem.Content>
-                {trailing}
-                {value ? (
-                    <AppText color="textSecondary" align="right" style={styles.value}>
-                        {value}
-                    </AppText>
-                ) : null}
+                <ListItemText {...props} />
                 {chevron && (
                     <View style={styles.chevron}>
                         <Icon name="chevron-right" color="textSecondary" />
@@ -93,6 +80,42 @@ function ListItemContent(props: ListItemProps): ReactElement {
                 )}
             </Row>
         </ElementsListItem>
+    );
+}
+
+/** With a large font scale, `trailing` and `value` move below a title that they would squeeze. */
+function ListItemText(props: ListItemProps): ReactElement {
+    const {title, titleColor, overline, subtitle, value, trailing, action, disabled} = props;
+    const styles = useStyles();
+    const {fontScale} = useWindowDimensions();
+    const canWrap = fontScale >= MIN_WRAPPING_FONT_SCALE && Boolean(trailing || value) && !action;
+    const content = (
+        <>
+            <ElementsListItem.Content style={[styles.content, canWrap && styles.wrappingContent]}>
+                {overline ? (
+                    <AppText variant="caption" color="textSecondary">
+                        {overline}
+                    </AppText>
+                ) : null}
+                <AppText variant="bodyStrong" color={disabled ? 'textSecondary' : titleColor}>
+                    {title}
+                </AppText>
+                <SecondaryContent>{subtitle}</SecondaryContent>
+            </ElementsListItem.Content>
+            {trailing}
+            {value ? (
+                <AppText color="textSecondary" align="right" style={!canWrap && styles.value}>
+                    {value}
+                </AppText>
+            ) : null}
+        </>
+    );
+    return canWrap ? (
+        <Row grow wrap justify="flex-end" style={styles.wrappingRow}>
+            {content}
+        </Row>
+    ) : (
+        content
     );
 }
 
@@ -109,6 +132,8 @@ const useStyles = makeStyles(({borderWidths, sizes, spacing}) => ({
     },
     beforeAction: {paddingRight: spacing.sm},
     content: {alignItems: 'stretch', paddingVertical: spacing.xxs},
+    wrappingRow: {rowGap: 0},
+    wrappingContent: {minWidth: MIN_TITLE_WIDTH},
     value: {maxWidth: '45%'},
     chevron: {marginLeft: -spacing.sm},
     action: {maxWidth: '65%', paddingRight: spacing.cardPadding, paddingVertical: spacing.xs},
