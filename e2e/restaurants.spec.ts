@@ -81,3 +81,19 @@ test('consecutive dishes are entered with the keyboard alone', async ({office, o
         {name: 'Nachos', priceCents: 620},
     ]);
 });
+
+test('a price keeps the digits that are typed before the timers of its focus event run', async ({office, openApp}) => {
+    const page = await openApp(office.ben, {path: '/restaurants'});
+    await openNewMenu(page, 'Taquería Sol');
+    await page.getByRole('button', {name: 'Type dishes'}).click();
+    await expect(page.getByLabel('Dish', {exact: true})).toBeFocused();
+    await page.clock.install();
+    await page.clock.pauseAt(Date.now() + 60_000);
+
+    await page.getByLabel('Price').focus();
+    await page.keyboard.type('6.');
+    await page.clock.runFor(10);
+    await page.keyboard.type('20');
+
+    await expect(page.getByLabel('Price')).toHaveValue('6.20');
+});

@@ -3,7 +3,10 @@ import {parseAmount} from '../../entities/money';
 import {useFormatters} from '../../hooks/useFormatters';
 import {TextField, type TextFieldProps} from './TextField';
 
-/** Holds the text as typed. On blur it rewrites a valid amount in the current language's notation. */
+/**
+ * Holds the text as typed. On blur it rewrites a valid amount in the current language's notation.
+ * It has no `selectTextOnFocus`: react-native-web selects in a timer, which can fire after the first digits are typed.
+ */
 export function MoneyField({onBlur, ...fieldProps}: TextFieldProps): ReactElement {
     const {formatAmount} = useFormatters();
 
@@ -17,7 +20,6 @@ export function MoneyField({onBlur, ...fieldProps}: TextFieldProps): ReactElemen
     return (
         <TextField
             compact
-            selectTextOnFocus
             placeholder="€"
             textAlign="right"
             textVariant="bodyStrong"
