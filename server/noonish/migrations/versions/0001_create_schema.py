@@ -456,6 +456,7 @@ def upgrade() -> None:
         sa.Column("kind", sa.String(length=32), nullable=False),
         sa.Column("item_name", sa.Text(), nullable=False),
         sa.Column("unit_price_cents", sa.Integer(), nullable=False),
+        sa.Column("corrected_price_cents", sa.Integer(), nullable=True),
         sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_order_item_changes_actor_id")),
         sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_order_item_changes_order_id")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_order_item_changes_user_id")),

@@ -1106,7 +1106,8 @@ export type Share = {
     totalCents: number;
 };
 export type Correction = {
-    id: number;
+    /** The clientId of the request that added the correction */
+    id: string;
     userId: string;
     /** Positive: the member owes more */
     amountCents: number;
@@ -1187,6 +1188,7 @@ export type ErrorCode =
     | 'image_too_large'
     | 'code_invalid'
     | 'code_attempts_exceeded'
+    | 'email_not_sent'
     | 'email_in_use'
     | 'iban_invalid'
     | 'account_holder_required'
@@ -1262,6 +1264,8 @@ export type AddItemOperation = {
     groupId: string;
     type: 'add_item';
     orderId: string;
+    /** For an undo: the item whose corrected price applies again */
+    removedItemId?: string | null;
 };
 export type AddVoteOperation = {
     groupId: string;
@@ -1917,7 +1921,7 @@ export type ReportTargetType = 'message' | 'note' | 'member' | 'restaurant';
 export type ReportReason = 'offensive' | 'harassment' | 'spam' | 'fraud' | 'other';
 export type ReportInput = {
     targetType: ReportTargetType;
-    /** The id of the message, order item, user or restaurant */
+    /** For a note, the id of its order item, order or correction */
     targetId: string;
     reason: ReportReason;
     comment?: string | null;
