@@ -1,5 +1,7 @@
 """Settings, read from environment variables with the upper-case field names."""
 
+from email.errors import InvalidHeaderDefect
+from email.headerregistry import HeaderRegistry
 from ipaddress import ip_network
 from pathlib import Path
 from typing import Annotated, Literal
@@ -16,6 +18,12 @@ def _validate_web_build(directory: Path) -> Path:
     if not (directory / "index.html").is_file():
         raise ValueError(f"{directory} contains no index.html")
     return directory
+
+
+def _validate_sender(sender: str) -> str:
+    if any(isinstance(defect, InvalidHeaderDefect) for defect in HeaderRegistry()("From", sender).defects):
+        raise ValueError("expected address or Name <address>, with double quotes around a name that has a comma")
+    return sender
 
 
 def _require_ascii(text: str) -> str:
@@ -46,7 +54,7 @@ class Settings(DatabaseSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: Annotated[str, AfterValidator(_require_ascii)] | None = None
     smtp_password: Annotated[SecretStr, AfterValidator(_require_ascii_secret)] = SecretStr("")
-    mail_from: str
+    mail_from: Annotated[str, AfterValidator(_validate_sender)]
     push_relay_url: HttpUrl | None = None
     ios_bundle_id: str = "app.noonish"
     apple_team_id: str | None = Field(None, pattern=r"^[A-Z0-9]{10}$")

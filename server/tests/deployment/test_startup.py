@@ -47,6 +47,11 @@ def test_serve_refuses_smtp_credentials_that_are_not_ascii(name):
     assert get_refusal("serve", **{name: "büro"}).startswith(f"{name}:")
 
 
+@pytest.mark.parametrize("sender", ["Noonish", "Noonish lunch@acme.example", "Acme, Inc. <lunch@acme.example>"])
+def test_serve_refuses_a_sender_that_is_not_one_address(sender):
+    assert get_refusal("serve", MAIL_FROM=sender).startswith("MAIL_FROM:")
+
+
 def test_serve_refuses_an_unmigrated_database(empty_database_url):
     assert "run `noonish migrate`" in get_refusal("serve", DATABASE_URL=empty_database_url)
 
