@@ -7,7 +7,7 @@ from noonish.ledger.models import PaymentRequest, PaymentRequestStatus
 from noonish.notifications.deadline_reminders import REMINDER_LEAD_TIME
 from noonish.notifications.kinds import NotificationEvent, NotificationKind
 from noonish.notifications.models import Notification
-from noonish.orders.models import Order, OrderHandover, OrderItem, OrderMessage, OrderStatus
+from noonish.orders.models import PLACED_STATUSES, Order, OrderHandover, OrderItem, OrderMessage, OrderStatus
 from noonish.polls.models import Poll, PollOption, PollStatus, Vote
 from noonish.users.models import User
 
@@ -39,6 +39,7 @@ _has_order_opt_out = (User.id == any_(Order.opted_out_user_ids)).is_(True)
 _has_membership = exists().where(Membership.group_id == Notification.group_id)
 _is_member = _has_membership.where(Membership.user_id == User.id, Membership.status == MembershipStatus.ACTIVE)
 _is_admin = _is_member.where(Membership.role == Role.ADMIN)
+_can_read_order = or_(_is_member, Order.status.in_(PLACED_STATUSES))
 _is_actor_pending = _has_membership.where(
     Membership.user_id == Notification.actor_id, Membership.status == MembershipStatus.PENDING
 )
@@ -62,7 +63,7 @@ _EVENT_CONDITIONS: dict[NotificationEvent, ColumnElement[bool]] = {
     NotificationEvent.ORDER_LOCKED: Order.status.in_([OrderStatus.LOCKED, OrderStatus.ORDERED]),
     NotificationEvent.ORDER_DELIVERED: Order.status.in_([OrderStatus.DELIVERED, OrderStatus.SETTLED]),
     NotificationEvent.ARRIVAL_REMINDER: _is_arrival_unchecked & ~_is_actor_blocked,
-    NotificationEvent.ORDER_MESSAGE: OrderMessage.id.is_not(None) & ~_is_actor_blocked,
+    NotificationEvent.ORDER_MESSAGE: OrderMessage.id.is_not(None) & _can_read_order & ~_is_actor_blocked,
     NotificationEvent.HANDOVER_OFFERED: _has_handover_offer,
     NotificationEvent.PAYMENT_REQUESTED: _is_payment_requested,
     NotificationEvent.PAYMENT_REMINDER: _is_payment_requested & ~_is_actor_blocked,

@@ -1,5 +1,7 @@
 from uuid import uuid4
 
+import pytest
+
 from tests.notifications.helpers import request_payment
 from tests.support.polls import set_opt_out
 
@@ -61,6 +63,16 @@ async def test_former_member_gets_no_pending_lunch_notification(office, phones):
     await office.start_order(office.anna)
     await office.ben.delete(f"{office.path}/membership")
     assert await phones.receive_titles(office.ben) == []
+
+
+@pytest.mark.parametrize(("statuses", "expected_bodies"), [(["locked"], []), (["locked", "ordered"], ["No soup left"])])
+async def test_former_member_gets_the_messages_only_of_a_placed_order(office, phones, statuses, expected_bodies):
+    order = await office.start_order(office.anna)
+    await office.add_item(office.ben, order)
+    await office.set_status(office.anna, order, *statuses)
+    await office.ben.delete(f"{office.path}/membership")
+    await office.anna.post(f"/orders/{order['id']}/messages", {"clientId": str(uuid4()), "text": "No soup left"})
+    assert [content.body for content in await phones.receive_messages(office.ben, "order_update")] == expected_bodies
 
 
 async def test_former_member_gets_a_payment_request(office, phones):
