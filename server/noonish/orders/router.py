@@ -1,16 +1,22 @@
 from base64 import b64encode
+from datetime import timedelta
 from uuid import UUID
 
 from fastapi import APIRouter, UploadFile
 
+from noonish.dependencies import AppServices
 from noonish.groups.access import Authorizer
 from noonish.orders import arrivals, handovers, history, item_changes, messages, receipts, schemas, service, transitions
 from noonish.orders.access import OrderReadContext, OrderWriteContext, authorize_order_write
 from noonish.orders.documents import get_order_document
 from noonish.pagination import Cursor
+from noonish.rate_limits import RateLimit
 from noonish.restaurants.queries import select_restaurant_group_id
 
 router = APIRouter(tags=["orders"])
+
+# One thread encodes all groups' uploads, before the caller's access to the order is checked.
+RECEIPTS_PER_USER = RateLimit("receipts_per_user", 60, timedelta(hours=1))
 
 
 @router.get("/groups/{group_id}/orders")
@@ -99,7 +105,10 @@ async def add_order_message(context: OrderWriteContext, body: schemas.MessageInp
 
 
 @router.post("/orders/{order_id}/receipts", status_code=201)
-async def add_receipt(authorizer: Authorizer, order_id: UUID, photo: UploadFile) -> schemas.OrderReceipt:
+async def add_receipt(
+    services: AppServices, authorizer: Authorizer, order_id: UUID, photo: UploadFile
+) -> schemas.OrderReceipt:
+    await RECEIPTS_PER_USER.record_hit(services, authorizer.user_id)
     # Encoding comes first, so that it holds neither the group lock nor a connection.
     jpeg_content = await receipts.encode_receipt(photo)
     context = await authorize_order_write(authorizer, order_id)

@@ -119,6 +119,15 @@ async def test_receipt_count_is_limited(office, upload_receipt):
         await upload_receipt(office.ben)
 
 
+async def test_refused_uploads_count_towards_the_hourly_limit(office, upload_receipt):
+    for _ in range(60):
+        with expect_error("orderer_required"):
+            await upload_receipt(office.cara)
+
+    with expect_error("rate_limited"):
+        await upload_receipt(office.cara)
+
+
 @pytest.mark.parametrize("content", [b"<svg></svg>", encode_image()[:300]], ids=["svg", "truncated"])
 async def test_invalid_image_is_refused(office, upload_receipt, content):
     with expect_error("image_invalid"):
