@@ -2,7 +2,7 @@ import {ok} from 'node:assert';
 
 import {expect} from '@playwright/test';
 import {type ParsedMail, simpleParser} from 'mailparser';
-import {SMTPServer} from 'smtp-server';
+import {SMTPServer, type SMTPServerOptions} from 'smtp-server';
 
 import {listenOnFreePort} from './ports';
 
@@ -12,16 +12,20 @@ const CODE_PATTERN = /\b\d{6}\b/;
 export class Inbox {
     private readonly unreadMessages = new Set<{recipient: string; message: ParsedMail}>();
 
-    private readonly smtpServer = new SMTPServer({
-        disabledCommands: ['AUTH', 'STARTTLS'],
-        disableReverseLookup: true,
-        onData: (stream, {envelope}, callback) => {
-            simpleParser(stream).then(message => {
-                envelope.rcptTo.forEach(({address}) => this.unreadMessages.add({recipient: address, message}));
-                callback();
-            }, callback);
-        },
-    });
+    private readonly smtpServer: SMTPServer;
+
+    constructor(securityOptions: SMTPServerOptions = {disabledCommands: ['AUTH', 'STARTTLS']}) {
+        this.smtpServer = new SMTPServer({
+            ...securityOptions,
+            disableReverseLookup: true,
+            onData: (stream, {envelope}, callback) => {
+                simpleParser(stream).then(message => {
+                    envelope.rcptTo.forEach(({address}) => this.unreadMessages.add({recipient: address, message}));
+                    callback();
+                }, callback);
+            },
+        });
+    }
 
     /** Returns the SMTP port. */
     startServer(): Promise<number> {

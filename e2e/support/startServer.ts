@@ -10,7 +10,7 @@ import {findFreePort, LOOPBACK_HOST} from './ports';
 const SERVER_DIRECTORY = join(__dirname, '../../server');
 const STARTUP_TIMEOUT_MS = 90_000;
 
-export type RunningServer = {url: string; stop: () => Promise<void>};
+type RunningServer = {url: string; stop: () => Promise<void>};
 
 /** Starts the production server on a temporary database. */
 export async function startServer(smtpPort: number, environment: Record<string, string>): Promise<RunningServer> {
