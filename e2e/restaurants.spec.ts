@@ -97,3 +97,16 @@ test('a price keeps the digits that are typed before the timers of its focus eve
 
     await expect(page.getByLabel('Price')).toHaveValue('6.20');
 });
+
+test('typing into a pressed price replaces it', async ({office, openApp}) => {
+    const page = await openApp(office.ben, {path: '/restaurants'});
+    await openNewMenu(page, 'Taquería Sol');
+    await page.getByRole('button', {name: 'Type dishes'}).click();
+    await page.getByLabel('Price').fill('9.50');
+    await page.getByLabel('Dish', {exact: true}).click();
+
+    await page.getByLabel('Price').click();
+    await page.keyboard.type('6.20');
+
+    await expect(page.getByLabel('Price')).toHaveValue('6.20');
+});

@@ -3,10 +3,7 @@ import {parseAmount} from '../../entities/money';
 import {useFormatters} from '../../hooks/useFormatters';
 import {TextField, type TextFieldProps} from './TextField';
 
-/**
- * Holds the text as typed. On blur it rewrites a valid amount in the current language's notation.
- * It has no `selectTextOnFocus`: react-native-web selects in a timer, which can fire after the first digits are typed.
- */
+/** Holds the text as typed. On blur it rewrites a valid amount in the current language's notation. */
 export function MoneyField({onBlur, ...fieldProps}: TextFieldProps): ReactElement {
     const {formatAmount} = useFormatters();
 
@@ -20,6 +17,7 @@ export function MoneyField({onBlur, ...fieldProps}: TextFieldProps): ReactElemen
     return (
         <TextField
             compact
+            selectTextOnFocus
             placeholder="€"
             textAlign="right"
             textVariant="bodyStrong"

@@ -41,11 +41,14 @@ export function TextField(props: TextFieldProps): ReactElement {
     );
 }
 
-function InputBox(props: TextFieldProps): ReactElement {
+function InputBox({selectTextOnFocus, ...props}: TextFieldProps): ReactElement {
     const {label, error, compact, icon, action, mask, textVariant = 'body', textAlign, disabled, ...inputProps} = props;
     const {colors, colorScheme, typography} = useAppTheme();
     const styles = useStyles();
     const [isFocused, setIsFocused] = useState(false);
+    // TextInput's own `selectTextOnFocus` can select after the first key, which the next key then replaces: Android
+    // selects at the next layout, react-native-web in a timer.
+    const [selection, setSelection] = useState<TextInputProps['selection']>();
     // iOS misplaces the text of an input that has a line height.
     const {fontFamily, fontSize} = typography[textVariant];
     const applyMask = (text: string): string => (mask ? formatWithMask({text, mask}).masked : text);
@@ -63,9 +66,15 @@ function InputBox(props: TextFieldProps): ReactElement {
                 submitBehavior={inputProps.enterKeyHint === 'next' ? 'submit' : undefined}
                 {...inputProps}
                 value={applyMask(inputProps.value)}
-                onChangeText={text => inputProps.onChangeText(applyMask(text))}
+                selection={selection}
+                onSelectionChange={() => setSelection(undefined)}
+                onChangeText={text => {
+                    setSelection(undefined);
+                    inputProps.onChangeText(applyMask(text));
+                }}
                 onFocus={event => {
                     setIsFocused(true);
+                    setSelection(selectTextOnFocus ? {start: 0, end: inputProps.value.length} : undefined);
                     inputProps.onFocus?.(event);
                 }}
                 onBlur={event => {
