@@ -28,6 +28,7 @@ class ErrorCode(StrEnum):
 
     CODE_INVALID = "code_invalid", 401
     CODE_ATTEMPTS_EXCEEDED = "code_attempts_exceeded", 429
+    EMAIL_NOT_SENT = "email_not_sent", 503
     EMAIL_IN_USE = "email_in_use", 409
     IBAN_INVALID = "iban_invalid", 422
     ACCOUNT_HOLDER_REQUIRED = "account_holder_required", 422

@@ -5,7 +5,6 @@ import secrets
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
-import structlog
 from argon2 import PasswordHasher
 from argon2.exceptions import VerifyMismatchError
 from sqlalchemy import and_, delete, update
@@ -15,8 +14,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from noonish.auth.models import VerificationCode
 from noonish.dependencies import Services
 from noonish.errors import ApiError, ErrorCode
-from noonish.localization import Locale, translate_text
-from noonish.mail.messages import build_email
 from noonish.rate_limits import RateLimit
 
 CODE_LIFETIME_MINUTES = 10
@@ -27,11 +24,13 @@ FAILURES_PER_EMAIL = RateLimit("failed_attempts_per_email", 30, timedelta(days=1
 # OWASP's Argon2id parameters. Two threads bound the memory that simultaneous sign-ins use.
 _hasher = PasswordHasher(time_cost=2, memory_cost=19 * 1024, parallelism=1)
 _hash_executor = ThreadPoolExecutor(2, thread_name_prefix="argon2")
-logger = structlog.get_logger()
 
 
-async def create_code(services: Services, session: AsyncSession, email: str, purpose: str) -> str:
-    """Store the hash of a new code, replacing the previous code for email and purpose."""
+async def create_code(services: Services, email: str, purpose: str) -> str:
+    """Store the hash of a new code, replacing the previous code for email and purpose.
+
+    It commits at once, so that the code is valid before its e-mail is sent.
+    """
     await CODES_PER_EMAIL.record_hit(services, email)
     code = f"{secrets.randbelow(1_000_000):06d}"
     values = {
@@ -39,31 +38,13 @@ async def create_code(services: Services, session: AsyncSession, email: str, pur
         "attempt_count": 0,
         "expires_at": services.clock() + timedelta(minutes=CODE_LIFETIME_MINUTES),
     }
-    await session.execute(
-        insert(VerificationCode)
-        .values(email=email, purpose=purpose, **values)
-        .on_conflict_do_update(index_elements=[VerificationCode.email, VerificationCode.purpose], set_=values)
-    )
+    async with services.database.autocommit_engine.connect() as connection:
+        await connection.execute(
+            insert(VerificationCode)
+            .values(email=email, purpose=purpose, **values)
+            .on_conflict_do_update(index_elements=[VerificationCode.email, VerificationCode.purpose], set_=values)
+        )
     return code
-
-
-async def send_code(services: Services, email: str, locale: Locale, code: str) -> None:
-    message = build_email(
-        services.settings,
-        recipient=email,
-        subject=translate_text(locale, "code.subject", code=code),
-        template_name="code",
-        locale=locale,
-        code=code,
-        heading=translate_text(locale, "code.heading"),
-        body=translate_text(locale, "code.body", minutes=CODE_LIFETIME_MINUTES),
-        footer=translate_text(locale, "code.footer"),
-    )
-    try:
-        await services.mailer.send_message(message)
-    except OSError as error:
-        # The text of an SMTP error can contain the address.
-        logger.error("code_delivery_failed", error_type=type(error).__name__)
 
 
 async def consume_code(services: Services, session: AsyncSession, email: str, purpose: str, code: str) -> None:

@@ -4,6 +4,7 @@ from typing import Annotated
 from fastapi import APIRouter, BackgroundTasks, Cookie, Depends, Request, Response
 
 from noonish.auth import codes, schemas, service
+from noonish.auth.code_delivery import send_code
 from noonish.auth.dependencies import CurrentUser, LockedUser
 from noonish.config import Settings
 from noonish.dependencies import AppServices, Session
@@ -39,10 +40,10 @@ def move_token_to_cookie(result: schemas.AuthResult, response: Response, setting
 
 @router.post("/auth/code", status_code=204, dependencies=[Depends(limit_requests_per_ip)])
 async def request_sign_in_code(
-    services: AppServices, session: Session, background_tasks: BackgroundTasks, body: schemas.SignInCodeRequest
+    services: AppServices, background_tasks: BackgroundTasks, body: schemas.SignInCodeRequest
 ) -> None:
-    code = await codes.create_code(services, session, body.email, service.SIGN_IN_PURPOSE)
-    background_tasks.add_task(codes.send_code, services, body.email, body.locale, code)
+    code = await codes.create_code(services, body.email, service.SIGN_IN_PURPOSE)
+    await send_code(services, background_tasks, body.email, body.locale, code)
 
 
 @router.post("/auth/verify", dependencies=[Depends(limit_requests_per_ip)])
@@ -83,14 +84,10 @@ async def revoke_session(
 
 @router.post("/me/email/code", status_code=204, dependencies=[Depends(limit_requests_per_ip)])
 async def request_email_change_code(
-    services: AppServices,
-    session: Session,
-    user: CurrentUser,
-    background_tasks: BackgroundTasks,
-    body: schemas.CodeRequest,
+    services: AppServices, user: CurrentUser, background_tasks: BackgroundTasks, body: schemas.CodeRequest
 ) -> None:
-    code = await codes.create_code(services, session, body.email, service.get_email_change_purpose(user.id))
-    background_tasks.add_task(codes.send_code, services, body.email, user.locale, code)
+    code = await codes.create_code(services, body.email, service.get_email_change_purpose(user.id))
+    await send_code(services, background_tasks, body.email, user.locale, code)
 
 
 @router.put("/me/email", dependencies=[Depends(limit_requests_per_ip)])
