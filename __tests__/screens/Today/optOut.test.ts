@@ -44,6 +44,17 @@ test('Undo restores votes, volunteering and items', async () => {
     expect(server.state.today).toMatchObject(restoredFields);
 });
 
+test('Undo names the removed items, whose corrected prices the server restores', async () => {
+    const {server} = await renderToday(lunchFields);
+    await toggleOptOut();
+
+    await pressOverlayButton('Undo');
+    await advanceTimers(100);
+
+    const removedItemIds = server.getRequestBodies('POST /outbox').flatMap(({op}) => op.removedItemId ?? []);
+    expect(removedItemIds).toEqual(items.map(item => item.id));
+});
+
 test('an offline Undo is replayed after the opt-out', async () => {
     const {server} = await renderToday(lunchFields);
     await setNetworkConnected(server, false);

@@ -2,6 +2,9 @@
 
 from uuid import UUID
 
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
 from noonish.errors import ApiError, ErrorCode
 from noonish.notifications.kinds import NotificationEvent
 from noonish.notifications.queue import enqueue_notification
@@ -32,10 +35,23 @@ def set_item_prices(context: OrderContext, values: ItemPriceInput) -> None:
     _require_editable(context)
     items = [context.get_item(item_id) for item_id in dict.fromkeys(values.item_ids)]
     changed_items = [item for item in items if item.unit_price_cents != values.unit_price_cents]
-    _record_changes(context, ItemChangeKind.PRICE_CHANGED, changed_items)
+    _record_changes(context, ItemChangeKind.PRICE_CHANGED, changed_items, values.unit_price_cents)
     for item in changed_items:
         item.unit_price_cents = values.unit_price_cents
         context.order.items_version += 1
+
+
+async def restore_price_corrections(session: AsyncSession, item: OrderItem, removed_item_id: UUID) -> None:
+    """Move the price corrections of a removed item to item, if that is the same dish of the same member."""
+    corrections = await session.scalars(
+        select(OrderItemChange)
+        .filter_by(order_id=item.order_id, item_id=removed_item_id, user_id=item.user_id, item_name=item.name)
+        .order_by(OrderItemChange.id)
+    )
+    for correction in corrections:
+        if correction.corrected_price_cents is not None:
+            correction.item_id = item.id
+            item.unit_price_cents = correction.corrected_price_cents
 
 
 def _require_editable(context: OrderContext) -> None:
@@ -56,9 +72,10 @@ def _is_item_recorded(context: OrderContext, values: MemberItemInput) -> bool:
     return True
 
 
-def _record_changes(context: OrderContext, kind: ItemChangeKind, items: list[OrderItem]) -> None:
-    """Store who changed other members' items, and notify those members."""
-    other_members_items = [item for item in items if item.user_id != context.actor_id]
+def _record_changes(
+    context: OrderContext, kind: ItemChangeKind, items: list[OrderItem], corrected_price_cents: int | None = None
+) -> None:
+    """Store who changed items, and notify their owners."""
     context.session.add_all(
         OrderItemChange(
             order_id=context.order.id,
@@ -68,8 +85,9 @@ def _record_changes(context: OrderContext, kind: ItemChangeKind, items: list[Ord
             kind=kind,
             item_name=item.name,
             unit_price_cents=item.unit_price_cents,
+            corrected_price_cents=corrected_price_cents,
         )
-        for item in other_members_items
+        for item in items
     )
-    recipient_ids = [item.user_id for item in other_members_items]
+    recipient_ids = [item.user_id for item in items]
     enqueue_notification(context, NotificationEvent.ITEM_CHANGED, recipient_ids, order_id=context.order.id)

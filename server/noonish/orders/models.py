@@ -2,7 +2,7 @@ import datetime as dt
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index, UniqueConstraint, Uuid, text
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, UniqueConstraint, Uuid, and_, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -70,7 +70,7 @@ class OrderItem(Base):
 
 
 class OrderItemChange(Base):
-    """A change that the orderer made to another member's item."""
+    """A change that the orderer made to an item. It outlasts the item."""
 
     __tablename__ = "order_item_changes"
 
@@ -83,6 +83,8 @@ class OrderItemChange(Base):
     item_name: Mapped[str]
     # For price_changed, the price before the change.
     unit_price_cents: Mapped[int]
+    # For price_changed, the price after the change.
+    corrected_price_cents: Mapped[int | None]
 
 
 class OrderMessage(Base):
@@ -167,7 +169,13 @@ class Order(Base):
     items: Mapped[list[OrderItem]] = relationship(
         lazy="raise", cascade="all, delete-orphan", order_by=OrderItem.sequence_number
     )
-    item_changes: Mapped[list[OrderItemChange]] = relationship(lazy="raise", order_by=OrderItemChange.id)
+    # Without the changes to the orderer's own items, which nobody has to be told about.
+    item_changes: Mapped[list[OrderItemChange]] = relationship(
+        lazy="raise",
+        viewonly=True,
+        primaryjoin=and_(id == OrderItemChange.order_id, OrderItemChange.user_id != OrderItemChange.actor_id),
+        order_by=OrderItemChange.id,
+    )
     messages: Mapped[list[OrderMessage]] = relationship(lazy="raise", order_by=OrderMessage.sequence_number)
     receipts: Mapped[list[OrderReceipt]] = relationship(lazy="raise", order_by=OrderReceipt.created_at)
 

@@ -23,7 +23,6 @@ class OrderCreate(ApiModel):
 class OrderUpdate(PatchModel):
     clearable_fields: ClassVar[set[str]] = {"pickup_time"}
 
-    deadline: Instant | None = None
     mode: OrderMode | None = None
     pickup_time: ClockTime | None = None
     delivery_fee_cents: Cents | None = None

@@ -16,7 +16,6 @@ from noonish.orders.access import OrderContext, require_status
 from noonish.orders.models import PLACED_STATUSES, UNPLACED_STATUSES, UNSETTLED_STATUSES, Order, OrderMode
 from noonish.orders.own_items import remove_opt_outs
 from noonish.orders.schemas import OrderCreate, OrderUpdate
-from noonish.orders.transitions import set_order_deadline
 from noonish.restaurants.service import get_available_restaurant
 
 
@@ -83,14 +82,10 @@ async def update_order(context: OrderContext, changes: OrderUpdate) -> None:
     order = context.order
     context.require_orderer()
     require_status(order, UNSETTLED_STATUSES)
-    if changes.deadline:
-        if not order.is_collecting(context.now):
-            raise ApiError(ErrorCode.ORDER_LOCKED, f"order {order.id} is locked; reopen it to set a deadline")
-        set_order_deadline(context, changes.deadline)
     if changes.mode and changes.mode != order.mode:
         order.mode = changes.mode
         await _copy_previous_fees(context, order)
-    changes.apply_to(order, exclude={"deadline"})
+    changes.apply_to(order)
 
 
 async def claim_order(context: OrderContext) -> None:

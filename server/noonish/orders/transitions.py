@@ -36,12 +36,6 @@ def set_order_status(context: OrderContext, values: OrderStatusInput) -> None:
             raise ApiError(ErrorCode.ORDER_STATUS_INVALID, "status settled is set by POST /orders/{id}/settlement")
 
 
-def set_order_deadline(context: OrderContext, deadline: dt.datetime) -> None:
-    validate_deadline(deadline, context.now)
-    context.order.deadline = deadline
-    context.order.date_ends_at = context.group.get_next_midnight(deadline)
-
-
 def lock_order_if_due(context: GroupContext, order: Order) -> None:
     """Lock a collecting order whose deadline has passed, or cancel it if it has no items."""
     if order.status != OrderStatus.COLLECTING or context.now < order.deadline:
@@ -76,7 +70,9 @@ def _open_order(context: OrderContext, deadline: dt.datetime | None) -> None:
     require_status(context.order, UNPLACED_STATUSES)
     if deadline is None:
         raise ApiError(ErrorCode.DEADLINE_INVALID, "status collecting requires a deadline")
-    set_order_deadline(context, deadline)
+    validate_deadline(deadline, context.now)
+    context.order.deadline = deadline
+    context.order.date_ends_at = context.group.get_next_midnight(deadline)
     context.order.status = OrderStatus.COLLECTING
 
 

@@ -39,6 +39,7 @@ class SetOptOutOperation(GroupOperation):
 class AddItemOperation(GroupOperation, ItemInput):
     type: Literal["add_item"]
     order_id: UUID
+    removed_item_id: UUID | None = Field(None, description="For an undo: the item whose corrected price applies again")
 
 
 class UpdateItemOperation(GroupOperation, ItemUpdate):

@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from noonish.groups.access import GroupAuthorizer, MemberContext, lock_group
 from noonish.groups.opt_outs import add_day_opt_out, remove_day_opt_out
 from noonish.orders import own_items
+from noonish.orders.item_changes import restore_price_corrections
 from noonish.outbox import schemas
 from noonish.outbox.models import AcceptedOperation
 from noonish.polls import voting
@@ -49,14 +50,21 @@ async def _apply_operation(context: MemberContext, client_id: UUID, operation: s
         case schemas.SetOptOutOperation():
             await _set_opt_out(context, operation)
         case schemas.AddItemOperation():
-            order = await own_items.get_collecting_order(context, operation.order_id)
-            await own_items.create_item(context, order, client_id, context.actor_id, operation)
+            await _add_item(context, client_id, operation)
         case schemas.UpdateItemOperation():
             order = await own_items.get_collecting_order(context, operation.order_id)
             await own_items.update_own_item(context, order, operation.item_id, operation)
         case schemas.RemoveItemOperation():
             order = await own_items.get_collecting_order(context, operation.order_id)
             await own_items.remove_own_item(context, order, operation.item_id)
+
+
+async def _add_item(context: MemberContext, item_id: UUID, operation: schemas.AddItemOperation) -> None:
+    order = await own_items.get_collecting_order(context, operation.order_id)
+    item = await own_items.create_item(context, order, item_id, context.actor_id, operation)
+    # The operation itself holds the last price of a custom item.
+    if operation.removed_item_id and item.menu_item_id:
+        await restore_price_corrections(context.session, item, operation.removed_item_id)
 
 
 async def _set_opt_out(context: MemberContext, operation: schemas.SetOptOutOperation) -> None:

@@ -117,3 +117,40 @@ async def test_item_added_to_an_order_of_an_earlier_date_keeps_the_day_opt_out(o
     await change_item(office.ben, "added")
 
     assert (await office.get_today())["optedOutUserIds"] == [office.cara.id]
+
+
+@pytest.fixture
+def add_corrected_item(office, order, order_path, margherita):
+    """Add a margherita for owner, and let the orderer correct its price to 1234 cents."""
+
+    async def add_item(owner):
+        item_id = await office.add_item(owner, order, menuItemId=margherita["id"])
+        await office.ben.put(f"{order_path}/item-prices", {"itemIds": [item_id], "unitPriceCents": 1234})
+        return item_id
+
+    return add_item
+
+
+@pytest.mark.parametrize("owner_name", ["cara", "ben"])
+@pytest.mark.parametrize("undo_count", [1, 2])
+async def test_undone_removal_keeps_the_corrected_price(
+    office, order, margherita, add_corrected_item, get_order, owner_name, undo_count
+):
+    owner = getattr(office, owner_name)
+    item_id = await add_corrected_item(owner)
+
+    for _ in range(undo_count):
+        await set_opt_out(office, owner)
+        item_id = await office.add_item(owner, order, menuItemId=margherita["id"], removedItemId=item_id)
+
+    assert [item["unitPriceCents"] for item in (await get_order())["items"]] == [1234]
+
+
+async def test_corrected_price_does_not_apply_to_another_members_item(
+    office, order, margherita, add_corrected_item, get_order
+):
+    item_id = await add_corrected_item(office.cara)
+
+    await office.add_item(office.anna, order, menuItemId=margherita["id"], removedItemId=item_id)
+
+    assert (await get_order())["items"][-1]["unitPriceCents"] == margherita["priceCents"]

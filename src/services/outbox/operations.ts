@@ -1,7 +1,14 @@
 /** The changes that work offline. Each shows in Today at once and is sent through the outbox, online too. */
 import {v4 as createUuid} from 'uuid';
 
-import type {Order, OrderItem, PreviousItem, SetOptOutOperation, UpdateItemOperation} from '../../definitions/api';
+import type {
+    AddItemOperation,
+    Order,
+    OrderItem,
+    PreviousItem,
+    SetOptOutOperation,
+    UpdateItemOperation,
+} from '../../definitions/api';
 import type {Dish, Operation} from '../../entities/OutboxEntry';
 import {addEntry} from '../../store/outboxSlice';
 import {selectUserId} from '../../store/selectors';
@@ -44,9 +51,17 @@ export function setOptOut(fields: Omit<SetOptOutOperation, 'type'>): AppThunk {
     return enqueueOperation({type: 'set_opt_out', ...fields});
 }
 
-export function addItem({id: orderId, groupId}: OrderReference, item: PreviousItem): AppThunk {
-    const fields = {menuItemId: item.menuItemId, ...getItemFields(item)};
-    return enqueueOperation({type: 'add_item', groupId, orderId, ...fields}, getDish(item));
+function buildAddOperation({id: orderId, groupId}: OrderReference, item: PreviousItem): AddItemOperation {
+    return {type: 'add_item', groupId, orderId, menuItemId: item.menuItemId, ...getItemFields(item)};
+}
+
+export function addItem(order: OrderReference, item: PreviousItem): AppThunk {
+    return enqueueOperation(buildAddOperation(order, item), getDish(item));
+}
+
+/** Adds a removed item again, with the price that the orderer corrected it to. */
+export function restoreItem(order: OrderReference, item: OrderItem): AppThunk {
+    return enqueueOperation({...buildAddOperation(order, item), removedItemId: item.id}, getDish(item));
 }
 
 /** `item` holds the new values. */

@@ -1,7 +1,7 @@
 import type {Order, Today} from '../../definitions/api';
 import {findOpenPoll, listCollectingOrders} from '../../entities/today';
 import type {AppThunk} from '../../store/types';
-import {addItem, addVote, restoreVolunteer} from './operations';
+import {addVote, restoreItem, restoreVolunteer} from './operations';
 
 /** The operations that restore what an opt-out removes from `today`: of `order`, or of the whole date without it. */
 export function listUndoOperations(today: Today, userId: string, order?: Order): AppThunk[] {
@@ -11,7 +11,7 @@ export function listUndoOperations(today: Today, userId: string, order?: Order):
         ...options.filter(({voterIds}) => voterIds.includes(userId)).map(({id}) => addVote(today.groupId, id)),
         ...options.filter(({volunteerId}) => volunteerId === userId).map(({id}) => restoreVolunteer(today.groupId, id)),
         ...orders.flatMap(({id, groupId, items}) =>
-            items.filter(item => item.userId === userId).map(item => addItem({id, groupId}, item)),
+            items.filter(item => item.userId === userId).map(item => restoreItem({id, groupId}, item)),
         ),
     ];
 }

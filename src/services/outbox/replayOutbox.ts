@@ -4,12 +4,13 @@ import {setEntryDelivery} from '../../store/outboxSlice';
 import {selectQueuedEntries} from '../../store/selectors';
 import type {AppDispatch, AppThunk} from '../../store/types';
 import {api} from '../api/api';
+import {UNTRACKED} from '../api/requestOptions';
 
 async function sendEntry(
     dispatch: AppDispatch,
     {clientId, op, delivery}: EntryWithStatus<'queued'>,
 ): Promise<OutboxEntry['delivery']> {
-    const request = api.endpoints.submitOperation.initiate({outboxRequest: {clientId, op}}, {track: false});
+    const request = api.endpoints.submitOperation.initiate({outboxRequest: {clientId, op}}, UNTRACKED);
     const {data, error} = await dispatch(request);
     if (data) {
         return {status: 'accepted', revision: data.revision};

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {OrderItem} from '../../../definitions/api';
 import {useAppDispatch} from '../../../hooks/useAppDispatch';
 import {useNavigator} from '../../../hooks/useNavigator';
-import {addItem, type OrderReference, removeItem} from '../../../services/outbox/operations';
+import {restoreItem, type OrderReference, removeItem} from '../../../services/outbox/operations';
 
 /** Returns a function that removes one of the user's items and offers Undo, which also restores its note. */
 export function useRemoveOwnItem(order: OrderReference): (item: OrderItem) => void {
@@ -14,7 +14,7 @@ export function useRemoveOwnItem(order: OrderReference): (item: OrderItem) => vo
         dispatch(removeItem(order, item));
         navigator.showSnackbar({
             message: t('item.removed', {dish: item.name}),
-            action: {label: t('common:actions.undo'), onPress: () => dispatch(addItem(order, item))},
+            action: {label: t('common:actions.undo'), onPress: () => dispatch(restoreItem(order, item))},
         });
     };
 }
