@@ -8,7 +8,7 @@ function buildRefundedOrder(refundCount: number) {
     return buildOrder({
         items: [item],
         shares: [buildShare({itemsCents: 800, feesCents: 150, differenceCents: 25, totalCents: 975})],
-        corrections: Array.from({length: refundCount}, (_, id) => ({...refund, id})),
+        corrections: Array.from({length: refundCount}, (_, index) => ({...refund, id: `c${index}`})),
     });
 }
 

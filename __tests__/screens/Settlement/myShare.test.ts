@@ -38,7 +38,9 @@ describe('a member', () => {
 
     test('sees a correction and the corrected total', async () => {
         await openAsMember({
-            corrections: [{id: 1, userId: mia.id, amountCents: -5, note: 'Cold', itemId: null, createdAt: START_TIME}],
+            corrections: [
+                {id: 'c1', userId: mia.id, amountCents: -5, note: 'Cold', itemId: null, createdAt: START_TIME},
+            ],
         });
 
         expect(await findLine('Cold')).toHaveTextContent(/-€0\.05$/);

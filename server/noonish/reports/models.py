@@ -10,7 +10,7 @@ from noonish.database import Base
 
 class ReportTargetType(StrEnum):
     MESSAGE = auto()
-    # The note of an order item.
+    # The note of an order item, of a receipt difference or of a correction.
     NOTE = auto()
     MEMBER = auto()
     RESTAURANT = auto()

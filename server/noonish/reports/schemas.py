@@ -10,7 +10,7 @@ from noonish.users.schemas import UserSummary
 
 class ReportInput(ApiModel):
     target_type: ReportTargetType
-    target_id: UUID = Field(description="The id of the message, order item, user or restaurant")
+    target_id: UUID = Field(description="For a note, the id of its order item, order or correction")
     reason: ReportReason
     comment: OptionalNote = None
 

@@ -85,7 +85,7 @@ def _list_month_starts(current_date: date) -> list[date]:
 
 def _build_correction(entry: LedgerEntry, *, is_charge: bool) -> Correction:
     return Correction(
-        id=entry.id,
+        id=entry.client_id,
         user_id=entry.debtor_id if is_charge else entry.creditor_id,
         amount_cents=entry.amount_cents if is_charge else -entry.amount_cents,
         note=entry.note,

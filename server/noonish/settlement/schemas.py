@@ -53,7 +53,7 @@ class CorrectionInput(ApiModel):
 
 
 class Correction(ApiModel):
-    id: int
+    id: UUID = Field(description="The clientId of the request that added the correction")
     user_id: UUID
     amount_cents: int = Field(description="Positive: the member owes more")
     note: str | None

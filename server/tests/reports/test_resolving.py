@@ -1,8 +1,11 @@
+from uuid import uuid4
+
 import pytest
 
 from noonish.cleanup import delete_expired_rows
 from tests.support.api_client import expect_error
 from tests.support.members import get_member_values, leave_group, update_member
+from tests.support.money import add_correction
 from tests.support.reports import create_report, list_reports, resolve_report
 
 
@@ -40,6 +43,27 @@ async def test_removing_a_note_keeps_its_item(office, order):
     await report_and_resolve(office, "note", item_id, "content_removed")
 
     assert [item["note"] for item in (await get_order(office))["items"]] == [None]
+
+
+async def test_removing_a_corrections_note_keeps_its_amount(office):
+    order = await office.create_settled_order(office.ben, {office.cara: 800})
+    correction_id = str(uuid4())
+    await add_correction(office.ben, order, office.cara, 150, clientId=correction_id, note="Insult")
+
+    await report_and_resolve(office, "note", correction_id, "content_removed")
+
+    [correction] = (await get_order(office))["corrections"]
+    assert (correction["id"], correction["note"], correction["amountCents"]) == (correction_id, None, 150)
+
+
+async def test_removing_a_difference_note_keeps_the_receipt_total(office):
+    terms = {"receiptTotalCents": 900, "diffMode": "explain"}
+    order = await office.create_settled_order(office.ben, {office.cara: 800}, diff_note="Insult", **terms)
+
+    await report_and_resolve(office, "note", order["id"], "content_removed")
+
+    order = await get_order(office)
+    assert (order["diffNote"], order["receiptTotalCents"]) == (None, 900)
 
 
 async def test_note_rewritten_since_the_report_is_not_removed(office, order):

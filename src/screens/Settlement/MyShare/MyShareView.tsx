@@ -15,6 +15,7 @@ import {useTopBar} from '../../../hooks/useTopBar';
 import {EstimatedShare} from './EstimatedShare';
 import {ReceiptSkeleton} from './ReceiptSkeleton';
 import {SettledShare} from './SettledShare';
+import {useReportButtons} from './useReportButtons';
 
 export function MyShareView({orderId, query}: {orderId: string; query: QueryState<Order>}): ReactElement {
     const {t} = useTranslation('settlement');
@@ -27,7 +28,8 @@ export function MyShareView({orderId, query}: {orderId: string; query: QueryStat
         label: t('receipts.title'),
         onPress: () => navigator.showModal('Receipts', {orderId}),
     };
-    useTopBar({title: t('myShare.title'), rightButtons: hasReceipts ? [receiptsButton] : []});
+    const reportButtons = useReportButtons(currentData);
+    useTopBar({title: t('myShare.title'), rightButtons: [...reportButtons, ...(hasReceipts ? [receiptsButton] : [])]});
     return (
         <QueryScreen query={query} skeleton={<ReceiptSkeleton />}>
             {order => <MyShare order={order} query={query} />}
