@@ -76,7 +76,7 @@ test('the share includes the fees', async () => {
 });
 
 test('the settled share includes corrections', async () => {
-    const correction = {id: 1, userId: mia.id, amountCents: -100, note: null, itemId: null, createdAt: START_TIME};
+    const correction = {id: 'c1', userId: mia.id, amountCents: -100, note: null, itemId: null, createdAt: START_TIME};
     await renderOrder({status: 'settled', corrections: [correction]});
 
     expect(await visibleScreen.findByText('€10.00')).toBeOnTheScreen();
@@ -87,6 +87,16 @@ test('a partly arrived item shows the price of the arrived units', async () => {
 
     expect(await visibleScreen.findByText('2 of 3 arrived')).toBeOnTheScreen();
     expect(visibleScreen.getByText('€19.00')).toBeOnTheScreen();
+});
+
+test.each([
+    [2, '2× Margherita'],
+    [0, 'Didn’t arrive'],
+])('another member’s item of which %i of 3 units arrived is listed as "%s"', async (arrivedQuantity, expectedText) => {
+    const otherItem = buildOrderItem({userId: priya.id, name: 'Margherita', quantity: 3, arrivedQuantity});
+    await renderOrder({status: 'delivered', items: [item, otherItem]});
+
+    expect(await visibleScreen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test('an unsent item is marked and withholds the share', async () => {

@@ -7,8 +7,8 @@ import {ListCard} from '../../../components/layout/ListCard';
 import {ListItem} from '../../../components/layout/ListItem';
 import {SectionHeader} from '../../../components/layout/SectionHeader';
 import type {Order} from '../../../definitions/api';
-import {formatItemNames, listOwnerIds, listUserItems} from '../../../entities/order';
-import {getChargedCents} from '../../../entities/orderArrival';
+import {formatItemNames, getTotalCents, listOwnerIds, listUserItems} from '../../../entities/order';
+import {listChargedItems} from '../../../entities/orderArrival';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useUserNames} from '../../../hooks/useUserNames';
 
@@ -31,14 +31,14 @@ export function OtherItemsCard({order}: {order: Order}): ReactElement | null {
             <SectionHeader title={t('otherItems.title')} />
             <ListCard>
                 {visibleIds.map(userId => {
-                    const items = listUserItems(order, userId);
+                    const items = listChargedItems(listUserItems(order, userId));
                     return (
                         <ListItem
                             key={userId}
                             leading={<Avatar person={getUser(userId)} />}
                             title={getName(userId)}
-                            subtitle={formatItemNames(items)}
-                            trailing={<Amount cents={getChargedCents(items)} />}
+                            subtitle={items.length > 0 ? formatItemNames(items) : t('ownItems.missing')}
+                            trailing={<Amount cents={getTotalCents(items)} />}
                         />
                     );
                 })}
