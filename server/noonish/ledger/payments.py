@@ -60,19 +60,15 @@ async def set_request_status(context: MemberContext, request_id: UUID, values: P
     request = await context.session.get_one(PaymentRequest, request_id)
     if context.actor_id not in (request.debtor_id, request.creditor_id):
         raise build_not_found_error()
-    is_debtor_status = values.status in ("marked_paid", "withdrawn")
-    if context.actor_id != (request.debtor_id if is_debtor_status else request.creditor_id):
+    if context.actor_id != (request.debtor_id if values.status == "withdrawn" else request.creditor_id):
         raise ApiError(ErrorCode.FORBIDDEN, f"only the other party can set status {values.status}")
-    amount_cents = values.amount_cents or request.amount_cents
     match values.status:
-        case "marked_paid":
-            _mark_paid(context, request, amount_cents)
         case "withdrawn":
-            await _withdraw_payment(context, request, amount_cents)
+            await _withdraw_payment(context, request, values.amount_cents)
         case "confirmed":
-            await _confirm_payment(context, request, amount_cents)
+            await _confirm_payment(context, request, values.amount_cents)
         case "rejected":
-            await _reject_payment(context, request, amount_cents)
+            await _reject_payment(context, request, values.amount_cents)
     return request
 
 
@@ -99,8 +95,6 @@ def _mark_paid(context: MemberContext, request: PaymentRequest, amount_cents: in
             detail = f"a payment of {request.amount_cents} cents is already waiting for confirmation"
             raise ApiError(ErrorCode.PAYMENT_ALREADY_MARKED, detail)
         return
-    if request.status != PaymentRequestStatus.REQUESTED:
-        raise ApiError(ErrorCode.PAYMENT_CHANGED, f"payment request {request.id} has status {request.status}")
     request.amount_cents = amount_cents
     request.was_rejected = False
     _set_status(context, request, PaymentRequestStatus.MARKED_PAID)

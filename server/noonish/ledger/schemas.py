@@ -22,10 +22,8 @@ class PaymentInput(ApiModel):
 
 
 class PaymentStatusInput(ApiModel):
-    status: Literal["marked_paid", "withdrawn", "confirmed", "rejected"]
-    amount_cents: PositiveCents | None = Field(
-        None, description="The amount paid, or the amount that the creditor saw. Defaults to the request's amount"
-    )
+    status: Literal["withdrawn", "confirmed", "rejected"]
+    amount_cents: PositiveCents = Field(description="The reported amount, as the caller saw it")
 
 
 class DebtReductionInput(ApiModel):

@@ -36,11 +36,10 @@ ORDER_MEMBER = Access(("orderer", "participant"), ("admin", "member"), "forbidde
 UPLOADER = Access(("orderer",), ("admin", "participant"), "not_found")
 # The participant owns the items, is the volunteer, is offered the handover, and owes the orderer.
 OWNER = Access(("participant",), ("admin", "orderer", "member"), "forbidden")
+DEBTOR = Access(("participant",), ("admin", "member"), "no_debt")
+# The orderer has reported a payment to the participant.
+PAYEE = Access(("participant",), ("admin", "member"), "not_found")
 
 
 def allow_creditor(error_code):
     return Access(("orderer",), ("admin", "participant"), error_code)
-
-
-def allow_debtor(error_code):
-    return Access(("participant",), ("admin", "member"), error_code)

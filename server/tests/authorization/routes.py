@@ -5,17 +5,18 @@ A $placeholder is an id from scenario.py. The first one of an entry selects the 
 
 from tests.authorization.access import (
     ADMIN,
+    DEBTOR,
     MEMBER,
     ORDER_MEMBER,
     ORDERER,
     ORDERER_OR_ADMIN,
     ORDERER_OR_OWNER,
     OWNER,
+    PAYEE,
     SUCCESS,
     UPLOADER,
     Route,
     allow_creditor,
-    allow_debtor,
 )
 from tests.support.office import NO_FEES
 
@@ -174,11 +175,11 @@ GROUP_ROUTES = [
     ),
     Route(
         "POST /groups/$group/payments",
-        allow_debtor("no_debt"),
+        DEBTOR,
         {"creditorId": "$orderer", "amountCents": 100},
         removed_member="no_debt",
     ),
-    Route("PUT /payment-requests/$payment_request/status", allow_debtor("not_found"), {"status": "marked_paid"}),
+    Route("PUT /payment-requests/$reported_payment/status", PAYEE, {"status": "confirmed", "amountCents": 100}),
     Route(
         "POST /groups/$group/cash-payments",
         allow_creditor("amount_exceeds_debt"),

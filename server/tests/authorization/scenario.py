@@ -8,6 +8,7 @@ from PIL import Image
 
 from tests.authorization.routes import build_report
 from tests.support.api_client import ApiClient
+from tests.support.money import report_payment, request_payment
 from tests.support.office import create_office
 from tests.support.polls import add_volunteer, start_poll
 
@@ -90,10 +91,11 @@ async def _create_delivered_order(office):
 async def _create_settled_order(office):
     order = await office.create_settled_order(office.ben, {office.cara: 800})
     receipt = await office.ben.post(f"/orders/{order['id']}/receipts", files=build_photo_upload())
-    [request] = await office.ben.post(f"{office.path}/payment-requests", {"debtorIds": [office.cara.id]})
+    await request_payment(office, office.ben, office.cara)
+    payment = await report_payment(office, office.ben, office.cara, 100)
     return {
         "settled_order": order["id"],
         "settled_item": order["items"][0]["id"],
         "receipt": receipt["id"],
-        "payment_request": request["id"],
+        "reported_payment": payment["id"],
     }

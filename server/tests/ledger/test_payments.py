@@ -26,7 +26,7 @@ async def payment(office, debt_order):
 async def test_balance_changes_only_with_the_confirmation(office):
     request = await request_payment(office, office.anna, office.ben)
 
-    await set_request_status(office.ben, request, "marked_paid")
+    await report_payment(office, office.ben, office.anna, 1000)
     assert await office.get_balances(office.ben) == {office.anna.id: -1000}
 
     await set_request_status(office.anna, request, "confirmed")
@@ -159,7 +159,7 @@ async def test_confirmation_of_an_outdated_amount_is_refused(office, payment):
     await report_payment(office, office.ben, office.anna, 1000)
 
     with expect_error("payment_changed"):
-        await set_request_status(office.anna, payment, "confirmed", amountCents=400)
+        await set_request_status(office.anna, payment, "confirmed")
 
 
 async def test_unpaid_request_cannot_be_confirmed(office):

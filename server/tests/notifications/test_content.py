@@ -6,6 +6,7 @@ import pytest
 from noonish.localization import Locale, load_catalog
 from noonish.notifications.kinds import EVENT_DEFINITIONS, NotificationEvent
 from tests.notifications.helpers import request_payment
+from tests.support.money import report_payment
 
 
 def get_placeholders_by_key(locale):
@@ -45,7 +46,7 @@ async def test_payment_request_names_the_net_amount(office, phones):
 
 async def test_marked_payment_has_the_arguments_for_its_confirmation(office, phones):
     request = await request_payment(office)
-    await office.ben.put(f"/payment-requests/{request['id']}/status", {"status": "marked_paid", "amountCents": 500})
+    await report_payment(office, office.ben, office.anna, 500)
     [content] = await phones.receive_messages(office.anna)
     assert (content.title, content.category) == ("ben marked €5.00 as paid", "payment_confirmation")
     assert (content.data["paymentRequestId"], content.data["amountCents"]) == (request["id"], "500")

@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.notifications.helpers import request_payment
+from tests.support.money import report_payment
 from tests.support.polls import set_opt_out
 
 
@@ -92,8 +93,8 @@ async def test_message_of_a_blocked_author_is_suppressed(office, phones):
 
 
 async def test_request_that_was_paid_in_the_meantime_is_suppressed(office, phones):
-    request = await request_payment(office)
-    await office.ben.put(f"/payment-requests/{request['id']}/status", {"status": "marked_paid"})
+    await request_payment(office)
+    await report_payment(office, office.ben, office.anna, 800)
     assert await phones.receive_titles(office.ben, "payment_waiting") == []
 
 

@@ -60,8 +60,9 @@ async def report_payment(office, debtor, creditor, amount_cents, **fields):
     return await debtor.post(f"{office.path}/payments", body)
 
 
-async def set_request_status(member, request, status, **fields):
-    return await member.put(f"/payment-requests/{request['id']}/status", {"status": status, **fields})
+async def set_request_status(member, request, status):
+    body = {"status": status, "amountCents": request["amountCents"]}
+    return await member.put(f"/payment-requests/{request['id']}/status", body)
 
 
 async def list_notified_amounts(services, event):
