@@ -25,7 +25,7 @@ beforeEach(async () => {
 
 test('a tab without a detail shows a placeholder', async () => {
     await pressTab('Ledger');
-    expect(visibleScreen.getByText('Pick a balance')).toBeOnTheScreen();
+    expect(visibleScreen.getByText('Details open on this side.')).toBeOnTheScreen();
 });
 
 test('the default detail shows in two columns only', async () => {

@@ -7,6 +7,7 @@ import type {TopBar} from '../definitions/TopBar';
 export interface DetailColumn {
     /** The route at the bottom of the second column, while two columns show. */
     route: Route | undefined;
+    hasPrimaryButton: boolean;
     setDefaultRoute: (route: Route | undefined) => void;
 }
 

@@ -6,6 +6,7 @@ import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {useAppSelector} from '../../hooks/useAppSelector';
 import {useHasPassed} from '../../hooks/useDeadline';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useSecondColumn} from '../../hooks/useSecondColumn';
 import {removeEntries} from '../../store/outboxSlice';
 import {selectIsOnline, selectRejectedEntries, selectUnsentEntries} from '../../store/selectors';
 import {Banner} from './Banner';
@@ -18,7 +19,7 @@ interface OutboxBannersProps {
 }
 
 /** `ConnectionBanner` for screens that write to the outbox. It also reports unsent and rejected operations. */
-export function OutboxBanners({deadline, error}: OutboxBannersProps): ReactElement {
+export function OutboxBanners({deadline, error}: OutboxBannersProps): ReactElement | null {
     const {t} = useTranslation(['outbox', 'errors']);
     const {formatTime} = useFormatters();
     const dispatch = useAppDispatch();
@@ -26,6 +27,10 @@ export function OutboxBanners({deadline, error}: OutboxBannersProps): ReactEleme
     const hasDeadlinePassed = useHasPassed(deadline);
     const unsentCount = useAppSelector(selectUnsentEntries).length;
     const rejectedEntries = useAppSelector(selectRejectedEntries);
+    // Today shows the same banners in the first column.
+    if (useSecondColumn()?.tabName === 'Today') {
+        return null;
+    }
 
     function getUnsentMessage(): string {
         if (hasDeadlinePassed) {

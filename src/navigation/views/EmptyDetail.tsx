@@ -1,30 +1,21 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 
-import {EmptyState} from '../../components/feedback/EmptyState';
+import {AppText} from '../../components/AppText';
+import {IconTile} from '../../components/IconTile';
+import {Stack} from '../../components/layout/Stack';
 import type {TabName} from '../../definitions/Route';
+import {TAB_ICONS} from '../roots';
 
-const ILLUSTRATIONS = {
-    Today: 'other',
-    Restaurants: 'noodles',
-    Ledger: 'allSettled',
-    Profile: 'signInHero',
-} as const;
-
+/** Shows beside a loading, empty or failed root screen, so it has no illustration or instruction of its own. */
 export function EmptyDetail({tabName}: {tabName: TabName}): ReactElement {
     const {t} = useTranslation('navigation');
     return (
-        <View style={styles.column}>
-            <EmptyState
-                illustration={ILLUSTRATIONS[tabName]}
-                title={t(`emptyDetail.${tabName}.title`)}
-                message={t(`emptyDetail.${tabName}.message`)}
-            />
-        </View>
+        <Stack grow padding="lg" align="center" justify="center">
+            <IconTile icon={TAB_ICONS[tabName]} />
+            <AppText color="textSecondary" align="center">
+                {t('emptyDetail')}
+            </AppText>
+        </Stack>
     );
 }
-
-const styles = StyleSheet.create({
-    column: {flex: 1, justifyContent: 'center'},
-});

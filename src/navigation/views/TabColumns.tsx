@@ -1,4 +1,4 @@
-import {type ComponentType, type ReactElement, useMemo, useState} from 'react';
+import {type ComponentType, type ReactElement, useCallback, useMemo, useState} from 'react';
 import {View} from 'react-native';
 
 import type {Route, TabName} from '../../definitions/Route';
@@ -8,6 +8,7 @@ import {createDetailCommands, useIsTwoColumn} from '../detailColumn';
 import type {StackCommands} from '../StackCommands';
 import {createEntry, type StackEntry, type UpdateEntries} from '../stackEntries';
 import {useHasBeenTrue} from '../../hooks/useHasBeenTrue';
+import {SecondColumnContext} from '../../hooks/useSecondColumn';
 import {EmptyDetail} from './EmptyDetail';
 import {ScreenHost} from './ScreenHost';
 import type {StackScreenProps} from './StackScreen';
@@ -20,6 +21,16 @@ interface TabColumnsProps {
     updateDetails: UpdateEntries;
     setTopBar: (topBar: TopBar) => void;
     DetailScreen: ComponentType<StackScreenProps>;
+}
+
+/** Returns whether any registration is active, and a function that adds one and returns its cleanup. */
+function useRegistration(): [boolean, () => () => void] {
+    const [registrationCount, setRegistrationCount] = useState(0);
+    const addRegistration = useCallback(() => {
+        setRegistrationCount(count => count + 1);
+        return () => setRegistrationCount(count => count - 1);
+    }, []);
+    return [registrationCount > 0, addRegistration];
 }
 
 /**
@@ -36,7 +47,9 @@ function Columns({tabName, details, updateDetails, DetailScreen, ...hostProps}: 
 
     const rootRoute = useMemo(() => ({name: tabName}), [tabName]);
     const route = isTwoColumn ? entries.filter(entry => entry.presentation === 'detail').at(-1)?.route : undefined;
-    const detailColumn = useMemo(() => ({route, setDefaultRoute}), [route]);
+    const [hasPrimaryButton, registerPrimaryButton] = useRegistration();
+    const detailColumn = useMemo(() => ({route, hasPrimaryButton, setDefaultRoute}), [route, hasPrimaryButton]);
+    const secondColumn = useMemo(() => ({tabName, registerPrimaryButton}), [tabName, registerPrimaryButton]);
     const hasDetails = details.length > 0;
 
     return (
@@ -56,12 +69,14 @@ function Columns({tabName, details, updateDetails, DetailScreen, ...hostProps}: 
                 const isDisplayed = entry === entries.at(-1) && (isTwoColumn || hasDetails);
                 return (
                     <View key={entry.id} style={[styles.fill, !isDisplayed && styles.hidden]}>
-                        <DetailScreen
-                            entry={entry}
-                            commands={createDetailCommands(hostProps.commands, updateDetails, entry)}
-                            isVisible={hostProps.isVisible && isDisplayed}
-                            canClose={entry.presentation === 'push' || !isTwoColumn}
-                        />
+                        <SecondColumnContext value={isTwoColumn && isDisplayed ? secondColumn : undefined}>
+                            <DetailScreen
+                                entry={entry}
+                                commands={createDetailCommands(hostProps.commands, updateDetails, entry)}
+                                isVisible={hostProps.isVisible && isDisplayed}
+                                canClose={entry.presentation === 'push' || !isTwoColumn}
+                            />
+                        </SecondColumnContext>
                     </View>
                 );
             })}

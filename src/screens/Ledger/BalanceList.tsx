@@ -46,8 +46,10 @@ export function BalanceList({ledger, query, selectedUserId}: BalanceListProps): 
             secondary={debt !== undefined}
         />
     );
+    // The creditor's profile in the second column has the same button.
+    const isCreditorSelected = debt !== undefined && debt.userId === selectedUserId;
     return (
-        <Screen scroll={false} footer={payButton ?? requestButton}>
+        <Screen scroll={false} footer={!isCreditorSelected && (payButton ?? requestButton)}>
             <ScreenList
                 data={ledger.balances}
                 keyExtractor={({userId}) => userId}

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {AppText} from '../../components/AppText';
 import {PrimaryButton} from '../../components/buttons/PrimaryButton';
+import {ConnectionBanner} from '../../components/feedback/ConnectionBanner';
 import {Screen} from '../../components/layout/Screen';
 import {hasPaymentMethod} from '../../entities/ledger';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
@@ -36,6 +37,7 @@ export function ProfileScreen(): ReactElement {
     );
     return (
         <Screen footer={hasPaymentDetails ? undefined : addButton} onRefresh={refetch}>
+            <ConnectionBanner />
             <ProfileHeader />
             {hasPaymentDetails && <PaymentDetailsCard />}
             <NotificationSettings />

@@ -27,7 +27,12 @@ function isLunchRoute(route: Route | undefined, lunch: Lunch): boolean {
 }
 
 function isStepRoute(route: Route | undefined, lunch: Lunch | undefined): boolean {
-    return (route?.name === 'Arrival' || route?.name === 'Settle') && route.params.orderId === lunch?.id;
+    if (!route || !lunch || isPoll(lunch)) {
+        return false;
+    }
+    const {name, params} = route;
+    const hasFooter = name === 'Arrival' || name === 'Settle' || (name === 'MyShare' && lunch.status === 'settled');
+    return hasFooter && params.orderId === lunch.id;
 }
 
 /**

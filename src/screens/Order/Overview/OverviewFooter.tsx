@@ -13,6 +13,8 @@ import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 import {useNavigator} from '../../../hooks/useNavigator';
 import {useOrderAction} from '../../../hooks/useOrderAction';
 import {useOrderStatus} from '../../../hooks/useOrderStatus';
+import {usePaymentAction} from '../../../hooks/usePaymentAction';
+import {useSecondColumn} from '../../../hooks/useSecondColumn';
 import {useShareText} from '../../../hooks/useShareText';
 import {useOrderCommands} from '../useOrderCommands';
 import {useOrderText} from '../useOrderText';
@@ -58,6 +60,9 @@ function NextStepButton({order}: {order: Order}): ReactElement {
     const {t} = useTranslation('order');
     const navigator = useNavigator();
     const action = useOrderAction(order);
+    const paymentAction = usePaymentAction(order);
+    // Today shows the share, and leaves its own next action to this footer.
+    const isBesideToday = useSecondColumn()?.tabName === 'Today';
     const step = getNextStep(order, useOrderStatus(order), useCurrentUser().id);
     // That step opens this screen.
     if (step === 'viewOrder') {
@@ -69,5 +74,5 @@ function NextStepButton({order}: {order: Order}): ReactElement {
             />
         );
     }
-    return <PrimaryButton {...action} />;
+    return <PrimaryButton {...(isBesideToday && paymentAction ? paymentAction : action)} />;
 }

@@ -3,8 +3,8 @@ import type {ReactElement} from 'react';
 import {PrimaryButton} from '../../../components/buttons/PrimaryButton';
 import type {Order} from '../../../definitions/api';
 import {useOrderAction} from '../../../hooks/useOrderAction';
+import {usePaymentAction} from '../../../hooks/usePaymentAction';
 import {ReportMissingButton} from './ReportMissingButton';
-import {usePaymentAction} from './usePaymentAction';
 
 export function OrderFooter({order}: {order: Order}): ReactElement {
     const orderAction = useOrderAction(order);

@@ -1,14 +1,14 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useTranslation} from 'react-i18next';
 
-import type {ButtonProps} from '../../../components/buttons/LabeledButton';
-import type {Order} from '../../../definitions/api';
-import {getBalanceCents, isPayable} from '../../../entities/ledger';
-import {useCurrentUser} from '../../../hooks/useCurrentUser';
-import {useFormatters} from '../../../hooks/useFormatters';
-import {useNavigator} from '../../../hooks/useNavigator';
-import {useUserNames} from '../../../hooks/useUserNames';
-import {api} from '../../../services/api/api';
+import type {ButtonProps} from '../components/buttons/LabeledButton';
+import type {Order} from '../definitions/api';
+import {getBalanceCents, isPayable} from '../entities/ledger';
+import {api} from '../services/api/api';
+import {useCurrentUser} from './useCurrentUser';
+import {useFormatters} from './useFormatters';
+import {useNavigator} from './useNavigator';
+import {useUserNames} from './useUserNames';
 
 /** After settlement, a member pays their net debt to the orderer, who collects. Undefined once that is done. */
 export function usePaymentAction(order: Order): ButtonProps | undefined {
