@@ -121,6 +121,18 @@ test('a failed search for groups can be repeated', async () => {
     expect(await visibleScreen.findByText(/We found no group/)).toBeOnTheScreen();
 });
 
+test('a search that fails offline adds no error to the offline banner', async () => {
+    const {server} = createJoinServer();
+    server.setRouteError('GET /groups/discoverable', 500, 'internal_error');
+    await renderApp({server});
+    await visibleScreen.findByRole('alert');
+
+    await setNetworkConnected(server, false);
+
+    expect(visibleScreen.getByText('You’re offline.')).toBeOnTheScreen();
+    expect(visibleScreen.queryByRole('alert')).toBeNull();
+});
+
 test('a user whose memberships fail to load is not asked to create a group', async () => {
     const {server} = createJoinServer();
     server.setRouteError('GET /groups', 500, 'internal_error');

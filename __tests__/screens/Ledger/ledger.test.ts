@@ -3,7 +3,7 @@ import {advanceTimers, POLL_INTERVAL_MS, setNetworkConnected} from '../../../tes
 import {buildOrder, buildOrderItem, formerGroup, jonas, mia, priya} from '../../../test/factories';
 import {buildBalance, buildPaymentRequest} from '../../../test/ledgerFactories';
 import {createLedgerServer, openLedger, setLedger} from '../../../test/ledgerServer';
-import {overlay, pressButton, pressControl, topBar, visibleScreen} from '../../../test/navigation';
+import {overlay, pressButton, pressControl, pressTopBarButton, topBar, visibleScreen} from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
 
 const BALANCES_ROUTE = 'GET /groups/:groupId/balances';
@@ -117,6 +117,28 @@ test('keeps the balances on screen offline', async () => {
 
     expect(await visibleScreen.findByText('You’re offline.')).toBeOnTheScreen();
     expect(visibleScreen.getByText('Jonas Weber')).toBeOnTheScreen();
+});
+
+describe('the history, opened offline', () => {
+    let server;
+
+    beforeEach(async () => {
+        ({server} = await openLedger([buildBalance(jonas, -600)]));
+        await setNetworkConnected(server, false);
+        await pressTopBarButton('History');
+        await visibleScreen.findByText(/This needs a connection/);
+    });
+
+    test('adds no error to the offline banner', () => {
+        expect(visibleScreen.getByText('You’re offline.')).toBeOnTheScreen();
+        expect(visibleScreen.queryByRole('alert')).toBeNull();
+    });
+
+    test('loads on reconnect', async () => {
+        await setNetworkConnected(server, true);
+
+        expect(await visibleScreen.findByText('Nothing here yet')).toBeOnTheScreen();
+    });
 });
 
 describe('a former member', () => {

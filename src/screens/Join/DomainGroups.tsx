@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {AppText} from '../../components/AppText';
 import {CompactButton} from '../../components/buttons/CompactButton';
-import {Banner} from '../../components/feedback/Banner';
+import {LoadErrorBanner} from '../../components/feedback/LoadErrorBanner';
 import {SkeletonRows} from '../../components/feedback/SkeletonRows';
 import {GroupTile} from '../../components/group/GroupTile';
 import {JoinRequestRow} from '../../components/group/JoinRequestRow';
@@ -56,7 +56,7 @@ export function DomainGroups({discoveryQuery, groups}: DomainGroupsProps): React
 }
 
 function DiscoveryStatus({currentData: groups, error, refetch}: QueryState<GroupSummary[]>): ReactElement {
-    const {t} = useTranslation(['join', 'common']);
+    const {t} = useTranslation('join');
     const {companyDomain: domain} = useCurrentUser();
     if (domain === null) {
         return <AppText color="textSecondary">{t('discovery.publicDomain')}</AppText>;
@@ -69,8 +69,7 @@ function DiscoveryStatus({currentData: groups, error, refetch}: QueryState<Group
         );
     }
     if (error) {
-        const action = {label: t('common:actions.retry'), onPress: refetch};
-        return <Banner tone="error" message={t('discovery.failed', {domain})} action={action} />;
+        return <LoadErrorBanner error={error} refetch={refetch} message={t('discovery.failed', {domain})} />;
     }
     return <SkeletonRows count={2} leading="tile" />;
 }
