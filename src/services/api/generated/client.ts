@@ -1434,9 +1434,9 @@ export type PaymentInput = {
     amountCents: number;
 };
 export type PaymentStatusInput = {
-    status: 'marked_paid' | 'withdrawn' | 'confirmed' | 'rejected';
-    /** The amount paid, or the amount that the creditor saw. Defaults to the request's amount */
-    amountCents?: number | null;
+    status: 'withdrawn' | 'confirmed' | 'rejected';
+    /** The reported amount, as the caller saw it */
+    amountCents: number;
 };
 export type DebtReductionInput = {
     clientId: string;
@@ -1474,7 +1474,6 @@ export type PreviousItem = {
     note: string | null;
 };
 export type OrderUpdate = {
-    deadline?: string | null;
     mode?: OrderMode | null;
     pickupTime?: string | null;
     deliveryFeeCents?: number | null;
