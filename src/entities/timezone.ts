@@ -1,4 +1,5 @@
 import type {TimezoneOption} from '../definitions/api';
+import {moveToFront} from './moveToFront';
 
 /** A device without a named zone reports an offset such as `GMT+01:00`, or `Etc/Unknown`, which the server refuses. */
 export function getIanaTimezone(deviceTimezone: string): string {
@@ -12,8 +13,5 @@ export function getTimezoneCity(timezone: string): string {
 
 /** Moves the options with one of `preferredIds` to the start. */
 export function sortTimezones(options: TimezoneOption[], preferredIds: string[]): TimezoneOption[] {
-    return [
-        ...options.filter(({id}) => preferredIds.includes(id)),
-        ...options.filter(({id}) => !preferredIds.includes(id)),
-    ];
+    return moveToFront(options, ({id}) => preferredIds.includes(id));
 }
