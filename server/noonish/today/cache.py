@@ -4,6 +4,7 @@ import asyncio
 import gzip
 from dataclasses import dataclass
 from datetime import date
+from importlib.metadata import version
 from uuid import UUID
 from weakref import WeakValueDictionary
 
@@ -16,6 +17,8 @@ from noonish.groups.models import Group, Membership, MembershipStatus, get_local
 from noonish.today.service import build_today
 
 MAX_CACHE_BYTES = 32 * 1024 * 1024
+# Part of the ETag, because an upgrade can change the fields of an unchanged Today.
+SERVER_VERSION = version("noonish")
 
 # Built once, because building a statement takes about as long as running this one.
 _REVISION_QUERY = (
@@ -74,4 +77,4 @@ async def _build_payload(services: Services, group_id: UUID, user_id: UUID) -> T
 
 
 def _build_etag(revision: int, local_date: date) -> str:
-    return f'"{revision}-{local_date}"'
+    return f'"{revision}-{local_date}-{SERVER_VERSION}"'

@@ -90,6 +90,12 @@ async def test_local_midnight_invalidates_the_etag(office, etag, clock):
     assert (await request_today(office, office.ben, etag)).json()["date"] == "2027-01-12"
 
 
+async def test_server_upgrade_invalidates_the_etag(office, etag, monkeypatch):
+    monkeypatch.setattr("noonish.today.cache.SERVER_VERSION", "99.0.0")
+
+    assert (await request_today(office, office.ben, etag)).status_code == 200
+
+
 async def test_groups_with_equal_etags_do_not_share_a_payload(office, etag, sign_in):
     other_office = await create_office(sign_in, "other.example")
 
