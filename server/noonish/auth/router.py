@@ -84,8 +84,14 @@ async def revoke_session(
 
 @router.post("/me/email/code", status_code=204, dependencies=[Depends(limit_requests_per_ip)])
 async def request_email_change_code(
-    services: AppServices, user: CurrentUser, background_tasks: BackgroundTasks, body: schemas.CodeRequest
+    services: AppServices,
+    session: Session,
+    user: CurrentUser,
+    background_tasks: BackgroundTasks,
+    body: schemas.CodeRequest,
 ) -> None:
+    # Returns the connection that loaded user to the pool, before the wait for the mail server.
+    await session.close()
     code = await codes.create_code(services, body.email, service.get_email_change_purpose(user.id))
     await send_code(services, background_tasks, body.email, user.locale, code)
 

@@ -32,6 +32,19 @@ async def test_previous_address_no_longer_signs_in_to_the_account(anna, sign_in)
     assert (await sign_in("anna@acme.example")).id != anna.id
 
 
+async def test_request_holds_no_connection_while_it_waits_for_the_mail_server(anna, services, mailer):
+    connection_counts = []
+
+    async def record_connection_count(_message):
+        connection_counts.append(services.database.engine.pool.checkedout())
+
+    mailer.send_message = record_connection_count
+
+    await anna.post("/me/email/code", {"email": NEW_EMAIL})
+
+    assert connection_counts == [0]
+
+
 async def test_balances_are_kept(office, sign_in):
     await office.create_settled_order(office.anna, {office.ben: 800})
 
