@@ -74,6 +74,7 @@ describe('formatAmount', () => {
     test.each([
         [165984, 'en-GB', '€1,659.84'],
         [165984, 'de', '1.659,84\u00a0€'],
+        [165984, 'fr', '1\u00a0659,84\u00a0€'],
         [-5, 'en-GB', '-€0.05'],
         [-0, 'en-GB', '€0.00'],
     ])('writes %d cents in %s as %s', (cents, locale, expectedText) => {

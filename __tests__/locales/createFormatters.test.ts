@@ -70,3 +70,13 @@ test.each([
 ])('lists %j in at most three items', (names, expectedText) => {
     expect(formatters.formatList(names, 3)).toBe(expectedText);
 });
+
+test.each([
+    ['Ana', 'Tom y Ana'],
+    ['Inés', 'Tom e Inés'],
+    ['Íñigo', 'Tom e Íñigo'],
+    ['Hilda', 'Tom e Hilda'],
+    ['Iago', 'Tom y Iago'],
+])('chooses the Spanish conjunction before %s', (name, expectedText) => {
+    expect(createFormatters(i18n.getFixedT('es'), 'es').formatList(['Tom', name])).toBe(expectedText);
+});

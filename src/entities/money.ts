@@ -73,7 +73,9 @@ const currencyFormats: Record<string, Intl.NumberFormat> = {};
 export function formatAmount(cents: number, locale: string): string {
     const format = (currencyFormats[locale] ??= new Intl.NumberFormat(locale, {style: 'currency', currency: 'EUR'}));
     // Intl prints a sign for negative zero.
-    return format.format(cents === 0 ? 0 : cents / 100);
+    const text = format.format(cents === 0 ? 0 : cents / 100);
+    // French groups digits with a narrow no-break space, which the fonts lack.
+    return text.replace(/\u202f/g, '\u00a0');
 }
 
 export function sumAmounts(records: {amountCents: number}[]): number {

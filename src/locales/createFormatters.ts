@@ -53,6 +53,8 @@ export interface Formatters {
 const WEEKDAY_FORMATS = {long: 'dddd', short: 'ddd', narrow: 'dd'};
 const MONTH_FORMATS = {long: 'MMMM YYYY', short: 'MMM'};
 const ADJACENT_DAY_KEYS = ['days.yesterday', 'days.today', 'days.tomorrow'] as const;
+/** Spanish writes "e" in place of "y" before the vowel i, unless it starts a diphthong: "Tom e Inés", "Tom y Iago". */
+const INITIAL_I_PATTERN = /^h?[ií](?![aeou])/i;
 
 /** The BCP 47 tag for dates and numbers. English uses the 24-hour clock and puts the day first. */
 export function getLocale(language: string): string {
@@ -80,9 +82,9 @@ function formatList(t: TFunction, names: string[], maxCount: number): string {
         names.length > maxCount
             ? [...names.slice(0, visibleCount), t('list.others', {count: names.length - visibleCount})]
             : names;
-    return items.length < 2
-        ? items.join('')
-        : t('list.pair', {first: items.slice(0, -1).join(', '), last: items[items.length - 1]});
+    const last = items.at(-1) ?? '';
+    const key = INITIAL_I_PATTERN.test(last) ? 'list.pairBeforeI' : 'list.pair';
+    return items.length < 2 ? last : t(key, {first: items.slice(0, -1).join(', '), last});
 }
 
 export function createFormatters(t: TFunction, language: string): Formatters {
