@@ -26,7 +26,7 @@ export function LockView(): ReactElement {
     const footer = (
         <>
             <PrimaryButton
-                icon="scan-face"
+                icon="lock-open"
                 title={t('lock.unlock')}
                 busy={status === 'prompting'}
                 onPress={() => dispatch(unlockApp())}

@@ -8,15 +8,15 @@ import {Screen} from '../../components/layout/Screen';
 import {BottomSheet} from '../../components/overlays/BottomSheet';
 import {useNavigator} from '../../hooks/useNavigator';
 
-function CrashMessage(): ReactElement {
+function CrashMessage({compact}: {compact?: boolean}): ReactElement {
     const {t} = useTranslation('navigation');
-    return <EmptyState illustration="error" title={t('crash.title')} message={t('crash.message')} />;
+    return <EmptyState compact={compact} illustration="error" title={t('crash.title')} message={t('crash.message')} />;
 }
 
 function RetryButton(): ReactElement {
     const {t} = useTranslation('navigation');
     const {resetBoundary} = useErrorBoundary();
-    return <PrimaryButton title={t('crash.retry')} onPress={resetBoundary} />;
+    return <PrimaryButton icon="refresh-cw" title={t('crash.retry')} onPress={resetBoundary} />;
 }
 
 /** Replaces a screen that threw while rendering. Its Back button and the tabs keep working. */
@@ -33,7 +33,7 @@ export function CrashSheet(): ReactElement {
     const navigator = useNavigator();
     return (
         <BottomSheet label={t('crash.title')} onClose={navigator.close} footer={<RetryButton />}>
-            <CrashMessage />
+            <CrashMessage compact />
         </BottomSheet>
     );
 }
