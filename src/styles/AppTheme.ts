@@ -6,7 +6,6 @@ import type {Typography} from './typography';
 export type ThemeName = 'light' | 'dark' | 'retro';
 
 export interface AppTheme {
-    name: ThemeName;
     /** Appearance of the parts that the system draws, such as keyboards and pickers. */
     colorScheme: 'light' | 'dark';
     statusBarStyle: 'light' | 'dark';

@@ -1,7 +1,8 @@
 import {createTheme, ThemeProvider, type CreateThemeOptions} from '@rneui/themed';
 import {useMemo, type ReactElement, type ReactNode} from 'react';
+import {useWindowDimensions} from 'react-native';
 import type {AppTheme, ThemeName} from './AppTheme';
-import {themes} from './themes';
+import {getTheme} from './themes';
 import {AppThemeContext} from './useAppTheme';
 
 interface AppThemeProviderProps {
@@ -23,7 +24,7 @@ function createElementsTheme({colors, colorScheme}: AppTheme): CreateThemeOption
 }
 
 export function AppThemeProvider({themeName, children}: AppThemeProviderProps): ReactElement {
-    const theme = themes[themeName];
+    const theme = getTheme(themeName, useWindowDimensions().fontScale);
     // RNEUI's provider re-renders without end unless its theme keeps its identity.
     const elementsTheme = useMemo(() => createElementsTheme(theme), [theme]);
     return (

@@ -59,3 +59,13 @@ export const retroTypography: Typography = {
     caption: {fontFamily: 'Jersey15-Regular', fontSize: 16, lineHeight: 16, letterSpacing: 0.2},
     tabLabel: {fontFamily: 'Jersey15-Regular', fontSize: 16, lineHeight: 14},
 };
+
+/** Enlarged, a word in Press Start 2P is wider than a button or a dialog, so the narrower Jersey 15 replaces it. */
+export const retroLargeTextTypography: Typography = {
+    ...retroTypography,
+    display: {fontFamily: 'Jersey15-Regular', fontSize: 34, lineHeight: 34},
+    title: {fontFamily: 'Jersey15-Regular', fontSize: 28, lineHeight: 28},
+    heading: {fontFamily: 'Jersey15-Regular', fontSize: 25, lineHeight: 25},
+    topBarTitle: retroTypography.bodyStrong,
+    button: retroTypography.body,
+};

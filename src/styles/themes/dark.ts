@@ -3,7 +3,6 @@ import {baseTheme} from './base';
 
 export const darkTheme: AppTheme = {
     ...baseTheme,
-    name: 'dark',
     colorScheme: 'dark',
     statusBarStyle: 'light',
     colors: {

@@ -3,7 +3,6 @@ import {baseTheme} from './base';
 
 export const lightTheme: AppTheme = {
     ...baseTheme,
-    name: 'light',
     colorScheme: 'light',
     statusBarStyle: 'dark',
     colors: {

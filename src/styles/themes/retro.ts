@@ -5,7 +5,6 @@ import {baseTheme} from './base';
 
 export const retroTheme: AppTheme = {
     ...baseTheme,
-    name: 'retro',
     colorScheme: 'light',
     statusBarStyle: 'light',
     colors: {
