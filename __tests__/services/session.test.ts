@@ -55,6 +55,15 @@ test('a server error during renewal keeps the user signed in', async () => {
     expect(selectRootName(store.getState())).toBe('main');
 });
 
+test('an empty response of a proxy keeps the user signed in', async () => {
+    const app = await startStore();
+    app.server.fetch = async () => new Response('');
+
+    const {store} = await startStore({...app, user: null});
+
+    expect(selectRootName(store.getState())).toBe('main');
+});
+
 test('a revoked refresh token signs the user out', async () => {
     const {server, store} = await startStore();
     server.clock.advanceMinutes(16);

@@ -15,7 +15,11 @@ export async function sendRequest(
     queryApi: BaseQueryApi,
 ): Promise<RequestResult> {
     const {adapters} = queryApi.extra as StoreDependencies;
-    const fetchQuery = fetchBaseQuery({baseUrl: adapters.configuration.apiUrl, timeout: REQUEST_TIMEOUT_MS});
+    const fetchQuery = fetchBaseQuery({
+        baseUrl: adapters.configuration.apiUrl,
+        timeout: REQUEST_TIMEOUT_MS,
+        validateStatus: isApiSuccess,
+    });
     const headers = accessToken ? {Authorization: `Bearer ${accessToken}`} : {};
     const {data, error, meta} = await fetchQuery({...request, headers}, queryApi, {});
 
@@ -29,6 +33,11 @@ export async function sendRequest(
         queryApi.dispatch(setClockOffset(Date.parse(serverDate) - Date.now()));
     }
     return error ? {error: convertError(error)} : {data};
+}
+
+/** A proxy without a matching route can answer 200 with an empty body. The API uses 204 for that. */
+function isApiSuccess(response: Response, body: unknown): boolean {
+    return response.ok && (body !== null || response.status === 204);
 }
 
 function convertError(error: FetchBaseQueryError): RequestError {
