@@ -1,6 +1,5 @@
-import {Button} from '@rneui/themed';
 import {useState, type ReactElement, type ReactNode} from 'react';
-import {ActivityIndicator, Animated, StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {ActivityIndicator, Animated, Pressable, StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {makeStyles} from '../../styles/makeStyles';
 import type {Radii} from '../../styles/metrics';
 import {pressedStyle} from '../../styles/motion';
@@ -52,6 +51,12 @@ export function ButtonBase(props: ButtonBaseProps): ReactElement {
     const fill = background && {...shape, backgroundColor: theme.colors[background]};
     const checkedBorder = {borderWidth: theme.borderWidths.selected, borderColor: theme.colors[foreground]};
 
+    function handlePress(): void {
+        if (!busy) {
+            onPress();
+        }
+    }
+
     return (
         <View style={[styles.root, grow && styles.grow, props.ignoresTouches && styles.ignoringTouches]}>
             {shadowOffset > 0 && <View style={[StyleSheet.absoluteFill, styles.shadow]} />}
@@ -66,39 +71,41 @@ export function ButtonBase(props: ButtonBaseProps): ReactElement {
                         ]}
                     />
                 )}
-                <Button
-                    type="clear"
+                <Pressable
                     role={checked === undefined ? 'button' : 'checkbox'}
                     aria-label={label}
                     aria-checked={checked}
                     aria-busy={busy}
                     disabled={disabled}
-                    onPress={busy ? undefined : () => onPress()}
+                    onPress={handlePress}
                     onPressIn={() => setIsPressed(true)}
                     onPressOut={() => setIsPressed(false)}
-                    android_ripple={null}
-                    style={[shape, isPressed && variant !== 'solid' && pressedStyle]}
-                    containerStyle={styles.container}
-                    buttonStyle={styles.button}>
-                    <View style={[styles.content, contentStyle, busy && styles.hidden]}>{children}</View>
-                    {busy && (
-                        <ActivityIndicator
-                            aria-hidden
-                            color={theme.colors[foreground]}
-                            style={StyleSheet.absoluteFill}
-                        />
-                    )}
-                </Button>
+                    style={[styles.content, contentStyle, shape, isPressed && variant !== 'solid' && pressedStyle]}>
+                    {busy ? <BusyContent color={theme.colors[foreground]}>{children}</BusyContent> : children}
+                </Pressable>
             </Animated.View>
         </View>
     );
 }
 
+/** A spinner above the invisible `children`, which keep the button's size. */
+function BusyContent({color, children}: {color: string; children: ReactNode}): ReactElement {
+    const styles = useStyles();
+    return (
+        <>
+            <View style={[styles.content, styles.hidden]}>{children}</View>
+            <ActivityIndicator aria-hidden color={color} style={StyleSheet.absoluteFill} />
+        </>
+    );
+}
+
 function usePressStyle(isPressed: boolean, shadowOffset: number): Animated.WithAnimatedValue<ViewStyle> {
     const progress = useTransitionValue(isPressed ? 1 : 0, 'press');
-    const offset = progress.interpolate({inputRange: [0, 1], outputRange: [0, shadowOffset]});
-    const scale = progress.interpolate({inputRange: [0, 1], outputRange: [1, shadowOffset > 0 ? 1 : PRESSED_SCALE]});
-    return {transform: [{translateX: offset}, {translateY: offset}, {scale}]};
+    if (shadowOffset > 0) {
+        const offset = progress.interpolate({inputRange: [0, 1], outputRange: [0, shadowOffset]});
+        return {transform: [{translateX: offset}, {translateY: offset}]};
+    }
+    return {transform: [{scale: progress.interpolate({inputRange: [0, 1], outputRange: [1, PRESSED_SCALE]})}]};
 }
 
 const useStyles = makeStyles(({borderWidths, hardShadowOffset, colors, sizes, spacing}) => ({
@@ -110,16 +117,6 @@ const useStyles = makeStyles(({borderWidths, hardShadowOffset, colors, sizes, sp
         transform: [{translateX: hardShadowOffset}, {translateY: hardShadowOffset}],
     },
     border: {borderWidth: borderWidths.button, borderColor: colors.border},
-    // RNEUI clips by default, which would hide the keyboard focus ring.
-    container: {overflow: 'visible'},
-    button: {padding: 0, paddingHorizontal: 0},
-    content: {
-        flexGrow: 1,
-        flexShrink: 1,
-        flexDirection: 'row',
-        alignItems: 'center',
-        justifyContent: 'center',
-        gap: spacing.sm,
-    },
-    hidden: {opacity: 0},
+    content: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm},
+    hidden: {flexGrow: 1, flexShrink: 1, opacity: 0},
 }));

@@ -13,12 +13,14 @@ interface CardRowProps {
 export function CardRow({isFirst, isLast, children}: CardRowProps): ReactElement {
     const {hardShadowOffset} = useAppTheme();
     const styles = useStyles();
+    const row = <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>{children}</View>;
+    if (hardShadowOffset === 0) {
+        return row;
+    }
     return (
         <View>
-            {hardShadowOffset > 0 && (
-                <View style={[styles.shadow, isFirst && styles.firstShadow, isLast && styles.lastShadow]} />
-            )}
-            <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>{children}</View>
+            <View style={[styles.shadow, isFirst && styles.firstShadow, isLast && styles.lastShadow]} />
+            {row}
         </View>
     );
 }

@@ -1,8 +1,10 @@
 import {Divider as ElementsDivider} from '@rneui/themed';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useAppTheme} from '../../styles/useAppTheme';
 
-export function Divider(): ReactElement {
+function DividerContent(): ReactElement {
     const {borderWidths, colors} = useAppTheme();
     return <ElementsDivider width={borderWidths.divider} color={colors.border} />;
 }
+
+export const Divider = memo(DividerContent);

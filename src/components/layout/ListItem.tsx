@@ -1,11 +1,11 @@
-import {ListItem as ElementsListItem} from '@rneui/themed';
+import {ListItem as ElementsListItem} from '@rneui/base';
 import type {ReactElement, ReactNode} from 'react';
-import {useWindowDimensions, View, type ViewProps} from 'react-native';
+import {useWindowDimensions, View, type PressableProps, type ViewProps} from 'react-native';
 import type {ColorName, Tone} from '../../styles/colors';
 import {makeStyles} from '../../styles/makeStyles';
+import {pressedStyle} from '../../styles/motion';
 import {useSoftBackground} from '../../styles/useSoftBackground';
 import {AppText} from '../AppText';
-import {Touchable} from '../buttons/Touchable';
 import {Icon, type IconName} from '../Icon';
 import {Row} from './Row';
 import {SecondaryContent} from './SecondaryContent';
@@ -37,49 +37,38 @@ export interface ListItemProps extends Pick<ViewProps, 'role' | 'aria-checked'> 
 }
 
 export function ListItem(props: ListItemProps): ReactElement {
-    const {action, tone, label, role, onPress, disabled} = props;
+    const {titleColor, icon, leading, action, tone, label, role = 'button', onPress, disabled} = props;
+    const {chevron = Boolean(onPress) && !action} = props;
     const styles = useStyles();
     const background = useSoftBackground(tone);
-    const content = <ListItemContent {...props} />;
+    const pressableProps: PressableProps | undefined = onPress && {
+        role,
+        'aria-label': label,
+        'aria-checked': props['aria-checked'],
+        disabled,
+        onPress: () => onPress(),
+        style: ({pressed}) => [styles.main, pressed && pressedStyle],
+    };
     return (
         <View style={[styles.row, background]}>
-            {onPress ? (
-                <Touchable
-                    role={role}
-                    aria-label={label}
-                    aria-checked={props['aria-checked']}
-
-                    disabled={disabled}
-                    onPress={() => onPress()}
-
-                    style={styles.main}>
-                    {content}
-                </Touchable>
-            ) : (
-                <View style={styles.main}>{content}</View>
-            )}
+            <ElementsListItem
+                style={styles.main}
+                {...pressableProps}
+                containerStyle={[styles.container, Boolean(action) && styles.beforeAction]}>
+                {/* RNEUI adds a spacer view after each direct child, so the fragment and `gap` save views. */}
+                <>
+                    {icon && <Icon name={icon} color={titleColor ?? 'textSecondary'} />}
+                    {leading}
+                    <ListItemText {...props} />
+                    {chevron && (
+                        <View style={styles.chevron}>
+                            <Icon name="chevron-right" color="textSecondary" />
+                        </View>
+                    )}
+                </>
+            </ElementsListItem>
             {action ? <Row style={styles.action}>{action}</Row> : null}
         </View>
-    );
-}
-
-function ListItemContent(props: ListItemProps): ReactElement {
-    const {titleColor, icon, leading, action} = props;
-    const {chevron = Boolean(props.onPress) && !action} = props;
-    const styles = useStyles();
-    return (
-        <ElementsListItem containerStyle={[styles.container, Boolean(action) && styles.beforeAction]}>
-            <Row grow gap="md">
-                {icon && <Icon name={icon} color={titleColor ?? 'textSecondary'} />}
-                {leading}
-                <ListItemText {...props} />
-                {chevron && (
-                    <View style={styles.chevron}>
-                        <Icon name="chevron-right" color="textSecondary" />
-                    </View>
-                )}
-            </Row>
-        </ElementsListItem>
     );
 }
 
@@ -124,6 +113,7 @@ const useStyles = makeStyles(({borderWidths, sizes, spacing}) => ({
     // A card clips its rows, so the keyboard focus ring is drawn inside.
     main: {flex: 1, outlineOffset: -borderWidths.selected},
     container: {
+        gap: spacing.md,
         minHeight: sizes.listItem,
         paddingVertical: spacing.sm,
         paddingLeft: spacing.cardPadding,
