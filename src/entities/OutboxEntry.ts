@@ -24,6 +24,11 @@ export interface OutboxEntry {
 
 export type EntryWithStatus<Status extends Delivery['status']> = OutboxEntry & {delivery: {status: Status}};
 
+/** Compares the entries' operations and ignores their delivery. */
+export function haveSameOperations(first: OutboxEntry[], second: OutboxEntry[]): boolean {
+    return first.length === second.length && first.every(({op}, index) => op === second[index]?.op);
+}
+
 export function filterByStatus<Status extends Delivery['status']>(
     entries: OutboxEntry[],
     status: Status,

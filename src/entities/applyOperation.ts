@@ -25,8 +25,9 @@ export function applyOperation(today: Today, userOperation: UserOperation): Toda
     });
 }
 
+/** Returns `ids` itself if it lacks `excludedId`, so that unchanged parts of Today keep their identity. */
 function excludeId(ids: string[], excludedId: string): string[] {
-    return ids.filter(id => id !== excludedId);
+    return ids.includes(excludedId) ? ids.filter(id => id !== excludedId) : ids;
 }
 
 function includeId(ids: string[], includedId: string): string[] {

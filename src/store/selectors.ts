@@ -1,8 +1,8 @@
 import {createSelector} from '@reduxjs/toolkit';
 
-import type {GroupSummary, Today, User} from '../definitions/api';
+import type {GroupSummary, Order, Today, User} from '../definitions/api';
 import {applyOperation} from '../entities/applyOperation';
-import {filterByStatus} from '../entities/OutboxEntry';
+import {filterByStatus, haveSameOperations} from '../entities/OutboxEntry';
 import type {RootState} from './types';
 
 export function selectIsRehydrated({session, settings, snapshot, outbox, notifications}: RootState): boolean {
@@ -89,12 +89,19 @@ export function selectServerToday(state: RootState): Today | undefined {
     return groupId ? state.snapshot.todayByGroupId[groupId] : undefined;
 }
 
+/** Keeps its identity when only an entry's delivery changes, so that a response does not render Today again. */
+const selectAppliedEntries = createSelector(
+    [selectOwnEntries],
+    entries => entries.filter(({delivery}) => delivery.status !== 'rejected'),
+    {memoizeOptions: {resultEqualityCheck: haveSameOperations}},
+);
+
 /** The current group's Today with the outbox's operations applied. */
 export const selectToday = createSelector(
-    [selectServerToday, selectOwnEntries],
-    (today, entries) =>
-        today &&
-        entries
-            .filter(({op, delivery}) => op.groupId === today.groupId && delivery.status !== 'rejected')
-            .reduce(applyOperation, today),
+    [selectServerToday, selectAppliedEntries],
+    (today, entries) => today && entries.filter(({op}) => op.groupId === today.groupId).reduce(applyOperation, today),
 );
+
+export function selectTodayOrder(state: RootState, orderId: string | undefined): Order | undefined {
+    return selectToday(state)?.orders.find(({id}) => id === orderId);
+}

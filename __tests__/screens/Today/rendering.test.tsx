@@ -2,8 +2,9 @@ import {Profiler} from 'react';
 
 import {todayScreens} from '../../../src/navigation/registry/today';
 import {TodayScreen} from '../../../src/screens/Today/TodayScreen';
-import {buildOrder, buildOrderItem, buildPoll, buildShare} from '../../../test/factories';
-import {advanceSeconds, renderToday} from '../../../test/renderToday';
+import {buildOrder, buildOrderItem, buildPoll, buildPollOption, buildShare} from '../../../test/factories';
+import {pressControl} from '../../../test/navigation';
+import {advanceSeconds, renderToday, saladBar, sushiBar} from '../../../test/renderToday';
 
 const TODAY_ROUTE = 'GET /groups/:groupId/today';
 const DEADLINE = '2027-01-12T10:30:20Z';
@@ -69,4 +70,15 @@ describe.each(STATES)('with %s', (_state, fields, countdownCaption) => {
         expect(onScreenRender).toHaveBeenCalledTimes(1);
         expect(mockOnTextRender.mock.calls.flat()).toEqual(['30 min', countdownCaption]);
     });
+});
+
+test('a vote does not render the other options', async () => {
+    const options = [sushiBar, saladBar].map(restaurant => buildPollOption({restaurant}));
+    const server = await renderProfiledToday({poll: buildPoll({options})});
+
+    await pressControl('checkbox', /Sushi Kaito/);
+    await advanceSeconds(server, 1);
+
+    expect(mockOnTextRender).toHaveBeenCalledWith(sushiBar.name);
+    expect(mockOnTextRender).not.toHaveBeenCalledWith(saladBar.name);
 });

@@ -1,41 +1,43 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {Order, Today} from '../../definitions/api';
 import {hasOptedOut} from '../../entities/orderMember';
 import {useAppDispatch} from '../../hooks/useAppDispatch';
+import {useAppSelector} from '../../hooks/useAppSelector';
+import {useCurrentGroup} from '../../hooks/useCurrentGroup';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useIsUnsent} from '../../hooks/useIsUnsent';
 import {useNavigator} from '../../hooks/useNavigator';
-import {setOptOut} from '../../services/outbox/operations';
-import {listUndoOperations} from '../../services/outbox/optOutUndo';
+import {setOptOutWithUndo} from '../../services/outbox/optOutUndo';
+import {selectToday, selectTodayOrder} from '../../store/selectors';
 import {ToggleRow} from '../controls/ToggleRow';
 import {UnsentLabel} from '../feedback/UnsentLabel';
 import {ListCard} from '../layout/ListCard';
 
 interface OptOutRowProps {
-    today: Today;
     /** Limits the opt-out to this collecting order. Without it, it covers the poll and all collecting orders. */
-    order?: Order;
+    orderId?: string;
 }
 
-export function OptOutRow({today, order}: OptOutRowProps): ReactElement {
+function OptOutRowContent({orderId}: OptOutRowProps): ReactElement {
     const {t} = useTranslation(['today', 'common']);
     const dispatch = useAppDispatch();
     const navigator = useNavigator();
     const {id: userId} = useCurrentUser();
-    const {groupId, date} = today;
-    const isOptedOut = hasOptedOut(today, userId, order);
+    const {id: groupId} = useCurrentGroup();
+    const isOptedOut = useAppSelector(state => {
+        const today = selectToday(state);
+        return today !== undefined && hasOptedOut(today, userId, selectTodayOrder(state, orderId));
+    });
     const isUnsent = useIsUnsent(
-        ({op}) => op.type === 'set_opt_out' && op.groupId === groupId && op.orderId === order?.id,
+        ({op}) => op.type === 'set_opt_out' && op.groupId === groupId && op.orderId === orderId,
     );
 
     function changeOptOut(optedOut: boolean): void {
-        const undoOperations = optedOut ? listUndoOperations(today, userId, order) : [];
-        dispatch(setOptOut({groupId, date, orderId: order?.id, optedOut}));
+        const undoOperations = dispatch(setOptOutWithUndo(optedOut, orderId));
         if (undoOperations.length > 0) {
             navigator.showSnackbar({
-                message: t(order ? 'optOut.removedFromOrder' : 'optOut.removedFromDay'),
+                message: t(orderId ? 'optOut.removedFromOrder' : 'optOut.removedFromDay'),
                 // Each of these operations also ends the opt-out.
                 action: {
                     label: t('common:actions.undo'),
@@ -50,7 +52,7 @@ export function OptOutRow({today, order}: OptOutRowProps): ReactElement {
             <ToggleRow
                 type="switch"
                 icon="utensils-crossed"
-                title={t(order ? 'optOut.order' : 'optOut.day')}
+                title={t(orderId ? 'optOut.order' : 'optOut.day')}
                 subtitle={isUnsent ? <UnsentLabel /> : isOptedOut && t('optOut.active')}
                 checked={isOptedOut}
                 onChange={changeOptOut}
@@ -58,3 +60,5 @@ export function OptOutRow({today, order}: OptOutRowProps): ReactElement {
         </ListCard>
     );
 }
+
+export const OptOutRow = memo(OptOutRowContent);

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 
+import type {PollOption, UserSummary} from '../../definitions/api';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useUserNames} from '../../hooks/useUserNames';
-import type {PollOptionProps} from './PollProps';
 
-export function useVolunteerText({today, option: {volunteerId}}: PollOptionProps): string {
+export function useVolunteerText({volunteerId}: PollOption, members: UserSummary[]): string {
     const {t} = useTranslation('poll');
-    const {getName} = useUserNames(today.members);
+    const {getName} = useUserNames(members);
     const userId = useCurrentUser().id;
     if (volunteerId === null) {
         return t('volunteer.none');

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import type {PressableProps} from 'react-native';
 
+import type {PollOption} from '../../definitions/api';
 import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useIsUnsent} from '../../hooks/useIsUnsent';
 import {addVote, removeVote} from '../../services/outbox/operations';
-import type {PollOptionProps} from './PollProps';
 
 interface Vote {
     hasVoted: boolean;
@@ -15,7 +15,7 @@ interface Vote {
 }
 
 /** The current user's vote for `option`. `description` ends the toggle's accessible name. */
-export function useVote({today, option}: PollOptionProps, description: string): Vote {
+export function useVote(groupId: string, option: PollOption, description: string): Vote {
     const {t} = useTranslation('poll');
     const dispatch = useAppDispatch();
     const hasVoted = option.voterIds.includes(useCurrentUser().id);
@@ -33,7 +33,7 @@ export function useVote({today, option}: PollOptionProps, description: string): 
                 description,
             }),
             'aria-checked': hasVoted,
-            onPress: () => dispatch(toggleVote(today.groupId, option.id)),
+            onPress: () => dispatch(toggleVote(groupId, option.id)),
         },
     };
 }

@@ -59,7 +59,7 @@ export function ClosedPoll({today, poll, query}: PollProps & {query: QueryState<
 function ResultCard({today, poll, option}: PollOptionProps): ReactElement {
     const {t} = useTranslation(['poll', 'order']);
     const navigator = useNavigator();
-    const voters = useVoters({today, poll, option});
+    const voters = useVoters(option, today.members, poll.status);
     const order = findOptionOrder(today, poll, option);
     const count = option.voterIds.length;
     const countBadge = (

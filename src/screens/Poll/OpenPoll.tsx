@@ -76,7 +76,7 @@ function VotingContent({today, poll}: PollProps): ReactElement {
             ) : (
                 <EmptyState illustration="noRestaurants" title={t('empty.title')} message={t('empty.message')} />
             )}
-            <OptOutRow today={today} />
+            <OptOutRow />
             {poll.options.length > 0 && <NonVotersCard today={today} poll={poll} />}
         </>
     );

@@ -27,12 +27,12 @@ import {VoteShare} from './VoteShare';
 const MIN_LABEL_WIDTH = 120;
 
 export function PollOptionCard(props: PollOptionProps): ReactElement {
-    const {poll, option} = props;
+    const {today, poll, option} = props;
     const {t} = useTranslation('poll');
     const time = useFormatters().formatTime(poll.deadline);
     const styles = useStyles();
-    const voters = useVoters(props);
-    const {hasVoted, isUnsent, toggleProps} = useVote(props, voters.text);
+    const voters = useVoters(option, today.members, poll.status);
+    const {hasVoted, isUnsent, toggleProps} = useVote(today.groupId, option, voters.text);
     const isVolunteer = option.volunteerId === useCurrentUser().id;
     const mark = <SelectionMark shape={poll.voteMode === 'single' ? 'radio' : 'checkbox'} checked={hasVoted} />;
     return (
@@ -57,7 +57,7 @@ export function PollOptionCard(props: PollOptionProps): ReactElement {
 
 function VolunteerStatusRow(props: PollOptionProps): ReactElement {
     const {volunteerId, voterIds} = props.option;
-    const text = useVolunteerText(props);
+    const text = useVolunteerText(props.option, props.today.members);
     if (volunteerId === null && voterIds.length === 0) {
         return (
             <DetailRow trailing={<VolunteerButton {...props} />}>

@@ -1,12 +1,13 @@
-import type {Order, Today} from '../../definitions/api';
+import type {Today} from '../../definitions/api';
 import {findOpenPoll, listCollectingOrders} from '../../entities/today';
+import {selectToday, selectUserId} from '../../store/selectors';
 import type {AppThunk} from '../../store/types';
-import {addVote, restoreItem, restoreVolunteer} from './operations';
+import {addVote, restoreItem, restoreVolunteer, setOptOut} from './operations';
 
-/** The operations that restore what an opt-out removes from `today`: of `order`, or of the whole date without it. */
-export function listUndoOperations(today: Today, userId: string, order?: Order): AppThunk[] {
-    const options = order ? [] : (findOpenPoll(today)?.options ?? []);
-    const orders = order ? [order] : listCollectingOrders(today);
+/** The operations that restore what an opt-out removes from `today`: of `orderId`, or of the whole date without it. */
+function listUndoOperations(today: Today, userId: string, orderId?: string): AppThunk[] {
+    const options = orderId ? [] : (findOpenPoll(today)?.options ?? []);
+    const orders = listCollectingOrders(today).filter(({id}) => !orderId || id === orderId);
     return [
         ...options.filter(({voterIds}) => voterIds.includes(userId)).map(({id}) => addVote(today.groupId, id)),
         ...options.filter(({volunteerId}) => volunteerId === userId).map(({id}) => restoreVolunteer(today.groupId, id)),
@@ -14,4 +15,18 @@ export function listUndoOperations(today: Today, userId: string, order?: Order):
             items.filter(item => item.userId === userId).map(item => restoreItem({id, groupId}, item)),
         ),
     ];
+}
+
+/** Sets the opt-out for `orderId`, or for Today's date, and returns the operations that restore what it removes. */
+export function setOptOutWithUndo(optedOut: boolean, orderId?: string): AppThunk<AppThunk[]> {
+    return (dispatch, getState) => {
+        const state = getState();
+        const today = selectToday(state);
+        const userId = selectUserId(state);
+        if (!today || !userId) {
+            return [];
+        }
+        dispatch(setOptOut({groupId: today.groupId, date: today.date, orderId, optedOut}));
+        return optedOut ? listUndoOperations(today, userId, orderId) : [];
+    };
 }

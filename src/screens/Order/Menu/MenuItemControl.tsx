@@ -12,7 +12,7 @@ import {useAppSelector} from '../../../hooks/useAppSelector';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {limits} from '../../../services/api/generated/limits';
 import {addItem, type OrderReference, updateItem} from '../../../services/outbox/operations';
-import {selectToday} from '../../../store/selectors';
+import {selectTodayOrder} from '../../../store/selectors';
 import {useRemoveOwnItem} from '../Items/useRemoveOwnItem';
 
 interface MenuItemControlProps {
@@ -26,25 +26,54 @@ interface MenuItemControlProps {
 function useOwnItems(orderId: string, menuItemId: string): OrderItem[] {
     const userId = useCurrentUser().id;
     return useAppSelector(state => {
-        const order = selectToday(state)?.orders.find(({id}) => id === orderId);
+        const order = selectTodayOrder(state, orderId);
         return order ? listUserItems(order, userId).filter(item => item.menuItemId === menuItemId) : [];
     }, shallowEqual);
 }
 
 /** Adds a dish in one tap, and then changes the quantity of the item that was added last. */
-export function MenuItemControl({order, menuItem, onItemCountChange}: MenuItemControlProps): ReactElement {
+export function MenuItemControl(props: MenuItemControlProps): ReactElement {
+    const items = useOwnItems(props.order.id, props.menuItem.id);
+    const lastItem = items.at(-1);
+    return lastItem ? (
+        <ItemStepper {...props} item={lastItem} unitCount={countUnits(items)} />
+    ) : (
+        <AddButton {...props} />
+    );
+}
+
+function AddButton({order, menuItem, onItemCountChange}: MenuItemControlProps): ReactElement {
     const {t} = useTranslation('order');
     const dispatch = useAppDispatch();
-    const removeOwnItem = useRemoveOwnItem(order);
-    const items = useOwnItems(order.id, menuItem.id);
-    const lastItem = items.at(-1);
 
     function addMenuItem(): void {
         onItemCountChange();
         dispatch(addItem(order, buildMenuItemDraft(menuItem)));
     }
 
-    function setQuantity(item: OrderItem, quantity: number): void {
+    return (
+        <IconButton
+            icon="plus"
+            variant="soft"
+            tone="accent"
+            label={t('menu.add', {dish: menuItem.name})}
+            onPress={addMenuItem}
+        />
+    );
+}
+
+interface ItemStepperProps extends MenuItemControlProps {
+    item: OrderItem;
+    /** The total quantity of the user's items of `menuItem`, including `item`. */
+    unitCount: number;
+}
+
+function ItemStepper({order, menuItem, item, unitCount, onItemCountChange}: ItemStepperProps): ReactElement {
+    const dispatch = useAppDispatch();
+    const removeOwnItem = useRemoveOwnItem(order);
+    const otherCount = unitCount - item.quantity;
+
+    function setQuantity(quantity: number): void {
         if (quantity > 0) {
             dispatch(updateItem(order, {...item, quantity}));
         } else {
@@ -53,25 +82,13 @@ export function MenuItemControl({order, menuItem, onItemCountChange}: MenuItemCo
         }
     }
 
-    if (!lastItem) {
-        return (
-            <IconButton
-                icon="plus"
-                variant="soft"
-                tone="accent"
-                label={t('menu.add', {dish: menuItem.name})}
-                onPress={addMenuItem}
-            />
-        );
-    }
-    const otherCount = countUnits(items) - lastItem.quantity;
     return (
         <QuantityStepper
             label={menuItem.name}
-            value={countUnits(items)}
+            value={unitCount}
             min={0}
             max={otherCount + limits.quantity}
-            onChange={count => setQuantity(lastItem, count - otherCount)}
+            onChange={count => setQuantity(count - otherCount)}
         />
     );
 }

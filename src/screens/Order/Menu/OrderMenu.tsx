@@ -6,10 +6,8 @@ import {PreviousItemsCard} from '../../../components/order/PreviousItemsCard';
 import type {MenuItem, Order} from '../../../definitions/api';
 import type {DishChoice} from '../../../definitions/screenParams/order';
 import {listUserItems} from '../../../entities/order';
-import {useAppSelector} from '../../../hooks/useAppSelector';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useNavigator} from '../../../hooks/useNavigator';
-import {selectToday} from '../../../store/selectors';
 import {MenuItemControl} from './MenuItemControl';
 import {MenuList} from './MenuList';
 import {OwnItems} from './OwnItems';
@@ -23,10 +21,9 @@ interface OrderMenuProps {
 /** Where a member chooses their own dishes while the order is collecting. */
 export function OrderMenu({order, notices, onRefresh}: OrderMenuProps): ReactElement {
     const navigator = useNavigator();
-    const today = useAppSelector(selectToday);
     const ownItems = listUserItems(order, useCurrentUser().id);
     const hasItems = ownItems.length > 0;
-    const optOutRow = today && <OptOutRow today={today} order={order} />;
+    const optOutRow = <OptOutRow orderId={order.id} />;
     const {id: orderId, groupId} = order;
     // Both keep their identity when the order changes, so that adding an item renders only its own row's control.
     const renderAction = useCallback(

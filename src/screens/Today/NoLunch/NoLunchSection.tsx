@@ -30,7 +30,7 @@ export function NoLunchSection({today}: {today: Today}): ReactElement {
                     title={t(`empty.upcoming.${getOccurrenceKind(upcomingOccurrence)}`, {time: formatTime(opensAt)})}
                     message={t('empty.upcoming.message', {time: formatTime(deadline)})}
                 />
-                <OptOutRow today={today} />
+                <OptOutRow />
             </>
         );
     }

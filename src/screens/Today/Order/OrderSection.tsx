@@ -48,7 +48,7 @@ export function OrderSection({today, order, isInDetailColumn}: OrderSectionProps
             )}
             {hasItems && !isCancelled && !isBesideMenu && <OwnItemsCard order={order} />}
             {status === 'delivered' && <ArrivalCard order={order} />}
-            {status === 'collecting' && <OptOutRow today={today} />}
+            {status === 'collecting' && <OptOutRow />}
             {isOptedOut && order.ordererId === userId && isUnplaced(status) && (
                 <Banner
                     tone="warning"

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {AppText} from '../../../components/AppText';
@@ -10,27 +10,34 @@ import {Icon} from '../../../components/Icon';
 import {CuisineTile} from '../../../components/illustrations/CuisineTile';
 import {Row} from '../../../components/layout/Row';
 import {Stack} from '../../../components/layout/Stack';
-import type {PollOptionProps} from '../../../components/poll/PollProps';
 import {useVolunteerText} from '../../../components/poll/useVolunteerText';
 import {useVote} from '../../../components/poll/useVote';
 import {useVoters} from '../../../components/poll/useVoters';
+import type {Poll, PollOption, UserSummary} from '../../../definitions/api';
 import {needsVolunteer} from '../../../entities/poll';
 import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 import {getTileStyle} from '../../../styles/getTileStyle';
 import {makeStyles} from '../../../styles/makeStyles';
 import {useAppTheme} from '../../../styles/useAppTheme';
 
+/** Without `today` and `poll`, which change with every vote, so that a vote renders only the rows that it changes. */
+interface PollOptionRowProps {
+    groupId: string;
+    members: UserSummary[];
+    voteMode: Poll['voteMode'];
+    option: PollOption;
+}
+
 /** The whole row adds or removes the vote. */
-export function PollOptionRow(props: PollOptionProps): ReactElement {
-    const {poll, option} = props;
+function PollOptionRowContent({groupId, members, voteMode, option}: PollOptionRowProps): ReactElement {
     const {t} = useTranslation('poll');
     const styles = useStyles();
     const isNarrow = useIsNarrowLayout();
     // The retro heading font fits only 11 characters beside the tile and the button.
     const nameVariant = useAppTheme().isPixelated ? 'bodyStrong' : 'heading';
-    const {users: voters} = useVoters(props);
-    const volunteerText = useVolunteerText(props);
-    const {hasVoted, isUnsent, toggleProps} = useVote(props, volunteerText);
+    const {users: voters} = useVoters(option, members, 'open');
+    const volunteerText = useVolunteerText(option, members);
+    const {hasVoted, isUnsent, toggleProps} = useVote(groupId, option, volunteerText);
     const hasWarning = needsVolunteer(option);
     return (
         <Touchable {...toggleProps} style={styles.toggle}>
@@ -54,7 +61,7 @@ export function PollOptionRow(props: PollOptionProps): ReactElement {
                     {isUnsent && <UnsentLabel />}
                 </Stack>
                 {isNarrow ? (
-                    <SelectionMark shape={poll.voteMode === 'single' ? 'radio' : 'checkbox'} checked={hasVoted} />
+                    <SelectionMark shape={voteMode === 'single' ? 'radio' : 'checkbox'} checked={hasVoted} />
                 ) : (
                     <VoteLabel hasVoted={hasVoted} />
                 )}
@@ -62,6 +69,8 @@ export function PollOptionRow(props: PollOptionProps): ReactElement {
         </Touchable>
     );
 }
+
+export const PollOptionRow = memo(PollOptionRowContent);
 
 function VoteLabel({hasVoted}: {hasVoted: boolean}): ReactElement {
     const {t} = useTranslation('poll');

@@ -43,7 +43,13 @@ export function PollSection({today, poll}: PollProps): ReactElement {
                     />
                 )}
                 {poll.options.map(option => (
-                    <PollOptionRow key={option.id} today={today} poll={poll} option={option} />
+                    <PollOptionRow
+                        key={option.id}
+                        groupId={today.groupId}
+                        members={today.members}
+                        voteMode={poll.voteMode}
+                        option={option}
+                    />
                 ))}
                 <ListItem
                     title={t('poll.open')}
@@ -53,7 +59,7 @@ export function PollSection({today, poll}: PollProps): ReactElement {
                 />
             </ListCard>
             {!isEmpty && <ParticipationCard today={today} poll={poll} />}
-            <OptOutRow today={today} />
+            <OptOutRow />
         </>
     );
 }
