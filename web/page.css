@@ -11,6 +11,11 @@ body,
     -webkit-font-smoothing: antialiased;
 }
 
+/* A double click would select the control's label. */
+:is([role='button'], [role='tab'], [role='radio'], [role='checkbox'], [role='switch']) {
+    user-select: none;
+}
+
 .layer {
     position: absolute;
     inset: 0;
