@@ -38,7 +38,8 @@ test('a card shows the cuisine, menu size, rating and minimum order', async () =
     await openList();
 
     expect(await visibleScreen.findByText('Pizza · 2 dishes')).toBeOnTheScreen();
-    expect(visibleScreen.getByText('4.3 (4) · Min. €20.00')).toBeOnTheScreen();
+    expect(visibleScreen.getByText('4.3 (4)')).toBeOnTheScreen();
+    expect(visibleScreen.getByText('Min. €20.00')).toBeOnTheScreen();
 });
 
 test.each(['taqueria', 'Tacos'])('the search for %s finds only the taquería', async searchText => {

@@ -29,7 +29,7 @@ export function BottomActionBar({footer, footerHint, footerError}: FooterProps):
         return <View style={safeArea} />;
     }
     return (
-        <View style={[hasTabBar ? styles.aboveTabs : styles.bar, safeArea]}>
+        <View style={[styles.bar, hasTabBar && styles.aboveTabs, safeArea]}>
             <Stack gap="sm" style={[contentStyles.column, contentStyles.padding]}>
                 {footerError ? (
                     <AppText role="alert" variant="label" color="error" align="center">

@@ -1,8 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import type {RestaurantListItem} from '../../definitions/api';
 import {useFormatters} from '../../hooks/useFormatters';
+import {makeStyles} from '../../styles/makeStyles';
 import {Row} from '../layout/Row';
 import {SecondaryContent} from '../layout/SecondaryContent';
 import {Stack} from '../layout/Stack';
@@ -14,6 +16,7 @@ const STAR_SIZE = 14;
 export function RestaurantFacts({restaurant}: {restaurant: RestaurantListItem}): ReactElement {
     const {t} = useTranslation('restaurants');
     const {formatAmount, formatDecimal} = useFormatters();
+    const styles = useStyles();
     const {cuisine, menuItemCount, averageRating, ratingCount, minOrderCents} = restaurant;
     const menuSize = menuItemCount > 0 ? t('summary.dishCount', {count: menuItemCount}) : t('summary.noMenu');
     const minimum =
@@ -25,14 +28,21 @@ export function RestaurantFacts({restaurant}: {restaurant: RestaurantListItem}):
             {average === null ? (
                 <SecondaryContent>{minimum}</SecondaryContent>
             ) : (
-                <Row
-                    gap="xs"
+                <View
+                    style={styles.ratingLine}
                     role="img"
                     aria-label={`${t('summary.rating', {average, count: ratingCount})}, ${minimum}`}>
-                    <StarIcon filled size={STAR_SIZE} color="textSecondary" />
-                    <SecondaryContent>{`${average} (${ratingCount}) · ${minimum}`}</SecondaryContent>
-                </Row>
+                    <Row gap="xs">
+                        <StarIcon filled size={STAR_SIZE} color="textSecondary" />
+                        <SecondaryContent>{`${average} (${ratingCount})`}</SecondaryContent>
+                    </Row>
+                    <SecondaryContent>{minimum}</SecondaryContent>
+                </View>
             )}
         </Stack>
     );
 }
+
+const useStyles = makeStyles(({spacing}) => ({
+    ratingLine: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md},
+}));

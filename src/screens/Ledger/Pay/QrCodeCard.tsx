@@ -28,7 +28,7 @@ export function QrCodeCard({payload}: {payload: string}): ReactElement {
     }
 
     return (
-        <Card align="center" gap="sm" padding="md">
+        <Card align="center" gap="xs" padding="sm">
             <AppText variant="bodyStrong" align="center">
                 {t('pay.qrCode.title')}
             </AppText>
