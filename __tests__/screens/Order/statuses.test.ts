@@ -41,7 +41,7 @@ test.each(['collecting', 'locked'] as const)('a member claims a %s order and get
     server.setRoute('PUT /orders/:orderId/orderer', () => server.updateOrder(order.id, {ordererId: mia.id}));
     expect(visibleScreen.queryByRole('tab', {name: 'By dish'})).toBeNull();
 
-    await pressButton('I’ll order');
+    await pressButton('I’ll order for everyone');
 
     expect(await visibleScreen.findByRole('tab', {name: 'By dish'})).toBeVisible();
 });
