@@ -1,5 +1,14 @@
 import {setNetworkConnected} from '../../../test/device';
-import {buildOrder, buildOrderItem, buildShare, jonas, mia, priya, START_TIME} from '../../../test/factories';
+import {
+    buildOrder,
+    buildOrderItem,
+    buildShare,
+    buildToday,
+    jonas,
+    mia,
+    priya,
+    START_TIME,
+} from '../../../test/factories';
 import {buildBalance, buildPaymentRequest} from '../../../test/ledgerFactories';
 import {pressButton, visibleScreen} from '../../../test/navigation';
 import {advanceSeconds, renderToday} from '../../../test/renderToday';
@@ -33,6 +42,14 @@ test.each([
 
     expect(await visibleScreen.findByText(text)).toBeOnTheScreen();
     expect(visibleScreen.getByLabelText(buttonLabel)).toBeOnTheScreen();
+});
+
+test('the orderer is told apart from a member of the same first name who is not in the order', async () => {
+    const members = [...buildToday().members, {id: 'namesake-id', displayName: 'Jonas Lind', role: 'member'}];
+
+    await renderToday({members, orders: [buildOrder()]});
+
+    expect(await visibleScreen.findByText('Jonas W. orders at 11:50 · Delivery')).toBeOnTheScreen();
 });
 
 test('the card shows the countdown and the current step', async () => {
@@ -144,7 +161,7 @@ test.each(['member', 'non-participant'])('a %s claims an order without an ordere
         server.updateOrder(params.orderId, {ordererId: getUser().id}),
     );
 
-    await pressButton('I’ll order');
+    await pressButton('I’ll order for everyone');
 
     expect(await visibleScreen.findByText('You order at 11:50 · Delivery')).toBeOnTheScreen();
 });
