@@ -44,7 +44,7 @@ test('a paid order is handed over, and its payer is reimbursed', async ({office,
     await ordererPage.getByRole('button', {name: 'Hand over'}).click();
     await ordererPage.getByRole('combobox', {name: 'Who takes over?'}).selectOption('Ben Okafor');
     await ordererPage.getByRole('radio', {name: 'Yes, it’s paid'}).click();
-    await ordererPage.getByRole('button', {name: 'Ask to take over'}).click();
+    await ordererPage.getByRole('button', {name: 'Send offer'}).click();
     await recipientPage.getByRole('button', {name: 'Accept'}).click();
     await expect(ordererPage.getByText('Ben settles the bill once every dish is checked.')).toBeVisible();
     await office.settleOrder(ben, order);

@@ -1,5 +1,5 @@
 import type {Order} from '../../../src/definitions/api';
-import {advanceTimers} from '../../../test/device';
+import {advanceTimers, POLL_INTERVAL_MS} from '../../../test/device';
 import {buildOrderItem, jonas, mia, priya} from '../../../test/factories';
 import {pressButton, pressControl, visibleScreen} from '../../../test/navigation';
 import {selectOption} from '../../../test/selectOption';
@@ -24,18 +24,18 @@ test.each([
 ])('%s offers the order to a member', async (_role, orderer) => {
     const server = await openHandoverSheet({ordererId: orderer.id});
 
-    await pressButton('Ask to take over');
+    await pressButton('Send offer');
 
     expect(server.getRequestBodies(OFFER_ROUTE)).toEqual([{recipientId: mia.id}]);
 });
 
 test('a placed order is offered only after the payment question is answered', async () => {
     const server = await openHandoverSheet({status: 'ordered'});
-    await pressButton('Ask to take over');
+    await pressButton('Send offer');
     expect(visibleScreen.getByText(/Choose one/)).toBeVisible();
 
     await pressControl('radio', 'Yes, it’s paid');
-    await pressButton('Ask to take over');
+    await pressButton('Send offer');
 
     expect(server.getRequestBodies(OFFER_ROUTE)).toEqual([{recipientId: mia.id, alreadyPaid: true}]);
 });
@@ -71,6 +71,18 @@ test.each([
     await pressButton(name);
 
     expect(visibleScreen.queryByRole('button', {name})).toBeNull();
+});
+
+test.each([
+    ['Mia has taken over', mia],
+    ['Mia didn’t take over', jonas],
+])('the sender of an offer is told "%s"', async (expectedTitle, orderer) => {
+    const {server, order} = await openOrder({handover}, {user: jonas});
+
+    server.updateOrder(order.id, {handover: null, ordererId: orderer.id});
+    await advanceTimers(POLL_INTERVAL_MS);
+
+    expect(await visibleScreen.findByText(expectedTitle)).toBeVisible();
 });
 
 test('a second tap does not repeat a pending withdrawal', async () => {

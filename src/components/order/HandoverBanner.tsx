@@ -7,6 +7,7 @@ import {useCurrentGroup} from '../../hooks/useCurrentGroup';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useMinutesLeft} from '../../hooks/useDeadline';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useLastDefined} from '../../hooks/useLastDefined';
 import {useUserNames} from '../../hooks/useUserNames';
 import {api} from '../../services/api/api';
 import {AppText} from '../AppText';
@@ -16,6 +17,7 @@ import {Banner} from '../feedback/Banner';
 import {Card} from '../layout/Card';
 import {Row} from '../layout/Row';
 import {Stack} from '../layout/Stack';
+import {HandoverOutcome} from './HandoverOutcome';
 
 interface OpenHandoverProps {
     order: Order;
@@ -23,10 +25,14 @@ interface OpenHandoverProps {
     handover: OrderHandover;
 }
 
-/** The open hand-over: its recipient accepts or declines, and the orderer or an admin withdraws. Empty for others. */
+/** The open hand-over, which its recipient answers and the orderer or an admin can withdraw, and then its outcome. */
 export function HandoverBanner({order}: {order: Order}): ReactElement | null {
     const {handover, ordererId} = order;
-    return handover && ordererId ? <OpenHandover order={order} ordererId={ordererId} handover={handover} /> : null;
+    const lastHandover = useLastDefined(handover);
+    if (handover && ordererId) {
+        return <OpenHandover order={order} ordererId={ordererId} handover={handover} />;
+    }
+    return lastHandover ? <HandoverOutcome order={order} handover={lastHandover} /> : null;
 }
 
 function OpenHandover(props: OpenHandoverProps): ReactElement | null {
