@@ -92,8 +92,8 @@ test('three new users order a lunch, settle it and end with zero balances', asyn
         await pressButtons(cara, 'Everything arrived');
         await pressButtons(ben, 'Something is missing');
         await ben.getByRole('checkbox', {name: /^Missing: .*Tiramisù/}).click();
-        await pressButtons(ben, 'Everything arrived', 'Back');
-        await pressButtons(anna, 'Everything arrived');
+        await pressButtons(ben, 'The rest arrived', 'Back');
+        await pressButtons(anna, 'The rest arrived');
     });
 
     await test.step('Anna settles the bill with a delivery fee of €3', async () => {

@@ -1,5 +1,5 @@
 import type {ItemArrival, Order, OrderItem} from '../definitions/api';
-import {getTotalCents, listUserItems} from './order';
+import {countUnits, getTotalCents, listUserItems} from './order';
 
 export type ArrivalStatus = 'unchecked' | 'arrived' | 'partial' | 'missing';
 
@@ -18,6 +18,12 @@ export function getArrivalStatus({arrivedQuantity, quantity}: OrderItem): Arriva
 
 export function listUncheckedItems(items: OrderItem[]): OrderItem[] {
     return items.filter(item => item.arrivedQuantity === null);
+}
+
+/** Counts units, like the dish count of the order. */
+export function getArrivalProgress(items: OrderItem[]): {checkedCount: number; totalCount: number} {
+    const totalCount = countUnits(items);
+    return {checkedCount: totalCount - countUnits(listUncheckedItems(items)), totalCount};
 }
 
 /** Between delivery and settlement, a member checks their own items, and the orderer all items. */

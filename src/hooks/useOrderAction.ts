@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {ButtonProps} from '../components/buttons/LabeledButton';
 import type {Order} from '../definitions/api';
+import {listCheckableItems, listMissingItems} from '../entities/orderArrival';
 import {getNextStep, type OrderStep, skipOutdatedStep} from '../entities/orderStep';
 import {api} from '../services/api/api';
 import {openLink} from '../services/links/openLink';
@@ -17,7 +18,8 @@ export function useOrderAction(order: Order): ButtonProps {
     const {t} = useTranslation('order');
     const navigator = useNavigator();
     const currentDate = useAppSelector(state => selectToday(state)?.date);
-    const step = skipOutdatedStep(getNextStep(order, useOrderStatus(order), useCurrentUser().id), order, currentDate);
+    const userId = useCurrentUser().id;
+    const step = skipOutdatedStep(getNextStep(order, useOrderStatus(order), userId), order, currentDate);
     const [claimOrder, isClaiming] = useApiMutation(api.endpoints.claimOrder);
     const [setStatus, isSettingStatus] = useApiMutation(api.endpoints.setOrderStatus);
     const [confirmItems, isConfirming] = useApiMutation(api.endpoints.confirmUncheckedItems);
@@ -44,5 +46,7 @@ export function useOrderAction(order: Order): ButtonProps {
         viewShare: {icon: 'receipt-text', onPress: () => navigator.openDetail('MyShare', {orderId})},
         viewOrder: {icon: 'clipboard-list', onPress: openOrder},
     };
-    return {...buttons[step], title: t(`steps.${step}`), busy: isClaiming || isSettingStatus || isConfirming};
+    const hasMissingItems = listMissingItems(listCheckableItems(order, userId)).length > 0;
+    const title = t(step === 'confirmArrival' && hasMissingItems ? 'steps.confirmRemaining' : `steps.${step}`);
+    return {...buttons[step], title, busy: isClaiming || isSettingStatus || isConfirming};
 }

@@ -1,3 +1,5 @@
+import {fireEventAsync} from '@testing-library/react-native';
+
 import type {ArrivalsInput, Order} from '../../../src/definitions/api';
 import {applyArrivals} from '../../../src/entities/orderArrival';
 import {advanceTimers, POLL_INTERVAL_MS, setNetworkConnected} from '../../../test/device';
@@ -78,6 +80,16 @@ test('a tap on a checked control clears it', async () => {
     expect(visibleScreen.getByText('Not checked')).toBeVisible();
 });
 
+test('the second tap of a double tap does not clear the check', async () => {
+    await openArrival();
+    const getMissingControl = () => visibleScreen.getByRole('checkbox', {name: 'Missing: Margherita, You'});
+
+    await fireEventAsync.press(getMissingControl());
+    await fireEventAsync.press(getMissingControl());
+
+    expect(getMissingControl()).toBeChecked();
+});
+
 test('a tap without a connection is reverted and reported', async () => {
     const {server} = await openArrival();
     await setNetworkConnected(server, false);
@@ -94,13 +106,13 @@ test('the progress follows other members', async () => {
     server.updateOrder(order.id, {items: [{...dessert, arrivedQuantity: 1}, pizza, arancini]});
     await advanceTimers(POLL_INTERVAL_MS);
 
-    expect(await visibleScreen.findByText('1 of 3 checked')).toBeVisible();
+    expect(await visibleScreen.findByText('1 of 5 checked')).toBeVisible();
 });
 
-test('"Everything arrived" checks only the member’s unchecked items', async () => {
+test('"The rest arrived" checks only the member’s unchecked items', async () => {
     const {server} = await openArrival({items: [dessert, {...pizza, arrivedQuantity: 0}, arancini]});
 
-    await pressButton('Everything arrived');
+    await pressButton('The rest arrived');
 
     expect(server.getRequestBodies(CONFIRM_ROUTE)).toHaveLength(1);
     expect(visibleScreen.getByText('Missing')).toBeVisible();

@@ -9,13 +9,12 @@ import {Row} from '../../../components/layout/Row';
 import {SecondaryContent} from '../../../components/layout/SecondaryContent';
 import {Stack} from '../../../components/layout/Stack';
 import type {Order} from '../../../definitions/api';
-import {listUncheckedItems} from '../../../entities/orderArrival';
+import {getArrivalProgress} from '../../../entities/orderArrival';
 
 export function ArrivalProgressCard({order}: {order: Order}): ReactElement {
     const {t} = useTranslation('arrival');
     const isSettled = order.status === 'settled';
-    const itemCount = order.items.length;
-    const checkedCount = itemCount - listUncheckedItems(order.items).length;
+    const {checkedCount, totalCount} = getArrivalProgress(order.items);
     return (
         <Card gap="sm">
             <Row gap="md">
@@ -31,12 +30,12 @@ export function ArrivalProgressCard({order}: {order: Order}): ReactElement {
                 <Stack grow>
                     <ProgressBar
                         label={t('progressLabel')}
-                        progress={checkedCount / itemCount}
-                        color={checkedCount === itemCount ? 'positive' : 'accent'}
+                        progress={checkedCount / totalCount}
+                        color={checkedCount === totalCount ? 'positive' : 'accent'}
                     />
                 </Stack>
                 <AppText variant="label" aria-live="polite">
-                    {t('progress', {checked: checkedCount, total: itemCount})}
+                    {t('progress', {checked: checkedCount, total: totalCount})}
                 </AppText>
             </Row>
         </Card>

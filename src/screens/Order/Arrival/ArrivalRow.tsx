@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/AppText';
 import {Avatar} from '../../../components/Avatar';
 import {IconButton} from '../../../components/buttons/IconButton';
+import {isPressCooldownActive, startPressCooldown} from '../../../components/buttons/pressCooldown';
 import {QuantityStepper} from '../../../components/controls/QuantityStepper';
 import {ListItem} from '../../../components/layout/ListItem';
 import {SecondaryContent} from '../../../components/layout/SecondaryContent';
@@ -70,6 +71,17 @@ function ArrivalControl({item: {quantity, arrivedQuantity}, label, onChange}: Ar
         {value: 0, icon: 'x', tone: 'error', labelKey: 'markMissing'},
         {value: quantity, icon: 'check', tone: 'positive', labelKey: 'markArrived'},
     ] as const;
+
+    // A double tap must not clear the check: "Everything arrived" would then charge for the missing item.
+    function toggleCheck(value: number): void {
+        if (value !== arrivedQuantity) {
+            startPressCooldown();
+            onChange(value);
+        } else if (!isPressCooldownActive()) {
+            onChange(null);
+        }
+    }
+
     return (
         <>
             {toggles.map(({value, icon, tone, labelKey}) => {
@@ -82,7 +94,7 @@ function ArrivalControl({item: {quantity, arrivedQuantity}, label, onChange}: Ar
                         checked={isChecked}
                         variant={isChecked ? 'solid' : 'soft'}
                         tone={isChecked ? tone : 'neutral'}
-                        onPress={() => onChange(isChecked ? null : value)}
+                        onPress={() => toggleCheck(value)}
                     />
                 );
             })}

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {PrimaryButton} from '../../../components/buttons/PrimaryButton';
 import type {FooterProps} from '../../../components/layout/BottomActionBar';
-import {listOwnerIds} from '../../../entities/order';
+import {countUnits, listOwnerIds} from '../../../entities/order';
 import {listCheckableItems, listUncheckedItems} from '../../../entities/orderArrival';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useFormatters} from '../../../hooks/useFormatters';
@@ -24,7 +24,7 @@ export function useArrivalFooter(
     const navigator = useNavigator();
     const userId = useCurrentUser().id;
     const action = useOrderAction(order);
-    const count = listUncheckedItems(listCheckableItems(order, userId)).length;
+    const count = countUnits(listUncheckedItems(listCheckableItems(order, userId)));
     if (count > 0) {
         return {
             footerHint: t(order.ordererId === userId ? 'confirmHint' : 'confirmOwnHint', {count}),

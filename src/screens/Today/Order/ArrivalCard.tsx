@@ -5,7 +5,7 @@ import {IconTile} from '../../../components/IconTile';
 import {ListCard} from '../../../components/layout/ListCard';
 import {ListItem} from '../../../components/layout/ListItem';
 import type {Order} from '../../../definitions/api';
-import {listCheckableItems, listUncheckedItems} from '../../../entities/orderArrival';
+import {getArrivalProgress, listCheckableItems} from '../../../entities/orderArrival';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useNavigator} from '../../../hooks/useNavigator';
 
@@ -14,9 +14,8 @@ export function ArrivalCard({order}: {order: Order}): ReactElement | null {
     const {t} = useTranslation('today');
     const navigator = useNavigator();
     const userId = useCurrentUser().id;
-    const total = order.items.length;
-    const checkedCount = total - listUncheckedItems(order.items).length;
-    const isComplete = checkedCount === total;
+    const {checkedCount, totalCount} = getArrivalProgress(order.items);
+    const isComplete = checkedCount === totalCount;
     if (listCheckableItems(order, userId).length === 0) {
         return null;
     }
@@ -25,7 +24,9 @@ export function ArrivalCard({order}: {order: Order}): ReactElement | null {
             <ListItem
                 leading={<IconTile icon="list-checks" tone={isComplete ? 'positive' : 'neutral'} />}
                 title={
-                    isComplete ? t('arrival.complete') : t('arrival.progress', {checked: checkedCount, count: total})
+                    isComplete
+                        ? t('arrival.complete')
+                        : t('arrival.progress', {checked: checkedCount, count: totalCount})
                 }
                 subtitle={t('arrival.hint')}
                 onPress={() => navigator.openDetail('Arrival', {orderId: order.id})}
