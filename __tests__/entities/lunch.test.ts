@@ -1,5 +1,15 @@
-import {findDefaultLunch, listEarlierOrders, listLunches} from '../../src/entities/lunch';
-import {buildOrder, buildOrderItem, buildPoll, buildToday, jonas, mia} from '../../test/factories';
+import {findDefaultLunch, listEarlierOrders, listLunches, listUndecidedMembers} from '../../src/entities/lunch';
+import {
+    buildOrder,
+    buildOrderItem,
+    buildPoll,
+    buildPollOption,
+    buildRestaurant,
+    buildToday,
+    jonas,
+    mia,
+    priya,
+} from '../../test/factories';
 
 const poll = buildPoll();
 const collectingOrder = buildOrder();
@@ -33,4 +43,30 @@ test('an order that collects past midnight stays in the switcher', () => {
 
     expect(listLunches(today, jonas.id)).toEqual([collectingOrder]);
     expect(listEarlierOrders(today, jonas.id)).toEqual([ownPlacedOrder]);
+});
+
+describe('after a poll with two orders', () => {
+    function listUndecidedIdsForPizza(pizzaVoterIds, sushiVoterIds) {
+        const restaurant = buildRestaurant({name: 'Sushi Kaito'});
+        const options = [
+            buildPollOption({voterIds: pizzaVoterIds}),
+            buildPollOption({restaurant, voterIds: sushiVoterIds}),
+        ];
+        const pizzaOrder = buildOrder({pollId: poll.id});
+        const orders = [pizzaOrder, buildOrder({pollId: poll.id, restaurant, ordererId: priya.id})];
+        const today = buildToday({poll: {...poll, status: 'closed', options}, orders});
+        return listUndecidedMembers(today, pizzaOrder).map(({id}) => id);
+    }
+
+    test('an order does not wait for the orderer of the other', () => {
+        expect(listUndecidedIdsForPizza([], [])).toEqual([mia.id]);
+    });
+
+    test('an order does not wait for a member who voted only for the other', () => {
+        expect(listUndecidedIdsForPizza([], [mia.id])).toEqual([]);
+    });
+
+    test('an order waits for a member who voted for both', () => {
+        expect(listUndecidedIdsForPizza([mia.id], [mia.id])).toEqual([mia.id]);
+    });
 });

@@ -1,6 +1,6 @@
-import type {Order, Poll, Today} from '../definitions/api';
+import type {Order, Poll, Today, TodayMember} from '../definitions/api';
 import {isUnsettled, listUserItems} from './order';
-import {hasIncomingHandover, isOrderMember} from './orderMember';
+import {hasIncomingHandover, hasOptedOut, isOrderMember} from './orderMember';
 import {findOptionOrder, listVotedOptions} from './poll';
 import {findOpenPoll} from './today';
 
@@ -43,6 +43,16 @@ export function findDefaultLunch(today: Today, userId: string): Lunch | undefine
         rankedOrders[0] ??
         listLunches(today, userId).at(-1)
     );
+}
+
+/** The members whom `order` waits for: they have not opted out, joined an order of its date or voted for another one. */
+export function listUndecidedMembers(today: Today, order: Order): TodayMember[] {
+    const orders = today.orders.filter(({date, status}) => date === order.date && status !== 'cancelled');
+    const hasDecided = (userId: string): boolean =>
+        hasOptedOut(today, userId, order) ||
+        orders.some(other => isOrderMember(other, userId)) ||
+        (!hasVotedFor(today, order, userId) && orders.some(other => hasVotedFor(today, other, userId)));
+    return today.members.filter(({id}) => !hasDecided(id));
 }
 
 /** An order that still collects items after midnight stays current. */

@@ -1,4 +1,4 @@
-import type {Order, OrderItem, OrderStatus, Share, Today, TodayMember} from '../definitions/api';
+import type {Order, OrderItem, OrderStatus, Share} from '../definitions/api';
 import {groupBy, type NonEmptyArray} from './groupBy';
 import {moveToFront} from './moveToFront';
 
@@ -30,15 +30,6 @@ export function listOwnerIds(items: OrderItem[]): string[] {
 export function groupByOwner(items: OrderItem[], firstUserId: string): NonEmptyArray<OrderItem>[] {
     const sortedItems = moveToFront(items, item => item.userId === firstUserId);
     return groupBy(sortedItems, item => item.userId);
-}
-
-/** The members, other than the orderer, with neither an opt-out nor an item in an order of the same date. */
-export function listUndecidedMembers(today: Today, order: Order): TodayMember[] {
-    const items = today.orders
-        .filter(({date, status}) => date === order.date && status !== 'cancelled')
-        .flatMap(other => other.items);
-    const decidedIds = [order.ordererId, ...listOwnerIds(items), ...order.optedOutUserIds, ...today.optedOutUserIds];
-    return today.members.filter(({id}) => !decidedIds.includes(id));
 }
 
 /** The price of all ordered units, whether or not they arrived. */

@@ -7,7 +7,7 @@ import {ListCard} from '../../../components/layout/ListCard';
 import {ListItem} from '../../../components/layout/ListItem';
 import {RemindButton} from '../../../components/notifications/RemindButton';
 import type {Order} from '../../../definitions/api';
-import {listUndecidedMembers} from '../../../entities/order';
+import {listUndecidedMembers} from '../../../entities/lunch';
 import {useAppSelector} from '../../../hooks/useAppSelector';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useUserNames} from '../../../hooks/useUserNames';
