@@ -5,7 +5,12 @@ import {getChargedCents} from './orderArrival';
 
 type BillAmounts = Required<Omit<SettlementTerms, 'splitMode' | 'diffMode'>>;
 
+/** On a small order, ordinary fees exceed half the price of the items. */
+const MIN_UNUSUAL_DEVIATION_CENTS = 1000;
+
 export interface Bill extends BillAmounts {
+    /** The price of the charged units. */
+    itemsCents: number;
     missingItemsCents: number;
     /** Delivery + service + tip - discount. */
     feesCents: number;
@@ -23,6 +28,7 @@ export function calculateBill(items: OrderItem[], amounts: BillAmounts): Bill {
     const totalCents = amounts.receiptTotalCents ?? expectedTotalCents;
     return {
         ...amounts,
+        itemsCents,
         missingItemsCents: getTotalCents(items) - itemsCents,
         feesCents,
         expectedTotalCents,
@@ -48,4 +54,10 @@ export function getRemainingDifferenceCents(bill: Bill): number {
 /** True if the receipt total plus the tip is the expected total, with or without the missing items. */
 export function isTipOmitted({differenceCents, missingItemsCents, tipCents}: Bill): boolean {
     return tipCents > 0 && differenceCents !== 0 && [0, missingItemsCents].includes(differenceCents + tipCents);
+}
+
+/** True if the total deviates from the price of the items by more than half, as after a mistyped decimal separator. */
+export function isTotalUnusual({itemsCents, missingItemsCents, totalCents}: Bill): boolean {
+    const toleranceCents = Math.max(MIN_UNUSUAL_DEVIATION_CENTS, itemsCents / 2);
+    return totalCents < itemsCents - toleranceCents || totalCents > itemsCents + missingItemsCents + toleranceCents;
 }

@@ -8,6 +8,7 @@ import {
     pressBack,
     pressButton,
     pressControl,
+    pressOverlayButton,
     topBar,
     visibleScreen,
 } from '../../../test/navigation';
@@ -55,6 +56,19 @@ test('settles with the entered fees and the version of the preview', async () =>
         },
     ]);
     expect(await visibleScreen.findByText('Settled')).toBeOnTheScreen();
+});
+
+test.each([
+    ['Check again', 0],
+    ['Yes, settle', 1],
+])('a total far above the dishes asks first, and "%s" sends %i requests', async (answer, expectedCount) => {
+    const {server} = await openOrderScreen('settle');
+    await fillAndPreview('Total paid, including tip', '1350');
+    await pressButton('Settle €1,350.00');
+
+    await pressOverlayButton(answer);
+
+    expect(server.getRequestBodies(SETTLE_ROUTE)).toHaveLength(expectedCount);
 });
 
 describe('fees saved on another device', () => {

@@ -59,7 +59,7 @@ export function SettleEditor({order, error}: {order: Order; error?: unknown}): R
             orderId={order.id}
             form={form}
             preview={preview}
-            diffNote={draft?.diffNote ?? null}
+            draft={draft}
             disabled={blockReason !== undefined}
         />
     );
