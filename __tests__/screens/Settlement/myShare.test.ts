@@ -76,6 +76,12 @@ describe('a member', () => {
         expect(await findLine('Jonas owes you')).toHaveTextContent(/€4\.00/);
     });
 
+    test('who paid the restaurant is offered to request the money from the orderer', async () => {
+        await openAsMember({paidById: mia.id}, {balances: [buildBalance(jonas, 400)]});
+
+        expect(await visibleScreen.findByRole('button', {name: 'Request from Jonas €4.00'})).toBeEnabled();
+    });
+
     test('sees an estimate before the settlement', async () => {
         await openAsMember({status: 'ordered'});
 

@@ -32,16 +32,17 @@ export function SettledShare({order, ordererId, query}: SettledShareProps): Reac
     const names = useUserNames(order.users);
     const {currentData: ledger, error, refetch} = api.endpoints.getBalances.useQuery({groupId: order.groupId});
     const isOrderer = userId === ordererId;
-    const memberIds = listShareUserIds(order, order.shares);
-    const isOwedMoney = isOrderer && ledger && memberIds.some(memberId => getBalanceCents(ledger, memberId) > 0);
+    // After a hand-over, the orderer owes the member who paid the restaurant.
+    const payerDebtorIds = userId === order.paidById ? [ordererId] : [];
+    const debtorIds = isOrderer ? listShareUserIds(order, order.shares) : payerDebtorIds;
+    const creditorId = isOrderer ? order.paidById : ordererId;
+    const isOwedMoney = ledger && debtorIds.some(debtorId => getBalanceCents(ledger, debtorId) > 0);
 
     function renderAction(balances: Balances): ReactElement | undefined {
-        const debts = listRequestableBalances(balances).filter(balance => memberIds.includes(balance.userId));
-        if (isOrderer && debts.length > 0) {
+        const debts = listRequestableBalances(balances).filter(balance => debtorIds.includes(balance.userId));
+        if (debts.length > 0) {
             return <RequestPaymentButton groupId={order.groupId} balances={debts} names={names} />;
         }
-        // After a hand-over, the orderer owes the member who paid the restaurant.
-        const creditorId = isOrderer ? order.paidById : ordererId;
         if (!creditorId || !isPayable(balances, creditorId)) {
             return undefined;
         }
