@@ -3,13 +3,15 @@ import {useTranslation} from 'react-i18next';
 
 import {CompactButton} from '../../components/buttons/CompactButton';
 import {PrimaryButton} from '../../components/buttons/PrimaryButton';
+import {Banner} from '../../components/feedback/Banner';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {Row} from '../../components/layout/Row';
 import {Screen} from '../../components/layout/Screen';
+import type {GroupSummary} from '../../definitions/api';
 import {useNavigator} from '../../hooks/useNavigator';
 
-export function FormerMemberNotice({groupName}: {groupName: string}): ReactElement {
-    const {t} = useTranslation('today');
+export function FormerMemberNotice({group: {name, status}}: {group: GroupSummary}): ReactElement {
+    const {t} = useTranslation(['today', 'join']);
     const navigator = useNavigator();
     const footer = (
         <PrimaryButton
@@ -20,9 +22,15 @@ export function FormerMemberNotice({groupName}: {groupName: string}): ReactEleme
     );
     return (
         <Screen footer={footer}>
+            {(status === 'pending' || status === 'declined') && (
+                <Banner
+                    title={t(`join:request.${status}.title`)}
+                    message={t(`join:request.${status}.message`, {name})}
+                />
+            )}
             <EmptyState
                 illustration="noLunch"
-                title={t('formerMember.title', {group: groupName})}
+                title={t('formerMember.title', {group: name})}
                 message={t('formerMember.message')}
             />
             <Row wrap>

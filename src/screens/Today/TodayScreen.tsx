@@ -23,7 +23,7 @@ export function TodayScreen(): ReactElement {
     useTodayTopBar(query.currentData);
     useApprovalSnackbar();
     if (group.status !== 'active') {
-        return <FormerMemberNotice groupName={group.name} />;
+        return <FormerMemberNotice group={group} />;
     }
     return (
         <DeferredWhileHidden>
