@@ -34,6 +34,14 @@ export function sortByVoteCount(options: PollOption[]): PollOption[] {
     return [...options].sort((first, second) => second.voterIds.length - first.voterIds.length);
 }
 
+/** The option with the most votes, if the closed poll of `today` has no volunteer and no order followed it. */
+export function findDroppedWinner({poll, orders, date}: Today): PollOption | undefined {
+    if (poll?.status !== 'closed' || orders.some(order => order.date === date)) {
+        return undefined;
+    }
+    return sortByVoteCount(poll.options).find(needsVolunteer);
+}
+
 /** What `userId` most likely does next in the open `poll`. */
 export function getPollStep(today: Today, poll: Poll, userId: string): PollStep {
     const votedOptions = sortByVoteCount(listVotedOptions(poll, userId));

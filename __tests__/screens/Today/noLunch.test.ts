@@ -1,7 +1,7 @@
-import {buildOrder, buildPoll, buildToday, formerGroup, jonas} from '../../../test/factories';
+import {buildOrder, buildPoll, buildPollOption, buildToday, formerGroup, jonas} from '../../../test/factories';
 import {pressButton, pressTopBarButton, topBar, visibleScreen} from '../../../test/navigation';
 import {renderApp} from '../../../test/renderApp';
-import {publishToday, renderToday} from '../../../test/renderToday';
+import {publishToday, renderToday, sushiBar} from '../../../test/renderToday';
 import {InMemoryServer} from '../../../test/server/InMemoryServer';
 
 function buildOccurrence(date, fixedRestaurantId = null) {
@@ -33,6 +33,15 @@ test('a poll that closed without a volunteer shows "No order today"', async () =
     await renderToday({poll: buildPoll({status: 'closed'})});
 
     expect(await visibleScreen.findByText('No order today')).toBeOnTheScreen();
+});
+
+test('an order started after a poll without a volunteer begins with the restaurant that won', async () => {
+    const options = [buildPollOption({restaurant: sushiBar}), buildPollOption({voterIds: [jonas.id]})];
+    await renderToday({poll: buildPoll({status: 'closed', options})});
+
+    await pressButton('Start an order');
+
+    expect(await visibleScreen.findByRole('heading', {name: 'Pizzeria Lucia'})).toBeOnTheScreen();
 });
 
 test('a member has no admin actions', async () => {
@@ -138,6 +147,15 @@ test('a former member is led to the Ledger', async () => {
     await pressButton('Open the Ledger');
 
     expect(await topBar.findByText('Ledger')).toBeOnTheScreen();
+});
+
+test('a former member sees their request to join again', async () => {
+    const server = new InMemoryServer();
+    server.setRoute('GET /groups', () => [{...formerGroup, status: 'pending'}]);
+
+    await renderApp({server});
+
+    expect(await visibleScreen.findByText('You’re in as soon as an admin of Studio Nord approves.')).toBeOnTheScreen();
 });
 
 test('a failed first load can be retried', async () => {

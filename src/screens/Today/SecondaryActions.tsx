@@ -20,7 +20,7 @@ interface SecondaryActionsProps {
 export function SecondaryActions({today, pinnedAction}: SecondaryActionsProps): ReactElement | null {
     const {t} = useTranslation('today');
     const navigator = useNavigator();
-    const {startOrder, startPoll} = useStartActions();
+    const {startOrder, startPoll} = useStartActions(today);
     const canStartPoll = isAdmin(today, useCurrentUser().id) && !findOpenPoll(today);
     const viewResult: ButtonProps = {
         icon: 'chart-no-axes-column',

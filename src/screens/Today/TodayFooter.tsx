@@ -10,7 +10,7 @@ import {PollFooter} from './Poll/PollFooter';
 import {useStartActions} from './useStartActions';
 
 export function TodayFooter({today, action}: {today: Today; action: TodayAction}): ReactElement {
-    const startActions = useStartActions();
+    const startActions = useStartActions(today);
     const setupActions = useSetupActions();
     switch (action.type) {
         case 'poll':
