@@ -67,6 +67,14 @@ test('an admin edits the name and the delivery address', async () => {
     expect(visibleScreen.getByText('Büro/2')).toBeOnTheScreen();
 });
 
+test('the delivery address row opens the editor at that field', async () => {
+    await renderSettings();
+
+    await pressButton(/Delivery address/);
+
+    expect(await visibleScreen.findByLabelText('Delivery address')).toHaveProp('autoFocus', true);
+});
+
 test('editing the delivery address does not send the name', async () => {
     const {server} = await renderSettings();
     await pressTopBarButton('Edit name and address');

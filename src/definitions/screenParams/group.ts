@@ -1,7 +1,7 @@
 export type GroupScreenParams = {
     GroupSwitcher: undefined;
     GroupSettings: undefined;
-    GroupEditor: undefined;
+    GroupEditor: {focusedField?: 'name' | 'deliveryAddress'};
     GroupInvite: undefined;
     FixedRestaurant: {restaurantId: string | null};
     OrderWindow: {orderWindowMinutes: number};

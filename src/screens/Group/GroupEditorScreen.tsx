@@ -11,6 +11,7 @@ import {createOptionalTextSchema, createTextSchema} from '../../components/forms
 import {FormTextField} from '../../components/forms/FormTextField';
 import {Screen} from '../../components/layout/Screen';
 import type {Group} from '../../definitions/api';
+import type {ScreenParams} from '../../definitions/screenParams';
 import {getChangedSettings} from '../../entities/groupDraft';
 import {useDiscardConfirmation} from '../../hooks/useDiscardConfirmation';
 import {useFormMutation} from '../../hooks/useFormMutation';
@@ -25,17 +26,17 @@ const schema = z.object({
     deliveryAddress: createOptionalTextSchema(limits.noteLength),
 });
 
-export function GroupEditorScreen(): ReactElement {
+export function GroupEditorScreen({focusedField}: ScreenParams['GroupEditor']): ReactElement {
     const {t} = useTranslation('group');
     useTopBar({title: t('editor.title')});
     return (
         <QueryScreen query={useGroupQuery()} skeleton={<SkeletonCards count={2} />}>
-            {group => <GroupForm group={group} />}
+            {group => <GroupForm group={group} focusedField={focusedField} />}
         </QueryScreen>
     );
 }
 
-function GroupForm({group}: {group: Group}): ReactElement {
+function GroupForm({group, focusedField}: ScreenParams['GroupEditor'] & {group: Group}): ReactElement {
     const {t} = useTranslation(['group', 'common']);
     const navigator = useNavigator();
     const [initialGroup] = useState(group);
@@ -60,6 +61,7 @@ function GroupForm({group}: {group: Group}): ReactElement {
                 control={control}
                 name="name"
                 label={t('details.name')}
+                autoFocus={focusedField === 'name'}
                 autoCapitalize="words"
                 autoComplete="off"
                 enterKeyHint="next"
@@ -70,6 +72,7 @@ function GroupForm({group}: {group: Group}): ReactElement {
                 name="deliveryAddress"
                 label={t('details.deliveryAddress')}
                 hint={t('editor.deliveryAddressHint')}
+                autoFocus={focusedField === 'deliveryAddress'}
                 autoComplete="street-address"
                 counterLimit={limits.noteLength}
                 multiline

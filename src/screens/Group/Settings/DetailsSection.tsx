@@ -12,17 +12,23 @@ export function DetailsSection({group, isEditable}: {group: Group; isEditable?: 
     const {t} = useTranslation('group');
     const navigator = useNavigator();
     const [leaveGroup, isLeaving] = useLeaveGroup();
-    const openEditor = isEditable ? (): void => navigator.showModal('GroupEditor') : undefined;
+    const editName = (): void => navigator.showModal('GroupEditor', {focusedField: 'name'});
+    const editAddress = (): void => navigator.showModal('GroupEditor', {focusedField: 'deliveryAddress'});
     return (
         <>
             <SectionHeader title={t('details.title')} />
             <ListCard>
-                <ListItem icon="building-2" overline={t('details.name')} title={group.name} onPress={openEditor} />
+                <ListItem
+                    icon="building-2"
+                    overline={t('details.name')}
+                    title={group.name}
+                    onPress={isEditable ? editName : undefined}
+                />
                 <ListItem
                     icon="map-pin"
                     overline={t('details.deliveryAddress')}
                     title={group.deliveryAddress ?? t('details.noAddress')}
-                    onPress={openEditor}
+                    onPress={isEditable ? editAddress : undefined}
                 />
             </ListCard>
             <ListCard>

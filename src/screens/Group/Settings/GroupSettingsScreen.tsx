@@ -24,7 +24,7 @@ export function GroupSettingsScreen(): ReactElement {
         title: t('settings.title'),
         subtitle: name,
         rightButtons: isAdmin
-            ? [{icon: 'pencil', label: t('editor.open'), onPress: () => navigator.showModal('GroupEditor')}]
+            ? [{icon: 'pencil', label: t('editor.open'), onPress: () => navigator.showModal('GroupEditor', {})}]
             : [],
     });
 

@@ -50,7 +50,7 @@ export function ItemForm({
     const {formatAmount} = useFormatters();
     const navigator = useNavigator();
     const ordererName = useOtherOrdererName(order);
-    const {control, handleSubmit, formState} = useForm({
+    const {control, handleSubmit, formState, setFocus} = useForm({
         resolver: zodResolver(itemSchema),
         defaultValues: {
             name: draft.name,
@@ -80,7 +80,11 @@ export function ItemForm({
                 />
             }>
             {isCustom ? (
-                <CustomItemFields control={control} isNew={draft.name === ''} />
+                <CustomItemFields
+                    control={control}
+                    isNew={draft.name === ''}
+                    onSubmitName={() => setFocus('unitPriceCents')}
+                />
             ) : (
                 <DishHeading order={order} draft={draft} />
             )}
@@ -115,7 +119,13 @@ function DishHeading({order, draft}: Pick<ItemFormProps, 'order' | 'draft'>): Re
     );
 }
 
-function CustomItemFields({control, isNew}: {control: ItemControl; isNew: boolean}): ReactElement {
+interface CustomItemFieldsProps {
+    control: ItemControl;
+    isNew: boolean;
+    onSubmitName: () => void;
+}
+
+function CustomItemFields({control, isNew, onSubmitName}: CustomItemFieldsProps): ReactElement {
     const {t} = useTranslation('order');
     return (
         <>
@@ -125,7 +135,8 @@ function CustomItemFields({control, isNew}: {control: ItemControl; isNew: boolea
                 label={t('item.name')}
                 autoFocus={isNew}
                 autoComplete="off"
-                enterKeyHint="done"
+                enterKeyHint="next"
+                onSubmitEditing={onSubmitName}
             />
             <FormMoneyField control={control} name="unitPriceCents" label={t('item.price')} compact={false} />
         </>

@@ -34,6 +34,7 @@ export function DetailsFields({form, checksDuplicateName}: DetailsFieldsProps): 
                 control={control}
                 name="name"
                 label={t('editor.name')}
+                autoFocus={form.getValues('name') === ''}
                 autoCapitalize="words"
                 autoCorrect={false}
                 enterKeyHint="done"
