@@ -1,6 +1,7 @@
 """Creating an order, editing its settings, and claiming it."""
 
 import datetime as dt
+from dataclasses import dataclass
 from uuid import UUID, uuid4
 
 from sqlalchemy import func, select
@@ -13,10 +14,17 @@ from noonish.limits import MAX_ORDERS_PER_DAY
 from noonish.notifications.kinds import NotificationEvent
 from noonish.notifications.queue import enqueue_notification
 from noonish.orders.access import OrderContext, require_status
-from noonish.orders.models import PLACED_STATUSES, UNPLACED_STATUSES, UNSETTLED_STATUSES, Order, OrderMode
+from noonish.orders.models import PLACED_STATUSES, UNPLACED_STATUSES, UNSETTLED_STATUSES, Order, OrderMode, SplitMode
 from noonish.orders.own_items import remove_opt_outs
 from noonish.orders.schemas import OrderCreate, OrderUpdate
 from noonish.restaurants.service import get_available_restaurant
+
+
+@dataclass(frozen=True)
+class _DefaultFees:
+    delivery_fee_cents: int = 0
+    service_fee_cents: int = 0
+    split_mode: SplitMode = SplitMode.PER_HEAD
 
 
 async def create_order(
@@ -44,7 +52,10 @@ async def create_order(
         created_at=context.now,
     )
     group.order_count += 1
-    await _copy_previous_fees(context, order)
+    fees = await _get_default_fees(context, order, mode)
+    order.delivery_fee_cents = fees.delivery_fee_cents
+    order.service_fee_cents = fees.service_fee_cents
+    order.split_mode = fees.split_mode
     context.session.add(order)
     await context.session.flush()
     return order
@@ -83,8 +94,7 @@ async def update_order(context: OrderContext, changes: OrderUpdate) -> None:
     context.require_orderer()
     require_status(order, UNSETTLED_STATUSES)
     if changes.mode and changes.mode != order.mode:
-        order.mode = changes.mode
-        await _copy_previous_fees(context, order)
+        await _change_mode(context, order, changes.mode)
     changes.apply_to(order)
 
 
@@ -98,16 +108,26 @@ async def claim_order(context: OrderContext) -> None:
     await remove_opt_outs(context, order, context.actor_id)
 
 
-async def _copy_previous_fees(context: GroupContext, order: Order) -> None:
-    """Take the fees and the split mode of the restaurant's last placed order with the same mode."""
-    previous_order = await context.session.scalar(
-        select(Order)
-        .filter_by(restaurant_id=order.restaurant_id, mode=order.mode)
+async def _change_mode(context: GroupContext, order: Order, mode: OrderMode) -> None:
+    """Take the default fees of mode, but keep a service fee or a split mode that the orderer has edited."""
+    old_fees = await _get_default_fees(context, order, order.mode)
+    new_fees = await _get_default_fees(context, order, mode)
+    order.mode = mode
+    order.delivery_fee_cents = new_fees.delivery_fee_cents
+    if order.service_fee_cents == old_fees.service_fee_cents:
+        order.service_fee_cents = new_fees.service_fee_cents
+    if order.split_mode == old_fees.split_mode:
+        order.split_mode = new_fees.split_mode
+
+
+async def _get_default_fees(context: GroupContext, order: Order, mode: OrderMode) -> _DefaultFees:
+    """Return the fees and the split mode of the restaurant's last placed order with mode."""
+    result = await context.session.execute(
+        select(Order.delivery_fee_cents, Order.service_fee_cents, Order.split_mode)
+        .filter_by(restaurant_id=order.restaurant_id, mode=mode)
         .where(Order.sequence_number < order.sequence_number, Order.status.in_(PLACED_STATUSES))
         .order_by(Order.sequence_number.desc())
         .limit(1)
     )
-    order.delivery_fee_cents = previous_order.delivery_fee_cents if previous_order else 0
-    order.service_fee_cents = previous_order.service_fee_cents if previous_order else 0
-    if previous_order:
-        order.split_mode = previous_order.split_mode
+    row = result.first()
+    return _DefaultFees(*row) if row else _DefaultFees()

@@ -100,6 +100,15 @@ async def test_change_of_mode_takes_the_previous_fees_of_that_mode(office):
     assert (order["deliveryFeeCents"], changed_order["deliveryFeeCents"]) == (0, 290)
 
 
+async def test_change_of_mode_keeps_an_edited_service_fee_and_split_mode(office):
+    order = await office.start_order(office.ben)
+    await office.ben.patch(f"/orders/{order['id']}", {"serviceFeeCents": 150, "splitMode": "by_value"})
+
+    changed_order = await office.ben.patch(f"/orders/{order['id']}", {"mode": "pickup"})
+
+    assert (changed_order["serviceFeeCents"], changed_order["splitMode"]) == (150, "by_value")
+
+
 async def test_only_the_orderer_enters_fees(office, order_path):
     with expect_error("orderer_required"):
         await office.anna.patch(order_path, {"tipCents": 100})
