@@ -1,7 +1,7 @@
 import {Linking} from 'react-native';
 
 import type {RatingInput} from '../../../src/definitions/api';
-import {buildGroupSummary, buildOrder, buildToday, pizzeria} from '../../../test/factories';
+import {buildGroupSummary, buildOrder, buildPoll, buildToday, pizzeria} from '../../../test/factories';
 import {
     overlay,
     pressButton,
@@ -59,6 +59,26 @@ test('starting an order preselects the restaurant', async () => {
 
     expect(await visibleScreen.findByRole('radio', {name: 'Pickup'})).toBeOnTheScreen();
     expect(visibleScreen.getByText('Pizzeria Lucia')).toBeOnTheScreen();
+});
+
+describe('a restaurant in the open poll says when dishes are picked', () => {
+    const NOTICE = 'This restaurant is in the poll. You pick dishes after voting ends at 11:30.';
+    const openDuringPoll = () => openRestaurant(new InMemoryServer({today: buildToday({poll: buildPoll()})}));
+
+    test('below its menu', async () => {
+        await openDuringPoll();
+
+        expect(await visibleScreen.findByText(NOTICE)).toBeOnTheScreen();
+    });
+
+    test('before a separate order is started', async () => {
+        await openDuringPoll();
+
+        await pressButton('Start an order here');
+
+        await visibleScreen.findByRole('button', {name: 'Start order'});
+        expect(visibleScreen.getByText(NOTICE)).toBeOnTheScreen();
+    });
 });
 
 test('a collecting order is offered instead of a second order', async () => {

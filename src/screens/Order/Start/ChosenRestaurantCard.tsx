@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {CompactButton} from '../../../components/buttons/CompactButton';
 import {Banner} from '../../../components/feedback/Banner';
+import {useOpenPollNotice} from '../../../components/poll/useOpenPollNotice';
 import type {RestaurantListItem} from '../../../definitions/api';
 import {isClosedOn} from '../../../entities/restaurantList';
 import {listCollectingOrders} from '../../../entities/today';
@@ -24,6 +25,7 @@ export function ChosenRestaurantCard({restaurant, onChange}: ChosenRestaurantCar
     const navigator = useNavigator();
     const today = useAppSelector(selectToday);
     const openOrder = today && listCollectingOrders(today).find(order => order.restaurant.id === restaurant.id);
+    const pollNotice = useOpenPollNotice(restaurant.id);
     const minimum =
         restaurant.minOrderCents > 0
             ? t('minimum.amount', {amount: formatAmount(restaurant.minOrderCents)})
@@ -42,6 +44,7 @@ export function ChosenRestaurantCard({restaurant, onChange}: ChosenRestaurantCar
             {isClosedOn(restaurant, today?.date) && (
                 <Banner tone="warning" message={t('start.closedToday', {restaurant: restaurant.name})} />
             )}
+            {pollNotice && !openOrder ? <Banner message={pollNotice} /> : null}
             {openOrder && (
                 <Banner
                     message={t('start.alreadyOpen')}

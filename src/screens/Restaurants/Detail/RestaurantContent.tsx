@@ -1,7 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {PrimaryButton} from '../../../components/buttons/PrimaryButton';
 import {TextButton} from '../../../components/buttons/TextButton';
 import {Banner} from '../../../components/feedback/Banner';
 import {ConnectionBanner} from '../../../components/feedback/ConnectionBanner';
@@ -11,16 +10,13 @@ import {SectionHeader} from '../../../components/layout/SectionHeader';
 import {MenuRowView} from '../../../components/menu/MenuRowView';
 import type {Restaurant} from '../../../definitions/api';
 import type {QueryState} from '../../../definitions/QueryState';
-import {useApiMutation} from '../../../hooks/useApiMutation';
-import {useAppSelector} from '../../../hooks/useAppSelector';
 import {useMenuRows} from '../../../hooks/useMenuRows';
 import {useNavigator} from '../../../hooks/useNavigator';
-import {api} from '../../../services/api/api';
-import {selectServerToday} from '../../../store/selectors';
 import {EmptyMenu} from '../EmptyMenu';
 import {MenuSearchField} from '../MenuSearchField';
 import {RatingCard} from './RatingCard';
 import {RestaurantHero} from './RestaurantHero';
+import {useRestaurantFooter} from './useRestaurantFooter';
 
 interface RestaurantContentProps {
     restaurant: Restaurant;
@@ -32,6 +28,7 @@ export function RestaurantContent({restaurant, query}: RestaurantContentProps): 
     const navigator = useNavigator();
     const [searchText, setSearchText] = useState('');
     const rows = useMenuRows(restaurant.menuItems, searchText);
+    const footerProps = useRestaurantFooter(restaurant);
     const dishCount = restaurant.menuItems.length;
     const editMenuButton = !restaurant.archived && (
         <TextButton
@@ -41,15 +38,7 @@ export function RestaurantContent({restaurant, query}: RestaurantContentProps): 
         />
     );
     return (
-        <Screen
-            scroll={false}
-            footer={
-                restaurant.archived ? (
-                    <RestoreButton restaurantId={restaurant.id} />
-                ) : (
-                    <OrderButton restaurantId={restaurant.id} />
-                )
-            }>
+        <Screen scroll={false} {...footerProps}>
             <ScreenList
                 data={rows}
                 keyExtractor={({key}) => key}
@@ -69,38 +58,5 @@ export function RestaurantContent({restaurant, query}: RestaurantContentProps): 
                 ListEmptyComponent={<EmptyMenu searchText={searchText} title={t('summary.noMenu')} />}
             />
         </Screen>
-    );
-}
-
-function OrderButton({restaurantId}: {restaurantId: string}): ReactElement {
-    const {t} = useTranslation('restaurants');
-    const navigator = useNavigator();
-    const orderId = useAppSelector(
-        state =>
-            selectServerToday(state)?.orders.find(
-                order => order.restaurant.id === restaurantId && order.status === 'collecting',
-            )?.id,
-    );
-    return orderId ? (
-        <PrimaryButton title={t('detail.openOrder')} onPress={() => navigator.push('Order', {orderId})} />
-    ) : (
-        <PrimaryButton
-            icon="shopping-bag"
-            title={t('detail.startOrder')}
-            onPress={() => navigator.showModal('StartOrder', {restaurantId})}
-        />
-    );
-}
-
-function RestoreButton({restaurantId}: {restaurantId: string}): ReactElement {
-    const {t} = useTranslation('restaurants');
-    const [restoreRestaurant, isPending] = useApiMutation(api.endpoints.restoreRestaurant);
-    return (
-        <PrimaryButton
-            icon="archive-restore"
-            title={t('archive.restore')}
-            busy={isPending}
-            onPress={() => restoreRestaurant({restaurantId})}
-        />
     );
 }
