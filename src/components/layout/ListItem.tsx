@@ -11,7 +11,6 @@ import {Row} from './Row';
 import {SecondaryContent} from './SecondaryContent';
 
 const MIN_WRAPPING_FONT_SCALE = 1.5;
-const MIN_TITLE_WIDTH = 168;
 
 export interface ListItemProps extends Pick<ViewProps, 'role' | 'aria-checked'> {
     title: string;
@@ -123,7 +122,8 @@ const useStyles = makeStyles(({borderWidths, sizes, spacing}) => ({
     beforeAction: {paddingRight: spacing.sm},
     content: {alignItems: 'stretch', paddingVertical: spacing.xxs},
     wrappingRow: {rowGap: 0},
-    wrappingContent: {minWidth: MIN_TITLE_WIDTH},
+    // With a positive `flex`, Yoga treats `flexBasis: 'auto'` as 0, and the row would never wrap.
+    wrappingContent: {flex: 0, flexGrow: 1, flexShrink: 1, flexBasis: 'auto'},
     value: {maxWidth: '45%'},
     chevron: {marginLeft: -spacing.sm},
     action: {maxWidth: '65%', paddingRight: spacing.cardPadding, paddingVertical: spacing.xs},
