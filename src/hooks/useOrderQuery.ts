@@ -3,6 +3,7 @@ import type {QueryState} from '../definitions/QueryState';
 import {api} from '../services/api/api';
 import {useLastDefined} from './useLastDefined';
 import {usePolling} from './usePolling';
+import {useSwitchToOrderGroup} from './useSwitchToOrderGroup';
 import {useTodayQuery} from './useTodayQuery';
 
 /** The live order: from Today while it is there, and fetched otherwise. Call it once per screen. */
@@ -11,6 +12,7 @@ export function useOrderQuery(orderId: string): QueryState<Order> {
     const todayOrder = todayQuery.currentData?.orders.find(order => order.id === orderId);
     const orderQuery = api.endpoints.getOrder.useQuery({orderId}, {skip: todayOrder !== undefined});
     usePolling(orderQuery, !todayOrder);
+    useSwitchToOrderGroup(orderQuery.currentData);
 
     // An order that leaves Today stays on screen until it has been fetched.
     const lastTodayOrder = useLastDefined(todayOrder);

@@ -1,9 +1,10 @@
 import {advanceTimers, POLL_INTERVAL_MS} from '../../../test/device';
 import {expectTodayOf} from '../../../test/expectTodayOf';
-import {buildRestaurant, GROUP_ID} from '../../../test/factories';
+import {buildOrder, buildRestaurant, GROUP_ID} from '../../../test/factories';
 import {CLUB_ID, createJoinServer} from '../../../test/joinServer';
 import {
     followLink,
+    pressBack,
     pressButton,
     pressControl,
     pressOverlayButton,
@@ -39,6 +40,19 @@ test('Ledger follows the selected group', async () => {
 
     expect(await topBar.findByText('Friday club')).toBeOnTheScreen();
     expect(server.getRequestBodies(`GET /groups/${CLUB_ID}/balances`)).not.toEqual([]);
+});
+
+test('a link without a group opens an order in the order’s group', async () => {
+    const {server} = await switchToClub();
+    const order = buildOrder({status: 'settled'});
+    server.state.pastOrders = [order];
+
+    await followLink(`/orders/${order.id}`);
+    await advanceTimers(POLL_INTERVAL_MS);
+
+    expect(await visibleScreen.findByText('The bill is settled')).toBeOnTheScreen();
+    await pressBack();
+    await expectTodayOf('Studio Nord');
 });
 
 test('the selected group survives a restart', async () => {
