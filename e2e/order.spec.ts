@@ -20,6 +20,20 @@ test('an item added offline reaches the orderer exactly once', async ({office, o
     expect((await office.getToday()).orders[0]?.items).toHaveLength(1);
 });
 
+test('closing the tab with an unsent item asks first', async ({office, openApp}) => {
+    const page = await openApp(office.ben, {path: `/orders/${(await office.startOrder(office.anna)).id}`});
+    const addButton = page.getByRole('button', {name: 'Add Diavola'});
+    await expect(addButton).toBeVisible();
+    await page.context().setOffline(true);
+    await addButton.click();
+    await expect(page.getByRole('button', {name: /Diavola.*Not sent yet/})).toBeVisible();
+
+    const [dialog] = await Promise.all([page.waitForEvent('dialog'), page.close({runBeforeUnload: true})]);
+
+    expect(dialog.type()).toBe('beforeunload');
+    await dialog.dismiss();
+});
+
 test('a member’s item makes the order reach its minimum', async ({office, openApp}) => {
     const order = await office.startOrder(office.anna);
     await office.addItem(office.cara, order, 1200);

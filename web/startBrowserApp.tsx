@@ -12,6 +12,7 @@ import type {PlatformAdapters} from '../src/platform/PlatformAdapters';
 import {openLink} from '../src/services/links/openLink';
 import {createAppStore} from '../src/store/createAppStore';
 import {selectMembershipKey, selectRootName} from '../src/store/selectors';
+import {confirmUnloadWithUnsentEntries} from './confirmUnloadWithUnsentEntries';
 import {closeAllDetails, showLinkTarget} from './navigation/browserCommands';
 import {showRoot, startHistory} from './navigation/browserHistory';
 import {BrowserShell} from './navigation/BrowserShell';
@@ -25,6 +26,7 @@ export function startBrowserApp(adapters: PlatformAdapters): void {
     const store = createAppStore(adapters);
 
     document.addEventListener('keydown', pressControlOnSpace);
+    confirmUnloadWithUnsentEntries(store);
     startHistory();
     showRoot(selectRootName(store.getState()));
     // First, so that the group which arrives with the main root does not close the details restored after a reload.
