@@ -52,6 +52,15 @@ test('the orderer is told apart from a member of the same first name who is not 
     expect(await visibleScreen.findByText('Jonas W. orders at 11:50 · Delivery')).toBeOnTheScreen();
 });
 
+test('a member who missed the deadline is led to ask the orderer', async () => {
+    await renderOrder({status: 'locked'}, {user: priya});
+    await visibleScreen.findByText('Too late? Jonas can still add a dish for you.');
+
+    await pressButton('Write a message');
+
+    expect(await visibleScreen.findByLabelText('Message')).toBeOnTheScreen();
+});
+
 test('the card shows the countdown and the current step', async () => {
     await renderOrder({});
 

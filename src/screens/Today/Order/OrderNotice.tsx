@@ -7,6 +7,8 @@ import type {Order, OrderStatus} from '../../../definitions/api';
 import {isOrderActionable} from '../../../entities/orderMember';
 import {getNextStep} from '../../../entities/orderStep';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
+import {useNavigator} from '../../../hooks/useNavigator';
+import {useUserNames} from '../../../hooks/useUserNames';
 
 interface OrderNoticeProps {
     order: Order;
@@ -23,5 +25,28 @@ export function OrderNotice({order, status}: OrderNoticeProps): ReactElement | n
     if (order.ordererId === null) {
         return <NoOrdererBanner order={order} hasAction={getNextStep(order, status, userId) !== 'claim'} />;
     }
-    return isOrderActionable(order, userId) ? null : <Banner message={t('notices.notMember')} />;
+    if (isOrderActionable(order, userId)) {
+        return null;
+    }
+    return status === 'locked' ? (
+        <LateMemberNotice order={order} ordererId={order.ordererId} />
+    ) : (
+        <Banner message={t('notices.notMember')} />
+    );
+}
+
+function LateMemberNotice({order, ordererId}: {order: Order; ordererId: string}): ReactElement {
+    const {t} = useTranslation(['order', 'today']);
+    const navigator = useNavigator();
+    const {getName} = useUserNames(order.users);
+    return (
+        <Banner
+            title={t('today:notices.notMember')}
+            message={t('lateNotice', {name: getName(ordererId)})}
+            action={{
+                label: t('messages.placeholder'),
+                onPress: () => navigator.openDetail('OrderMessages', {orderId: order.id}),
+            }}
+        />
+    );
 }
