@@ -80,11 +80,7 @@ export function ItemForm({
                 />
             }>
             {isCustom ? (
-                <CustomItemFields
-                    control={control}
-                    isNew={draft.name === ''}
-                    onSubmitName={() => setFocus('unitPriceCents')}
-                />
+                <CustomItemFields control={control} isNew={draft.name === ''} setFocus={setFocus} />
             ) : (
                 <DishHeading order={order} draft={draft} />
             )}
@@ -122,10 +118,10 @@ function DishHeading({order, draft}: Pick<ItemFormProps, 'order' | 'draft'>): Re
 interface CustomItemFieldsProps {
     control: ItemControl;
     isNew: boolean;
-    onSubmitName: () => void;
+    setFocus: (name: 'unitPriceCents' | 'note') => void;
 }
 
-function CustomItemFields({control, isNew, onSubmitName}: CustomItemFieldsProps): ReactElement {
+function CustomItemFields({control, isNew, setFocus}: CustomItemFieldsProps): ReactElement {
     const {t} = useTranslation('order');
     return (
         <>
@@ -136,9 +132,16 @@ function CustomItemFields({control, isNew, onSubmitName}: CustomItemFieldsProps)
                 autoFocus={isNew}
                 autoComplete="off"
                 enterKeyHint="next"
-                onSubmitEditing={onSubmitName}
+                onSubmitEditing={() => setFocus('unitPriceCents')}
             />
-            <FormMoneyField control={control} name="unitPriceCents" label={t('item.price')} compact={false} />
+            <FormMoneyField
+                control={control}
+                name="unitPriceCents"
+                label={t('item.price')}
+                compact={false}
+                enterKeyHint="next"
+                onSubmitEditing={() => setFocus('note')}
+            />
         </>
     );
 }
