@@ -110,6 +110,15 @@ describe('device storage', () => {
     });
 });
 
+test('a phone signs out although its keychain cannot read the token', async () => {
+    const {adapters, store} = await startStore();
+    jest.spyOn(adapters.secureStorage, 'getRefreshToken').mockRejectedValue(new Error('Decryption failed'));
+
+    await store.dispatch(signOut());
+
+    expect(selectRootName(store.getState())).toBe('auth');
+});
+
 test('a browser stays signed in while the server cannot remove its cookie', async () => {
     const {server, store} = await startStore({adapters: createFakeAdapters({refreshTokenTransport: 'cookie'})});
     server.isReachable = false;

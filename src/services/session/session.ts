@@ -52,7 +52,8 @@ export function signOut(): AppThunk<Promise<void>> {
     return async (dispatch, _getState, {adapters, tokenMutex}) => {
         await dispatch(unregisterDevice());
         await tokenMutex.runExclusive(async () => {
-            const refreshTokenInput = {refreshToken: await adapters.secureStorage.getRefreshToken()};
+            // A token that the keychain cannot decrypt is replaced only by signing out and in again.
+            const refreshTokenInput = {refreshToken: await adapters.secureStorage.getRefreshToken().catch(() => null)};
             const {error} = await dispatch(revokeSession.initiate({refreshTokenInput}, UNTRACKED));
             const isRevoked = !error || getErrorCode(error) === 'unauthorized';
             if (!isRevoked && adapters.configuration.refreshTokenTransport === 'cookie') {
