@@ -1,5 +1,5 @@
 import type {ItemArrival, Order, OrderItem} from '../definitions/api';
-import {countUnits, getTotalCents, listUserItems} from './order';
+import {countUnits, getTotalCents} from './order';
 
 export type ArrivalStatus = 'unchecked' | 'arrived' | 'partial' | 'missing';
 
@@ -27,11 +27,12 @@ export function getArrivalProgress(items: OrderItem[]): {checkedCount: number; t
 }
 
 /** Between delivery and settlement, a member checks their own items, and the orderer all items. */
+export function canCheckItem(order: Pick<Order, 'status' | 'ordererId'>, item: OrderItem, userId: string): boolean {
+    return order.status === 'delivered' && (order.ordererId === userId || item.userId === userId);
+}
+
 export function listCheckableItems(order: Order, userId: string): OrderItem[] {
-    if (order.status !== 'delivered') {
-        return [];
-    }
-    return order.ordererId === userId ? order.items : listUserItems(order, userId);
+    return order.items.filter(item => canCheckItem(order, item, userId));
 }
 
 /** The items with missing units, each with the number of those units as its `quantity`. */
@@ -52,8 +53,9 @@ export function getChargedCents(items: OrderItem[]): number {
     return getTotalCents(listChargedItems(items));
 }
 
-/** Of several arrivals for one item, the last applies. */
+/** Of several arrivals for one item, the last applies. Items without an arrival keep their identity. */
 export function applyArrivals(order: Order, arrivals: ItemArrival[]): Order {
     const changesById = new Map(arrivals.map(({itemId, arrivedQuantity}) => [itemId, {arrivedQuantity}]));
-    return {...order, items: order.items.map(item => ({...item, ...changesById.get(item.id)}))};
+    const items = order.items.map(item => (changesById.has(item.id) ? {...item, ...changesById.get(item.id)} : item));
+    return {...order, items};
 }

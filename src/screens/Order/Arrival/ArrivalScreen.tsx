@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {PrimaryButton} from '../../../components/buttons/PrimaryButton';
@@ -10,12 +10,13 @@ import {SkeletonRows} from '../../../components/feedback/SkeletonRows';
 import {CardRow} from '../../../components/layout/CardRow';
 import {Screen} from '../../../components/layout/Screen';
 import {ScreenList} from '../../../components/layout/ScreenList';
-import type {Order} from '../../../definitions/api';
+import type {Order, OrderItem} from '../../../definitions/api';
 import type {QueryState} from '../../../definitions/QueryState';
 import type {ScreenParams} from '../../../definitions/screenParams';
 import {groupByOwner} from '../../../entities/order';
-import {listCheckableItems} from '../../../entities/orderArrival';
+import {canCheckItem} from '../../../entities/orderArrival';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
+import {useLatestRef} from '../../../hooks/useLatestRef';
 import {useNavigator} from '../../../hooks/useNavigator';
 import {useOrderQuery} from '../../../hooks/useOrderQuery';
 import {useTopBar} from '../../../hooks/useTopBar';
@@ -62,7 +63,26 @@ function ArrivalList({serverOrder, query, isOpenedFromSettle}: ArrivalListProps)
     const footerProps = useArrivalFooter(arrivalCheck, isOpenedFromSettle);
     const userNames = useUserNames(order.users);
     const items = groupByOwner(order.items, userId).flat();
-    const checkableItems = listCheckableItems(order, userId);
+    const lastIndex = items.length - 1;
+    const {status, ordererId} = order;
+    const setArrivalRef = useLatestRef(setArrival);
+    // Keeps its identity when an item changes, so that a check renders only its own row.
+    const renderRow = useCallback(
+        ({item, index}: {item: OrderItem; index: number}) => (
+            <CardRow isFirst={index === 0} isLast={index === lastIndex}>
+                <ArrivalRow
+                    item={item}
+                    userNames={userNames}
+                    onChange={
+                        canCheckItem({status, ordererId}, item, userId)
+                            ? arrival => setArrivalRef.current(arrival)
+                            : undefined
+                    }
+                />
+            </CardRow>
+        ),
+        [lastIndex, ordererId, setArrivalRef, status, userId, userNames],
+    );
     return (
         <Screen scroll={false} {...footerProps}>
             <ScreenList
@@ -76,15 +96,7 @@ function ArrivalList({serverOrder, query, isOpenedFromSettle}: ArrivalListProps)
                     </>
                 }
                 ListFooterComponent={<ArrivalSummary order={order} />}
-                renderItem={({item, index}) => (
-                    <CardRow isFirst={index === 0} isLast={index === items.length - 1}>
-                        <ArrivalRow
-                            item={item}
-                            userNames={userNames}
-                            onChange={checkableItems.includes(item) ? setArrival : undefined}
-                        />
-                    </CardRow>
-                )}
+                renderItem={renderRow}
             />
         </Screen>
     );

@@ -1,10 +1,19 @@
 import {Profiler} from 'react';
 
-import {todayScreens} from '../../../src/navigation/registry/today';
-import {TodayScreen} from '../../../src/screens/Today/TodayScreen';
-import {buildOrder, buildOrderItem, buildPoll, buildPollOption, buildShare} from '../../../test/factories';
-import {pressControl} from '../../../test/navigation';
-import {advanceSeconds, renderToday, saladBar, sushiBar} from '../../../test/renderToday';
+import {todayScreens} from '../../src/navigation/registry/today';
+import {TodayScreen} from '../../src/screens/Today/TodayScreen';
+import {
+    buildOrder,
+    buildOrderItem,
+    buildPoll,
+    buildPollOption,
+    buildShare,
+    margherita,
+    pizzeria,
+} from '../../test/factories';
+import {pressButton, pressControl} from '../../test/navigation';
+import {advanceSeconds, renderToday, saladBar, sushiBar} from '../../test/renderToday';
+import {openOrder} from './Order/orderApp';
 
 const TODAY_ROUTE = 'GET /groups/:groupId/today';
 const DEADLINE = '2027-01-12T10:30:20Z';
@@ -21,9 +30,9 @@ const onScreenRender = jest.fn();
 const mockOnTextRender = jest.fn();
 
 // A Profiler around each text shows which parts of the screen a commit contains.
-jest.mock('../../../src/components/AppText', () => {
+jest.mock('../../src/components/AppText', () => {
     const react = require('react');
-    const {AppText} = jest.requireActual('../../../src/components/AppText');
+    const {AppText} = jest.requireActual('../../src/components/AppText');
     return {
         AppText: props => (
             <react.Profiler id="text" onRender={() => mockOnTextRender(props.children)}>
@@ -51,7 +60,7 @@ async function renderProfiledToday(fields) {
     return server;
 }
 
-describe.each(STATES)('with %s', (_state, fields, countdownCaption) => {
+describe.each(STATES)('Today with %s', (_state, fields, countdownCaption) => {
     test('unchanged responses render nothing', async () => {
         const server = await renderProfiledToday(fields);
         const requestCount = server.getRequestBodies(TODAY_ROUTE).length;
@@ -81,4 +90,29 @@ test('a vote does not render the other options', async () => {
 
     expect(mockOnTextRender).toHaveBeenCalledWith(sushiBar.name);
     expect(mockOnTextRender).not.toHaveBeenCalledWith(saladBar.name);
+});
+
+test('an added item does not render the other dishes', async () => {
+    const {server} = await openOrder();
+    await advanceSeconds(server, 1);
+    mockOnTextRender.mockClear();
+
+    await pressButton('Add Margherita');
+    await advanceSeconds(server, 1);
+
+    const renderedTexts = mockOnTextRender.mock.calls.flat();
+    expect(pizzeria.menuItems.filter(({name}) => renderedTexts.includes(name))).toEqual([margherita]);
+});
+
+test('an arrival check does not render the other items', async () => {
+    const items = [buildOrderItem(), buildOrderItem({name: 'Arancini'})];
+    const {server} = await openOrder({status: 'delivered', items}, {subpath: '/arrival'});
+    server.setRoute('PUT /orders/:orderId/arrivals', () => new Promise(() => {}));
+    await advanceSeconds(server, 1);
+    mockOnTextRender.mockClear();
+
+    await pressControl('checkbox', /^Arrived: Margherita/);
+
+    expect(mockOnTextRender).toHaveBeenCalledWith('1× Margherita');
+    expect(mockOnTextRender).not.toHaveBeenCalledWith('1× Arancini');
 });
