@@ -34,6 +34,26 @@ test('closing the tab with an unsent item asks first', async ({office, openApp})
     await dialog.dismiss();
 });
 
+for (const hasPreviousItems of [false, true]) {
+    test(`a double tap adds one dish twice while the header ${hasPreviousItems ? 'shrinks' : 'grows'}`, async ({
+        office,
+        openApp,
+    }) => {
+        if (hasPreviousItems) {
+            await office.createSettledOrder(office.anna, [[office.ben, 'Margherita']]);
+        }
+        const path = `/orders/${(await office.startOrder(office.anna)).id}`;
+        const page = await openApp(office.ben, {path, viewport: {width: 390, height: 1400}});
+        const addButton = page.getByRole('button', {name: 'Add Diavola'});
+        await expect(addButton).toBeVisible();
+        await expect(page.getByRole('button', {name: 'Add my usual'})).toBeVisible({visible: hasPreviousItems});
+
+        await addButton.dblclick({delay: 150});
+
+        await expect(page.getByRole('button', {name: /^2× Diavola/})).toBeVisible();
+    });
+}
+
 test('a member’s item makes the order reach its minimum', async ({office, openApp}) => {
     const order = await office.startOrder(office.anna);
     await office.addItem(office.cara, order, 1200);

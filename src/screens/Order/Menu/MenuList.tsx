@@ -47,7 +47,7 @@ export function MenuList({
     const rows = useMenuRows(query.currentData, searchText, category);
     const pattern = searchText.trim();
     const isSearching = pattern !== '';
-    const {listProps, onHeaderLayout, anchorRows} = useHeaderAnchor<MenuRow>(!isSearching);
+    const {listProps, minHeights, onHeaderLayout, anchorRows} = useHeaderAnchor<MenuRow>(!isSearching);
     const selectCustomItem = useCallback(() => onSelect({customName: pattern}), [onSelect, pattern]);
     // Stable while the user types, so that a keystroke renders only the rows that it changes.
     const renderRow = useCallback(
@@ -70,17 +70,23 @@ export function MenuList({
             onRefresh={onRefresh}
             drawDistance={isSearching ? SEARCH_DRAW_DISTANCE : undefined}
             ListHeaderComponent={
-                <Stack onLayout={onHeaderLayout}>
-                    {notices}
-                    {!isSearching && header}
-                    <MenuSearchRow value={searchText} onChangeText={setSearchText} onCustomItem={selectCustomItem} />
-                    {!isSearching && categories.length > 1 && (
-                        <CategoryChips categories={categories} value={category} onChange={setSelectedCategory} />
-                    )}
+                <Stack justify="flex-end" style={{minHeight: minHeights.header}}>
+                    <Stack onLayout={onHeaderLayout}>
+                        {notices}
+                        {!isSearching && header}
+                        <MenuSearchRow
+                            value={searchText}
+                            onChangeText={setSearchText}
+                            onCustomItem={selectCustomItem}
+                        />
+                        {!isSearching && categories.length > 1 && (
+                            <CategoryChips categories={categories} value={category} onChange={setSelectedCategory} />
+                        )}
+                    </Stack>
                 </Stack>
             }
             ListEmptyComponent={<MenuPlaceholder query={query} searchText={pattern} onCustomItem={selectCustomItem} />}
-            ListFooterComponent={<>{!isSearching && footer}</>}
+            ListFooterComponent={<Stack style={{minHeight: minHeights.footer}}>{!isSearching && footer}</Stack>}
             renderItem={renderRow}
         />
     );
