@@ -1,23 +1,23 @@
 import {useCallback, useSyncExternalStore} from 'react';
 
-import {useIsScreenVisible} from './useIsScreenVisible';
+import {useIsInForeground} from './useIsInForeground';
 import {useServerClock} from './useServerClock';
 
 const MS_PER_MINUTE = 60_000;
 
-/** Evaluates `getValue` with the server's time, each second while the screen is visible. */
+/** Evaluates `getValue` with the server's time, each second while the app is in the foreground. */
 function useClockValue<Value>(getValue: (nowMs: number) => Value): Value {
     const getServerTime = useServerClock();
-    const isVisible = useIsScreenVisible();
+    const isInForeground = useIsInForeground();
     const subscribe = useCallback(
         (listener: () => void) => {
-            if (!isVisible) {
+            if (!isInForeground) {
                 return () => {};
             }
             const intervalId = setInterval(listener, 1000);
             return () => clearInterval(intervalId);
         },
-        [isVisible],
+        [isInForeground],
     );
     return useSyncExternalStore(subscribe, () => getValue(getServerTime()));
 }

@@ -1,19 +1,16 @@
-import {useSyncExternalStore} from 'react';
-import {AppState} from 'react-native';
+import {createContext, useContext} from 'react';
 
 import {selectIsLocked} from '../store/lockSelectors';
 import {useAppSelector} from './useAppSelector';
-import {useScreenContext} from './useScreenContext';
+import {useIsInForeground} from './useIsInForeground';
 
-function subscribeToAppState(listener: () => void): () => void {
-    const subscription = AppState.addEventListener('change', listener);
-    return () => subscription.remove();
-}
+/** Separate from `ScreenContext`, so that covering a screen does not render every component that navigates. */
+export const ScreenVisibilityContext = createContext(false);
 
 /** False behind another screen or the lock, in an unselected tab, and while the app is in the background. */
 export function useIsScreenVisible(): boolean {
-    const {isVisible} = useScreenContext();
-    const isInForeground = useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
+    const isVisible = useContext(ScreenVisibilityContext);
+    const isInForeground = useIsInForeground();
     const isLocked = useAppSelector(selectIsLocked);
     return isVisible && isInForeground && !isLocked;
 }

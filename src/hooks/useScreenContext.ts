@@ -13,7 +13,6 @@ export interface DetailColumn {
 
 interface ScreenContextValue {
     navigator: AppNavigator;
-    isVisible: boolean;
     hasTabBar: boolean;
     /** Defined for tab roots only. */
     detailColumn?: DetailColumn;

@@ -3,6 +3,7 @@ import {ErrorBoundary} from 'react-error-boundary';
 
 import type {Route} from '../../definitions/Route';
 import type {TopBar} from '../../definitions/TopBar';
+import {ScreenVisibilityContext} from '../../hooks/useIsScreenVisible';
 import {useLatestRef} from '../../hooks/useLatestRef';
 import {usePlatform} from '../../hooks/usePlatform';
 import {type DetailColumn, ScreenContext} from '../../hooks/useScreenContext';
@@ -37,17 +38,21 @@ export function ScreenHost(props: ScreenHostProps): ReactElement {
     const navigator = useMemo(() => createNavigator(screenId, () => commandsRef.current), [commandsRef, screenId]);
     const registerUnsavedChanges = useCallback(() => addUnsavedChanges(screenId), [screenId]);
     const context = useMemo(
-        () => ({navigator, isVisible, hasTabBar, detailColumn, setTopBar, registerUnsavedChanges}),
-        [navigator, isVisible, hasTabBar, detailColumn, setTopBar, registerUnsavedChanges],
+        () => ({navigator, hasTabBar, detailColumn, setTopBar, registerUnsavedChanges}),
+        [navigator, hasTabBar, detailColumn, setTopBar, registerUnsavedChanges],
     );
 
     return (
         <ScreenContext value={context}>
-            <ErrorBoundary
-                FallbackComponent={setTopBar ? CrashScreen : CrashSheet}
-                onError={error => crashReporter.recordError(error instanceof Error ? error : new Error(String(error)))}>
-                <RouteView route={route} />
-            </ErrorBoundary>
+            <ScreenVisibilityContext value={isVisible}>
+                <ErrorBoundary
+                    FallbackComponent={setTopBar ? CrashScreen : CrashSheet}
+                    onError={error =>
+                        crashReporter.recordError(error instanceof Error ? error : new Error(String(error)))
+                    }>
+                    <RouteView route={route} />
+                </ErrorBoundary>
+            </ScreenVisibilityContext>
         </ScreenContext>
     );
 }
