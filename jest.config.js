@@ -24,4 +24,6 @@ module.exports = {
     transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')})/)`],
     // With a cold cache, a test's first render includes transforming the screens that it opens.
     testTimeout: 120_000,
+    // A worker otherwise grows to more than 3 GB during a full run.
+    workerIdleMemoryLimit: '800MB',
 };
