@@ -22,7 +22,7 @@ async function startOfflineWithItem() {
     return app;
 }
 
-async function reconnect(server) {
+async function reconnectNetwork(server) {
     await setNetworkConnected(server, true);
     await advanceTimers(50);
 }
@@ -52,7 +52,7 @@ test('operations are sent in order when the connection returns', async () => {
     const {server, store} = await startOfflineWithItem();
     store.dispatch(updateItem(order, {...getShownItems(store)[0], quantity: 3}));
 
-    await reconnect(server);
+    await reconnectNetwork(server);
 
     expect(getServerItems(server)).toMatchObject([{quantity: 3}]);
 });
@@ -61,7 +61,7 @@ test('an unsent item survives a restart and is sent once', async () => {
     const app = await startOfflineWithItem();
     const {server} = await startStore({...app, user: null});
 
-    await reconnect(server);
+    await reconnectNetwork(server);
 
     expect(getServerItems(server)).toHaveLength(1);
 });
@@ -95,7 +95,7 @@ test('a late item and its later changes leave one rejection that names the dish'
     store.dispatch(removeItem(order, getShownItems(store)[0]));
     server.updateOrder(order.id, {status: 'locked'});
 
-    await reconnect(server);
+    await reconnectNetwork(server);
 
     expect(selectRejectedEntries(store.getState())).toMatchObject([
         {dish: {name: 'Margherita'}, delivery: {errorCode: 'order_locked'}},

@@ -30,7 +30,7 @@ async function renderWithFailingSensor() {
     return app;
 }
 
-async function unlock({biometrics}: ReturnType<typeof createFakeAdapters>) {
+async function unlockWithBiometrics({biometrics}: ReturnType<typeof createFakeAdapters>) {
     biometrics.isUserRecognized = true;
     await pressOverlayButton('Unlock');
 }
@@ -70,7 +70,7 @@ test('a link that launches the app shows its screen and title only after unlocki
     const app = await renderWithFailingSensor();
     await renderApp({...app, user: null, link: '/help'});
     expect(screen.queryByText(/Help centre|Ordering lunch|Studio Nord/)).toBeNull();
-    await unlock(app.adapters);
+    await unlockWithBiometrics(app.adapters);
     expect(await topBar.findByText('Help centre')).toBeOnTheScreen();
 });
 
@@ -89,7 +89,7 @@ test('keeps an open sheet and its text while locked', async () => {
     await fillField('Your name', 'Zoë');
     await returnFromBackground();
     expect(screen.queryByLabelText('Your name')).toBeNull();
-    await unlock(adapters);
+    await unlockWithBiometrics(adapters);
     expect(await visibleScreen.findByLabelText('Your name')).toHaveDisplayValue('Zoë');
 });
 
@@ -99,7 +99,7 @@ test('dialogs and snackbars wait until the app is unlocked', async () => {
     await returnFromBackground();
     act(() => showSnackbar({message: '€8.00 received'}));
     expect(screen.queryByText(/Change name|received/, {includeHiddenElements: true})).toBeNull();
-    await unlock(adapters);
+    await unlockWithBiometrics(adapters);
     expect(await overlay.findAllByText(/Change name|received/)).toHaveLength(2);
 });
 
