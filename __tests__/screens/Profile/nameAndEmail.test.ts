@@ -46,7 +46,7 @@ test('changes the address with the code sent there', async () => {
     await submitEmail(' Mia@Home.example');
     await fillField('Six-digit code', '012345');
     expect(await visibleScreen.findByRole('heading', {name: 'Mia Keller'})).toBeOnTheScreen();
-    expect(visibleScreen.getByText(NEW_EMAIL)).toBeOnTheScreen();
+    expect(await visibleScreen.findByText(NEW_EMAIL)).toBeOnTheScreen();
     expect(server.getRequestBodies('PUT /me/email')).toEqual([{email: NEW_EMAIL, code: '012345'}]);
 });
 
