@@ -21,3 +21,16 @@ test('a new user signs in with the e-mailed code and stays signed in after a rel
 
     await expect(page.getByRole('button', {name: 'Create group'})).toBeVisible();
 });
+
+test('signing out removes Today from the browser’s HTTP cache', async ({office, openApp}) => {
+    const page = await openApp(office.ben);
+    const readCachedStatus = () =>
+        page.evaluate(async path => (await fetch(path, {cache: 'force-cache'})).status, `${office.path}/today`);
+    await expect.poll(readCachedStatus).toBe(200);
+
+    await page.getByRole('tab', {name: 'Profile'}).click();
+    await page.getByRole('button', {name: 'Sign out'}).click();
+
+    await expect(page.getByLabel('E-mail address')).toBeVisible();
+    expect(await readCachedStatus()).toBe(401);
+});

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Response
 
 from noonish.account import blockers, deletion, export, schemas
 from noonish.auth.dependencies import CurrentUser, LockedUser
-from noonish.auth.router import COOKIE_NAME, COOKIE_PATH
+from noonish.auth.router import clear_browser_session
 from noonish.dependencies import AppServices, Session
 from noonish.rate_limits import RateLimit
 
@@ -35,4 +35,4 @@ async def get_deletion_blockers(services: AppServices, session: Session, user: C
 @router.delete("/me", status_code=204)
 async def delete_account(services: AppServices, session: Session, user: LockedUser, response: Response) -> None:
     await deletion.delete_account(session, user, services.clock())
-    response.delete_cookie(COOKIE_NAME, path=COOKIE_PATH)
+    clear_browser_session(response)

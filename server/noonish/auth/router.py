@@ -38,6 +38,12 @@ def move_token_to_cookie(result: schemas.AuthResult, response: Response, setting
     result.refresh_token = None
 
 
+def clear_browser_session(response: Response) -> None:
+    response.delete_cookie(COOKIE_NAME, path=COOKIE_PATH)
+    # The HTTP cache holds each group's last Today.
+    response.headers["Clear-Site-Data"] = '"cache"'
+
+
 @router.post("/auth/code", status_code=204, dependencies=[Depends(limit_requests_per_ip)])
 async def request_sign_in_code(
     services: AppServices, background_tasks: BackgroundTasks, body: schemas.SignInCodeRequest
@@ -79,7 +85,7 @@ async def revoke_session(
     cookie_token: RefreshCookie = "",
 ) -> None:
     await service.revoke_session(services, session, body.refresh_token or cookie_token)
-    response.delete_cookie(COOKIE_NAME, path=COOKIE_PATH)
+    clear_browser_session(response)
 
 
 @router.post("/me/email/code", status_code=204, dependencies=[Depends(limit_requests_per_ip)])
