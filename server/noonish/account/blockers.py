@@ -1,6 +1,6 @@
 """What a user has to finish before their account can be deleted."""
 
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import and_, exists, or_
@@ -13,9 +13,6 @@ from noonish.orders.history import build_order_member_condition
 from noonish.orders.models import Order, OrderStatus
 from noonish.restaurants.models import Restaurant
 from noonish.users.models import User
-
-# Counted from the deadline. Otherwise an absent orderer would block the other members' deletion for ever.
-ORDER_BLOCKING_DURATION = timedelta(days=30)
 
 
 async def get_deletion_blockers(session: AsyncSession, user_id: UUID, now: datetime) -> DeletionBlockers:
@@ -49,7 +46,6 @@ async def _list_unsettled_orders(session: AsyncSession, user_id: UUID, now: date
         Order.status.in_([OrderStatus.LOCKED, OrderStatus.ORDERED, OrderStatus.DELIVERED]),
         and_(Order.status == OrderStatus.COLLECTING, Order.deadline <= now),
     )
-    is_blocking = or_(Order.orderer_id == user_id, Order.deadline > now - ORDER_BLOCKING_DURATION)
     statement = select_orders(Order.group_id, Restaurant.cuisine)
-    rows = await session.execute(statement.where(is_closed, is_blocking, build_order_member_condition(user_id)))
+    rows = await session.execute(statement.where(is_closed, build_order_member_condition(user_id)))
     return [UnsettledOrder.model_validate(row) for row in rows]

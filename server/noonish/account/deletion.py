@@ -18,9 +18,7 @@ from noonish.ledger.models import LedgerEntry, PaymentRequest
 from noonish.localization import Locale
 from noonish.members.service import end_membership
 from noonish.notifications.models import DeviceToken, Notification
-from noonish.orders.access import list_orders_by_status
 from noonish.orders.models import (
-    UNSETTLED_STATUSES,
     Order,
     OrderHandover,
     OrderItem,
@@ -28,7 +26,7 @@ from noonish.orders.models import (
     OrderMessage,
     OrderReceipt,
 )
-from noonish.orders.own_items import remove_user_items
+from noonish.orders.own_items import remove_items_from_collecting_orders
 from noonish.outbox.models import AcceptedOperation
 from noonish.polls.models import PollOption, Vote
 from noonish.reports.models import Report
@@ -64,7 +62,8 @@ async def delete_account(session: AsyncSession, user: User, now: datetime) -> No
     for group in groups:
         context = GroupContext(session, group, now, user.id)
         await _leave_group(context, user.id)
-        await _leave_unsettled_orders(context, user.id)
+        # A former member has items in an order that was reopened after they left.
+        await remove_items_from_collecting_orders(context, user.id)
         # The other members' ledger entries contain the name and the notes.
         mark_ledger_changed(context)
     await _erase_records(session, user)
@@ -85,15 +84,6 @@ async def _leave_group(context: GroupContext, user_id: UUID) -> None:
         await end_membership(context, membership)
         if not await get_admin_ids(context):
             await _promote_earliest_member(context)
-
-
-async def _leave_unsettled_orders(context: GroupContext, user_id: UUID) -> None:
-    """Remove the user from the orders that did not block the deletion, so that settling writes no entry for them."""
-    for order in await list_orders_by_status(context, UNSETTLED_STATUSES):
-        if user_id in order.member_ids:
-            remove_user_items(order, user_id)
-        if order.paid_by_id == user_id:
-            order.paid_by_id = None
 
 
 async def _promote_earliest_member(context: GroupContext) -> None:
