@@ -1,8 +1,9 @@
 import type {Today} from '../../definitions/api';
+import {listUserItems} from '../../entities/order';
 import {findOpenPoll, listCollectingOrders} from '../../entities/today';
 import {selectToday, selectUserId} from '../../store/selectors';
 import type {AppThunk} from '../../store/types';
-import {addVote, restoreItem, restoreVolunteer, setOptOut} from './operations';
+import {addVote, removeItem, restoreItem, restoreVolunteer, setOptOut} from './operations';
 
 /** The operations that restore what an opt-out removes from `today`: of `orderId`, or of the whole date without it. */
 function listUndoOperations(today: Today, userId: string, orderId?: string): AppThunk[] {
@@ -11,10 +12,15 @@ function listUndoOperations(today: Today, userId: string, orderId?: string): App
     return [
         ...options.filter(({voterIds}) => voterIds.includes(userId)).map(({id}) => addVote(today.groupId, id)),
         ...options.filter(({volunteerId}) => volunteerId === userId).map(({id}) => restoreVolunteer(today.groupId, id)),
-        ...orders.flatMap(({id, groupId, items}) =>
-            items.filter(item => item.userId === userId).map(item => restoreItem({id, groupId}, item)),
-        ),
+        ...orders.flatMap(order => listUserItems(order, userId).map(item => restoreItem(order, item))),
     ];
+}
+
+/** The opt-out of a date skips an order that was locked while it was queued. These operations report its items. */
+function listItemRemovals(today: Today, userId: string): AppThunk[] {
+    return listCollectingOrders(today).flatMap(order =>
+        listUserItems(order, userId).map(item => removeItem(order, item)),
+    );
 }
 
 /** Sets the opt-out for `orderId`, or for Today's date, and returns the operations that restore what it removes. */
@@ -25,6 +31,9 @@ export function setOptOutWithUndo(optedOut: boolean, orderId?: string): AppThunk
         const userId = selectUserId(state);
         if (!today || !userId) {
             return [];
+        }
+        if (optedOut && !orderId) {
+            listItemRemovals(today, userId).forEach(operation => dispatch(operation));
         }
         dispatch(setOptOut({groupId: today.groupId, date: today.date, orderId, optedOut}));
         return optedOut ? listUndoOperations(today, userId, orderId) : [];
