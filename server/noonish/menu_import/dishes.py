@@ -7,7 +7,7 @@ from dataclasses import dataclass, replace
 from noonish.limits import MAX_AMOUNT_CENTS, MAX_MENU_ITEMS, MAX_NAME_LENGTH
 from noonish.menu_import.schemas import ImportedMenuItem
 from noonish.menu_import.text.names import clean_name, split_dish_number, strip_decoration
-from noonish.menu_import.text.sizes import is_size, split_trailing_size
+from noonish.menu_import.text.sizes import is_size, split_label_list, split_trailing_size
 from noonish.menu_import.text.variants import Variant
 from noonish.menu_import.text.vocabulary import has_word, is_charge, is_order_terms_heading
 
@@ -56,6 +56,8 @@ def _build_dish_items(dish: Dish) -> Iterator[ImportedMenuItem]:
         text, labels[0] = split_trailing_size(text)
     elif is_size(labels[0]):
         text = split_trailing_size(text)[0]
+    elif len(labels) > 1 and not any(labels):
+        text, labels = split_label_list(strip_decoration(text), len(labels))
     if not any(labels) and len({variant.price_cents for variant in dish.variants}) > 1:
         labels = [str(index + 1) for index in range(len(labels))]
     name, category = clean_name(text), clean_name((dish.category or "")[:MAX_NAME_LENGTH])

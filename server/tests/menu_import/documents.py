@@ -42,11 +42,12 @@ def extract_prices(content):
     return {item.name: item.price_cents for item in extract_items(content)}
 
 
-def draw_flyer(texts, background="white", foreground="black"):
+def draw_flyer(texts, background="white", foreground="black", stroke_width=0):
     image = Image.new("RGB", (PAGE_WIDTH * PHOTO_SCALE, PAGE_HEIGHT * PHOTO_SCALE), background)
     for x, y, size, text in texts:
         font = ImageFont.load_default(size * PHOTO_SCALE)
-        ImageDraw.Draw(image).text((x * PHOTO_SCALE, y * PHOTO_SCALE), text, foreground, font, anchor="ls")
+        position = (x * PHOTO_SCALE, y * PHOTO_SCALE)
+        ImageDraw.Draw(image).text(position, text, foreground, font, anchor="ls", stroke_width=stroke_width)
     return image
 
 
@@ -56,8 +57,15 @@ def encode_image(image, image_format="JPEG", **options):
     return output.getvalue()
 
 
-def build_pdf(texts, page_count=1):
-    stream = "".join(f"BT /F {size} Tf {x} {PAGE_HEIGHT - y} Td ({text}) Tj ET\n" for x, y, size, text in texts)
+def encode_inline_image(image):
+    """Return the PDF operators that draw image over the whole page."""
+    parameters = f"/W {image.width} /H {image.height} /BPC 8 /CS /RGB /F [/AHx /DCT]"
+    return f"q {PAGE_WIDTH} 0 0 {PAGE_HEIGHT} 0 0 cm BI {parameters} ID {encode_image(image).hex()}>\nEI Q\n"
+
+
+def build_pdf(texts, page_count=1, background=None):
+    stream = encode_inline_image(background) if background else ""
+    stream += "".join(f"BT /F {size} Tf {x} {PAGE_HEIGHT - y} Td ({text}) Tj ET\n" for x, y, size, text in texts)
     page_references = " ".join(f"{5 + index} 0 R" for index in range(page_count))
     objects = [
         "<</Type/Catalog/Pages 2 0 R>>",

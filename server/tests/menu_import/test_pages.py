@@ -39,6 +39,8 @@ SIZE_TEMPLATES = {
     "trailing_labels": ("", "<p>{name} {euros},50 € (small) 1{euros},50 € (large)</p>"),
     "nested_list": ("", "<h3>{name}</h3><ul><li>small {euros},50 €</li><li>large 1{euros},50 €</li></ul>"),
     "text_header": ("<p>small | large</p>", "<p>{name} {euros},50 € | 1{euros},50 €</p>"),
+    "description": ("", "<p>{name} <b>{euros},50 / 1{euros},50</b><i>{description}, small or large</i></p>"),
+    "bare_prices": ("<p>small | large</p>", "<p>{name} <span class=price>{euros}.5 / 1{euros}.5</span></p>"),
     "table_header": (
         "<tr><th>Dish</th><th>small</th><th>large</th></tr>",
         "<tr><td>{name}</td><td>{euros},50</td><td>1{euros},50</td></tr>",
@@ -118,6 +120,13 @@ def test_prices_without_currency_or_cents():
     page = "<p>Oysters 18</p><p>Tartare 14.5</p><p>Turbot 32</p><p>Sorbet 7</p>"
 
     assert extract_prices(page) == {"Oysters": 1800, "Tartare": 1450, "Turbot": 3200, "Sorbet": 700}
+
+
+def test_dish_numbers_on_their_own_lines_are_not_bare_prices():
+    names = ["Falafel", "Shawarma", "Halloumi", "Kofta", "Sabich"]
+    page = "".join(f"<li><p>{number}</p><p>{name}</p><p>6,50</p></li>" for number, name in enumerate(names, 1))
+
+    assert extract_prices(page) == dict.fromkeys(names, 650)
 
 
 def test_json_ld_is_merged_with_the_visible_menu():

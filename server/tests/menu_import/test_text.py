@@ -34,10 +34,30 @@ def test_price_notation(price, expected_cents):
         ("4 Formaggi", "4 Formaggi"),
         ("6 Nuggets", "6 Nuggets"),
         ("Phở bò", "Phở bò"),
+        ("La 21", "La 21"),
+        ("Sou\ufb04é", "Soufflé"),
     ],
 )
 def test_name_cleanup(text, expected_name):
     assert extract_prices(f"<p>{text} 7,50 €</p>") == {expected_name: 750}
+
+
+def test_space_after_the_decimal_separator_does_not_split_the_price():
+    assert extract_prices("<p>Forelle <b>7, 50 €</b></p>") == {"Forelle": 750}
+
+
+@pytest.mark.parametrize(
+    ("suffix", "first_label", "second_label"),
+    [("0,33 / 0,66", "0,33", "0,66"), ("small/large", "small", "large"), ("(tap - can)", "tap", "can")],
+)
+def test_labels_at_the_end_of_a_name_are_paired_with_its_prices(suffix, first_label, second_label):
+    prices = extract_prices(f"<p>Cider {suffix} <i>3,00 € / 5,00 €</i></p>")
+
+    assert prices == {f"Cider ({first_label})": 300, f"Cider ({second_label})": 500}
+
+
+def test_allergen_marks_are_not_paired_with_prices():
+    assert extract_prices("<p>Cider (a/g) 3,00 € / 5,00 €</p>") == {"Cider (1)": 300, "Cider (2)": 500}
 
 
 @pytest.mark.parametrize("markup", ["32a. Curry", "Nr. 32a) Curry", "<span>32a</span><span>Curry</span>"])

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 _SIZE_TOLERANCE = 1.17
 _STROKE_TOLERANCE = 1.2
+_HEADING_SIZE_RATIO = 1.3
 
 
 @dataclass(frozen=True)
@@ -40,8 +41,11 @@ class TextBox:
     def is_within_lines(self, other: "TextBox", line_count: float) -> bool:
         return abs(self.center_y - other.center_y) < line_count * min(self.height, other.height)
 
-    def is_directly_below(self, other: "TextBox") -> bool:
-        return other.center_y < self.top < other.bottom + self.height and self.overlaps_horizontally(other)
+    def is_below(self, other: "TextBox", max_gap: float) -> bool:
+        return other.center_y < self.top < other.bottom + max_gap * self.height and self.overlaps_horizontally(other)
+
+    def is_heading_size(self, name: "TextBox") -> bool:
+        return self.height > _HEADING_SIZE_RATIO * name.height
 
     def is_more_prominent(self, other: "TextBox") -> bool:
         """Compare by stroke width, then by font size, then by capitals."""

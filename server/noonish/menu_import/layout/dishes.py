@@ -11,9 +11,8 @@ from noonish.menu_import.layout.rows import Row, build_rows
 from noonish.menu_import.text.segments import Kind
 from noonish.menu_import.text.sizes import SIZE
 from noonish.menu_import.text.variants import Variant, apply_header_labels, pair_variants
-from noonish.menu_import.text.vocabulary import is_description
+from noonish.menu_import.text.vocabulary import ends_mid_phrase, is_description
 
-_HEADING_SIZE_RATIO = 1.3
 _MAX_HEADING_WORD_COUNT = 5
 _MAX_SINGLE_SIZE_DISTANCE = 2
 
@@ -43,10 +42,10 @@ def _join_name(rows: list[Row]) -> str:
 
 def _list_section_names(row: Row, name_boxes: list[TextBox], unpriced_rows: list[Row]) -> list[str]:
     """List the unpriced dishes under row if it is a heading with a price, such as `Pizzas 9 €`."""
-    if 2 * sum(row.lead.height > _HEADING_SIZE_RATIO * name.height for name in name_boxes) < len(name_boxes):
+    if 2 * sum(map(row.lead.is_heading_size, name_boxes)) < len(name_boxes):
         return []
     names = []
-    while row.below in unpriced_rows:
+    while row.below in unpriced_rows and not ends_mid_phrase(row.below.lead.text):
         row = row.below
         if 2 * sum(map(row.lead.has_same_style, name_boxes)) >= len(name_boxes) and not is_description(row.lead.text):
             names.append(row.lead.text)
@@ -60,7 +59,7 @@ def _is_heading(row: Row, name: TextBox, priced_row: Row) -> bool:
     if not (is_in_column and row.has_text and text.center_y < name.top):
         return False
     is_short = len(text.text.split()) <= _MAX_HEADING_WORD_COUNT and not is_description(text.text)
-    return is_short and (text.is_more_prominent(name) or text.height > _HEADING_SIZE_RATIO * name.height)
+    return is_short and (text.is_more_prominent(name) or text.is_heading_size(name))
 
 
 def _read_variants(row: Row, names: list[Row], rows_above: list[Row]) -> list[Variant]:

@@ -5,6 +5,7 @@ from noonish.menu_import.text.names import split_dish_number
 from noonish.menu_import.text.vocabulary import ends_mid_phrase, is_description, starts_with_connector
 
 _MAX_BLOCK_ROW_COUNT = 5
+_MAX_NAME_TO_PRICE_RATIO = 2
 _MIN_WRAPPED_LINE_FILL = 0.8
 
 
@@ -13,7 +14,7 @@ def find_name_rows(priced_rows: list[Row]) -> dict[Row, list[Row]]:
     titles = {row: _find_title_above(row) for row in priced_rows}
     name_rows: dict[Row, list[Row]] = {}
     for row, title in titles.items():
-        if row.has_text and _is_remark(row):
+        if _is_remark(row):
             continue
         if row.above in name_rows and is_variant_row(row):
             name_rows[row] = name_rows[row.above]
@@ -47,12 +48,23 @@ def _list_unpriced_rows_above(row: Row) -> list[Row]:
     return block
 
 
+def _list_text_block(row: Row) -> list[Row]:
+    return ([row] if row.has_text else []) + _list_unpriced_rows_above(row)
+
+
 def _find_title_above(row: Row) -> Row | None:
     """Find the nearest row above that stands out from the text next to the price, by its style or its wording."""
-    block = ([row] if row.has_text else []) + _list_unpriced_rows_above(row)
-    candidates = [other for other in block if _has_number(other) or other.lead.is_more_prominent(block[0].lead)]
+    max_height = _MAX_NAME_TO_PRICE_RATIO * row.prices[0].box.height
+    block = [other for other in _list_text_block(row) if other is row or other.lead.height < max_height]
+    candidates = [
+        other
+        for other in block
+        if _has_number(other) or other.lead.is_more_prominent(block[0].lead) or other.lead.is_more_prominent(row.lead)
+    ]
     if block and is_description(block[0].lead.text):
         candidates += [other for other in block if not is_description(other.lead.text)]
+    elif block and not block[-1].above and any(is_description(other.lead.text) for other in block[:-1]):
+        candidates.append(block[-1])
     title = next(iter(candidates), None if row.has_text or not block else block[-1])
     return None if title is row else title
 
@@ -61,21 +73,20 @@ def _is_name_of(title: Row, row: Row, titles: dict[Row, Row | None]) -> bool:
     """Tell a name above its priced description from a heading above its first dish, by which style names more rows."""
     if row.lead.is_more_prominent(title.lead):
         return False
-    if _has_number(title) or starts_with_connector(row.lead.text):
+    if _has_number(title) or starts_with_connector(row.lead.text) or title.lead.has_same_style(row.lead):
         return True
     names = [
         (other_title or other).lead for other, other_title in titles.items() if other_title or not is_variant_row(other)
     ]
-    return sum(map(title.lead.has_same_style, names)) > sum(map(row.lead.has_same_style, names)) or (
-        is_description(row.lead.text) and title.lead.has_same_style(row.lead)
-    )
+    return sum(map(title.lead.has_same_style, names)) > sum(map(row.lead.has_same_style, names))
 
 
 def _is_remark(row: Row) -> bool:
-    """Whether row's price is part of the running text of another dish's description."""
-    block = [row, *_list_unpriced_rows_above(row)]
-    dish_row = block[-1].above
-    if not dish_row or not dish_row.has_text or abs(row.prices[0].box.left - row.lead.right) > row.lead.height / 2:
+    """Whether the only text for row's price is the description of another dish, around the price or above it."""
+    block = _list_text_block(row)
+    dish_row = block[-1].above if block else None
+    has_own_name = row.has_text and abs(row.prices[0].box.left - row.lead.right) > row.lead.height / 2
+    if not dish_row or not dish_row.has_text or has_own_name:
         return False
     return all(dish_row.lead.is_more_prominent(other.lead) for other in block)
 

@@ -3,13 +3,24 @@
 from dataclasses import dataclass, replace
 
 from noonish.menu_import.layout.boxes import TextBox
+from noonish.menu_import.layout.columns import (
+    has_adjacent_price,
+    has_price_column,
+    is_aligned_below,
+    is_description_cell,
+    is_in_price_column,
+)
 from noonish.menu_import.layout.elements import Element
 from noonish.menu_import.text.segments import Kind
 
 _MAX_BASELINE_OFFSET = 0.85
-_MIN_COLUMN_SIZE = 3
 _MAX_WORD_GAP = 1.5
+_MAX_LINE_GAP = 1
+_MAX_TITLE_GAP = 1.4
+_MAX_TITLE_SIZE_RATIO = 1.7
+_MAX_PRICE_LINE_GAP = 2.5
 _MAX_LEADING_PRICE_GAP = 4
+_MIN_LEADING_PRICE_SHARE = 0.25
 
 
 @dataclass(eq=False)
@@ -38,33 +49,51 @@ class Row:
 
 def build_rows(elements: list[Element]) -> list[Row]:
     """Build rows from top to bottom, each linked to the rows directly above and below it."""
-    rows: list[Row] = []
-    for element in sorted(elements, key=lambda element: element.box.left):
-        row = _find_left_row(element.box, rows)
-        if row and _continues_row(row, element, elements):
-            row.elements.append(element)
-        else:
-            rows.append(Row([element]))
-    rows.sort(key=lambda row: row.lead.center_y)
-    prices = [price for row in rows for price in row.prices]
+    rows = _group_elements(elements, has_leading_prices=True)
+    leading_prices = [row.elements[0].kind is Kind.PRICE for row in rows if row.has_text and row.prices]
+    if sum(leading_prices) < _MIN_LEADING_PRICE_SHARE * len(leading_prices):
+        # The few prices before a name belong to the previous column.
+        rows = _group_elements(elements, has_leading_prices=False)
+    prices = [price.box for row in rows for price in row.prices]
     for row in rows:
         _remove_unaligned_prices(row, prices)
     _link_adjacent_rows(rows)
     return rows
 
 
-def _remove_unaligned_prices(row: Row, all_prices: list[Element]) -> None:
+def _group_elements(elements: list[Element], *, has_leading_prices: bool) -> list[Row]:
+    rows: list[Row] = []
+    for element in sorted(elements, key=lambda element: element.box.left):
+        row = _find_left_row(element.box, rows)
+        starts_column = row and row.prices and element.kind is Kind.TEXT and not has_leading_prices
+        if row and not starts_column and _continues_row(row, element, elements):
+            row.elements.append(element)
+        else:
+            rows.append(Row([element]))
+    return sorted(rows + _detach_headings(rows), key=lambda row: row.lead.center_y)
+
+
+def _detach_headings(rows: list[Row]) -> list[Row]:
+    """Move a heading of the previous column, which precedes a text in the style of most names, to its own row."""
+    names = [row.lead for row in rows if row.has_text and row.prices]
+    headings = []
+    for row in rows:
+        if [element.kind for element in row.elements[:2]] == [Kind.TEXT, Kind.TEXT]:
+            text = row.elements[1].box
+            if row.lead.is_heading_size(text) and 2 * sum(map(text.has_same_style, names)) > len(names):
+                headings.append(Row([row.elements.pop(0)]))
+    return headings
+
+
+def _remove_unaligned_prices(row: Row, all_prices: list[TextBox]) -> None:
     """Remove what precedes a row's last price without being in a price column, such as the allergen marks `2,17`."""
     if row.has_text and row.elements[0].kind is row.elements[-1].kind is Kind.PRICE:
         del row.elements[0]
     for price in row.prices[:-1]:
         box = price.box
-        column_size = sum(
-            abs(other.box.right - box.right) < box.height and other.box.is_within_lines(box, 8) for other in all_prices
-        )
         lacks_currency = "€" in row.prices[-1].box.text and "€" not in box.text
         is_distant = row.prices[-1].box.left - box.right > _MAX_WORD_GAP * box.height
-        if column_size < _MIN_COLUMN_SIZE and (price.cents is None or (lacks_currency and is_distant)):
+        if (price.cents is None or (lacks_currency and is_distant)) and not is_in_price_column(box, all_prices):
             row.elements.remove(price)
 
 
@@ -79,7 +108,7 @@ def _find_left_row(box: TextBox, rows: list[Row]) -> Row | None:
     if not last_boxes:
         return None
     nearest_box = max(last_boxes.values(), key=lambda last_box: last_box.right)
-    column_rows = [row for row, last_box in last_boxes.items() if last_box.right >= nearest_box.left]
+    column_rows = [row for row, other in last_boxes.items() if other is nearest_box or other.right > nearest_box.left]
     return min(column_rows, key=lambda row: abs(row.lead.center_y + last_boxes[row].center_y - 2 * box.center_y))
 
 
@@ -90,38 +119,31 @@ def _continues_row(row: Row, element: Element, elements: list[Element]) -> bool:
         return not row.has_text and gap < _MAX_LEADING_PRICE_GAP and len(row.elements) == 1
     if gap < _MAX_WORD_GAP:
         return True
+    prices = [other.box for other in elements if other.kind is Kind.PRICE]
     if element.kind is Kind.TEXT:
-        return _is_description_cell(box, last_box, [other.box for other in elements if other.kind is Kind.PRICE])
+        return is_description_cell(box, last_box, prices)
     texts = [other.box for other in elements if other.kind is Kind.TEXT and other.box.left > last_box.right]
-    if row.prices and any(text.left < box.left - box.height and text.is_within_lines(box, 2.5) for text in texts):
+    inner_lefts = [text.left for text in texts if text.left < box.left - box.height and text.is_within_lines(box, 2.5)]
+    if inner_lefts and (row.prices or has_price_column(last_box, max(inner_lefts), prices)):
+        # The texts after a column of prices start the next column of the menu, and element is part of that.
         return False
-    return not any(_is_aligned_below(element, text) for text in texts)
-
-
-def _is_description_cell(text: TextBox, name: TextBox, prices: list[TextBox]) -> bool:
-    """Whether text describes the name to its left. Stacked prices between the two mark the end of a menu column."""
-    is_level = name.is_within_lines(text, 0.25) and not text.is_more_prominent(name)
-    price_tops = [
-        price.top
-        for price in prices
-        if name.left - name.height < price.right and price.center_x < text.left and price.is_within_lines(text, 12)
-    ]
-    has_price_column = max(price_tops, default=0) - min(price_tops, default=0) > name.height / 2
-    return (is_level or name.is_more_prominent(text)) and not has_price_column
-
-
-def _is_aligned_below(element: Element, text: TextBox) -> bool:
-    """Whether a price or label is aligned under text, as the last line of a dish in text's column."""
-    box = element.box
-    is_aligned = min(abs(text.left - box.left), abs(text.center_x - box.center_x)) < box.height
-    is_wider = text.right - text.left > 1.5 * (box.right - box.left)
-    return is_aligned and is_wider and text.center_y < box.top and text.is_within_lines(box, 4)
+    return has_adjacent_price(box, prices) or not any(is_aligned_below(box, text) for text in texts)
 
 
 def _link_adjacent_rows(rows: list[Row]) -> None:
     bounds = [row.bounds for row in rows]
     for index, row in enumerate(rows):
-        above_indices = (other for other in reversed(range(index)) if bounds[index].is_directly_below(bounds[other]))
+        above_indices = (
+            other for other in reversed(range(index)) if _is_directly_below(row, bounds[index], bounds[other])
+        )
         if (above_index := next(above_indices, None)) is not None:
             row.above = rows[above_index]
             row.above.below = row.above.below or row
+
+
+def _is_directly_below(row: Row, bounds: TextBox, upper_bounds: TextBox) -> bool:
+    """A description can be farther from its title than the lines of a paragraph are, and a price farther still."""
+    if not row.has_text:
+        return bounds.is_below(upper_bounds, _MAX_PRICE_LINE_GAP)
+    is_title = upper_bounds.is_more_prominent(bounds) and upper_bounds.height < _MAX_TITLE_SIZE_RATIO * bounds.height
+    return bounds.is_below(upper_bounds, _MAX_TITLE_GAP if is_title else _MAX_LINE_GAP)

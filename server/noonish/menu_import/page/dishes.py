@@ -32,7 +32,7 @@ def find_page_dishes(tokens: list[Token]) -> Iterator[Dish]:
             if (index in category_indices or tokens[index].is_major_heading) and not is_column_title(tokens, index):
                 category = tokens[index].text
         header.update(tokens[start:name_index])
-        variants = read_variants(tokens[card.price_indices.start : card.price_indices.stop], header)
+        variants = read_variants(tokens, card, header)
         name = tokens[name_index]
         following_tokens = tokens[max(card.price_indices.stop, name_index + 1) : stop]
         is_section = name_index in category_indices or name.is_major_heading

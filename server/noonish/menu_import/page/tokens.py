@@ -6,7 +6,7 @@ from dataclasses import dataclass, replace
 from noonish.menu_import.page.cells import Cell
 from noonish.menu_import.page.markup import Role
 from noonish.menu_import.text.names import normalize_text
-from noonish.menu_import.text.prices import Price, find_bare_price, find_prices, uses_bare_prices
+from noonish.menu_import.text.prices import Price, find_bare_prices, find_prices, uses_bare_prices
 from noonish.menu_import.text.segments import Kind, classify_text, split_segments
 from noonish.menu_import.text.vocabulary import is_charge
 
@@ -71,8 +71,8 @@ def _find_cell_prices(cells: list[Cell]) -> list[list[Price]]:
     has_bare_prices = uses_bare_prices([cell.text for cell in last_cells.values()], sum(map(len, explicit_prices)))
     for cell, prices in zip(cells, explicit_prices, strict=True):
         accepts_bare_price = cell.markup.role is Role.PRICE or (has_bare_prices and last_cells[cell.line_index] is cell)
-        if not prices and accepts_bare_price and (bare_price := find_bare_price(cell.text)):
-            prices.append(bare_price)
+        if accepts_bare_price and len(bare_prices := find_bare_prices(cell.text)) > len(prices):
+            prices[:] = bare_prices
     return explicit_prices
 
 

@@ -4,10 +4,11 @@ from collections import Counter
 from dataclasses import dataclass, field
 from itertools import chain, groupby, pairwise
 
+from noonish.menu_import.page.cards import Card
 from noonish.menu_import.page.markup import Role
 from noonish.menu_import.page.tokens import Token
 from noonish.menu_import.text.segments import Kind
-from noonish.menu_import.text.sizes import find_size_labels, is_size
+from noonish.menu_import.text.sizes import SIZE, find_size_labels, is_size
 from noonish.menu_import.text.variants import Variant, apply_header_labels, pair_variants
 from noonish.menu_import.text.vocabulary import starts_with_connector
 
@@ -68,6 +69,12 @@ def _find_price_lists(tokens: list[Token]) -> list[list[Token]]:
     return price_lists
 
 
-def read_variants(tokens: list[Token], header: SizeHeader) -> list[Variant]:
-    variants = pair_variants([(token.kind, token.text, token.cents) for token in tokens])
-    return apply_header_labels(variants, header.get_labels([token for token in tokens if token.kind is Kind.PRICE]))
+def read_variants(tokens: list[Token], card: Card, header: SizeHeader) -> list[Variant]:
+    """Take the labels next to card's prices, else those of header, else the sizes that its description lists."""
+    run = [tokens[index] for index in card.price_indices]
+    variants = pair_variants([(token.kind, token.text, token.cents) for token in run])
+    variants = apply_header_labels(variants, header.get_labels([token for token in run if token.kind is Kind.PRICE]))
+    for index in card.indices:
+        if len(variants) > 1 and tokens[index].markup.role is Role.DETAIL:
+            variants = apply_header_labels(variants, SIZE.findall(tokens[index].text))
+    return variants

@@ -12,6 +12,7 @@ _CONTRAST_WINDOW = 25
 _MIN_CONTRAST = 18
 _MIN_GLYPH_HEIGHT = 7
 _MAX_GLYPH_HEIGHT = 160
+_MIN_DOT_RADIUS = 0.35
 
 
 @dataclass(frozen=True)
@@ -44,7 +45,9 @@ def find_glyphs(layers: list[MatLike]) -> list[list[Glyph]]:
 
 def _find_components(mask: MatLike) -> list[Glyph]:
     statistics = cv2.connectedComponentsWithStats(mask)[2][1:]
-    _, _, widths, heights, areas = statistics.T
-    is_dot = (areas > 0.7 * widths * heights) & (widths > 0.7 * heights) & (heights < 2 * _MIN_GLYPH_HEIGHT)
+    lefts, tops, widths, heights, _ = statistics.T
+    # A small bold letter fills its box as a dot does, but has background near its center.
+    center_radii = cv2.distanceTransform(mask, cv2.DIST_L2, 3)[tops + heights // 2, lefts + widths // 2]
+    is_dot = (center_radii > _MIN_DOT_RADIUS * heights) & (heights < 2 * _MIN_GLYPH_HEIGHT)
     is_glyph = (heights >= _MIN_GLYPH_HEIGHT) & (heights <= _MAX_GLYPH_HEIGHT) & (widths < 8 * heights) & ~is_dot
     return [Glyph(x, y, x + width, y + height) for x, y, width, height, _ in statistics[is_glyph].tolist()]

@@ -1,4 +1,4 @@
-"""Detection of text lines, so that columns, pictures and dot leaders never margin Tesseract."""
+"""Detection of text lines, so that columns, pictures and dot leaders never reach Tesseract."""
 
 from collections import defaultdict
 from dataclasses import dataclass

@@ -1,7 +1,6 @@
 """Raised glyphs: a price's cents, and allergen marks, which Tesseract would read as part of the name."""
 
 from collections.abc import Iterator
-from statistics import median_low
 
 import cv2
 import numpy as np
@@ -59,6 +58,8 @@ def split_at_superscripts(line: TextLine) -> Iterator[TextLine]:
 
 
 def _is_raised(glyph: Glyph, previous_glyphs: list[Glyph]) -> bool:
-    baseline = median_low(previous.bottom for previous in previous_glyphs)
+    min_letter_height = 0.55 * max(previous.height for previous in previous_glyphs)
+    # A median would be too low where most letters have descenders, as in "papp".
+    baseline = min(previous.bottom for previous in previous_glyphs if previous.height > min_letter_height)
     height = baseline - min(previous.top for previous in previous_glyphs)
     return baseline - glyph.bottom > _MIN_RISE * height and baseline - glyph.top > 0.85 * height

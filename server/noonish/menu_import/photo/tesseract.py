@@ -20,6 +20,9 @@ _CORRECTIONS = {
     r"^(?!Il |\d+ )[\dIl|\\?%!{]{1,3} (?=[A-Z])": "",  # An illegible dish number
     r"(?<![\w,.])[@©®09OQD] (?=\d\d ?cm)": "",  # A diameter sign
     r"^(\d{1,2}) (\d\d ?€)$": r"\1,\2",  # Raised cents
+    r"^[Il] ?[E€]$": "1€",  # Digit and euro sign read as letters
+    r"(?<=\d[.,]\d\d)°": "€",  # A raised euro sign
+    r"(\b0[.,]\d\d?|\d ?[cm])1\b(?! ?€)": r"\1l",  # The unit in "0,5l" and "25cl"
     "ı": "i",
 }
 

@@ -6,7 +6,7 @@ from collections import defaultdict
 from noonish.menu_import.photo.crops import render_line_after_reference_word
 from noonish.menu_import.photo.lines import TextLine
 from noonish.menu_import.photo.tesseract import Reading, recognize_lines
-from noonish.menu_import.text.prices import find_bare_price, find_prices
+from noonish.menu_import.text.prices import find_bare_prices, find_prices
 from noonish.menu_import.text.vocabulary import has_word
 
 _CAP_HEIGHT_BY_LANGUAGE = {"ita": 30, "fra": 36, "eng": 24}
@@ -46,7 +46,7 @@ def find_confirmed_reading(line: TextLine, readings: list[Reading]) -> Reading |
 
 
 def _join_prices(reading: Reading) -> str:
-    prices = find_prices(reading.text) or filter(None, [find_bare_price(reading.text)])
+    prices = find_prices(reading.text) or find_bare_prices(reading.text)
     return " ".join(reading.text[price.start : price.end] for price in prices)
 
 

@@ -23,7 +23,8 @@ _DROPPED_CATEGORIES = {"Cc", "Cf", "Cn", "Co", "Cs", "Mn", "So"}
 
 
 def normalize_text(text: str) -> str:
-    """Compose accents, drop emoji and control characters, and collapse whitespace and dot leaders."""
+    """Compose accents, expand ligatures, drop emoji and control characters, collapse whitespace and dot leaders."""
+    text = re.sub("[ﬀ-ﬆ]", lambda match: unicodedata.normalize("NFKC", match[0]), text)
     visible_text = "".join(
         character
         for character in unicodedata.normalize("NFC", text)

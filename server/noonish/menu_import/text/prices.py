@@ -19,6 +19,7 @@ _MARKET_PRICE = (
 )
 _PRICE = re.compile(
     rf"""{_START}\d{{1,3}}(?:€\d\d(?![.,]?\d|\ ?{UNIT})|\ ?€\ ?\d\d$)
+    | ^\d\d?[.,]\ \d\d\ ?€
     | {CURRENCY}\ ?{_AMOUNT}
     | {_START}{_AMOUNT}\ ?{CURRENCY}(?!\ ?{_DECIMAL}(?!\ ?(?:{CURRENCY}|{UNIT})))
     | {_START}{_DECIMAL}(?![.,]?\d|\ ?(?:%|°|{UNIT})|[a-z])
@@ -29,8 +30,9 @@ _TIME = r"(?<![\d€])(?<!€ )[012]?\d[.:][0-5]\d"
 _OPENING_HOURS = re.compile(
     rf"{_TIME} ?(?:[-–]|bis|to|tot|à|a|alle) ?{_TIME}(?! ?€)|{_TIME} ?(?:uhr|uur|h|am|pm)\b", re.IGNORECASE
 )
-_VOLUME = re.compile(r"0[.,](?:[1-5]0|25|33|7[05])")
-_BARE_AMOUNT = re.compile(r"[1-9]\d?(?:[.,]\d)?")
+_VOLUME = re.compile(r"0[.,](?:[1-57]0?|25|33|66|75)")
+_BARE_AMOUNT = re.compile(r"(?:0(?=[.,])|[1-9]\d?)(?:[.,]\d\d?)?")
+_TRAILING_AMOUNTS = re.compile(rf"(?<!\S){_BARE_AMOUNT.pattern}(?: [/|] {_BARE_AMOUNT.pattern}){{0,3}}$")
 _MIN_BARE_PRICE_COUNT = 4
 
 
@@ -47,6 +49,8 @@ class Price:
 def find_prices(text: str) -> list[Price]:
     masked_text = _OPENING_HOURS.sub(lambda match: "#" * len(match[0]), text)
     matches = list(_PRICE.finditer(masked_text))
+    if len(matches) > 1 and all(is_bare_volume(match[0]) for match in matches):
+        return []
     return [
         Price(_parse_cents(match[0]), *match.span(), is_surcharge=text.endswith(("+", "+ "), 0, match.start()))
         for match in matches
@@ -59,17 +63,17 @@ def is_bare_volume(text: str) -> bool:
     return bool(_VOLUME.fullmatch(text))
 
 
-def find_bare_price(text: str) -> Price | None:
-    """Find a trailing `12` or `12.5`, which only the caller's context identifies as a price."""
-    last_word = text.rpartition(" ")[2]
-    if not _BARE_AMOUNT.fullmatch(last_word):
-        return None
-    return Price(_parse_cents(last_word), len(text) - len(last_word), len(text))
+def find_bare_prices(text: str) -> list[Price]:
+    """Find a trailing `12`, `12.5` or `9 / 45`, which only the caller's context identifies as prices."""
+    amounts = _TRAILING_AMOUNTS.search(text)
+    if not amounts:
+        return []
+    return [Price(_parse_cents(match[0]), *match.span()) for match in _BARE_AMOUNT.finditer(text, amounts.start())]
 
 
 def uses_bare_prices(line_ends: list[str], explicit_price_count: int) -> bool:
     """Whether a menu prints its prices without currency and cents."""
-    bare_price_count = sum(find_bare_price(text) is not None for text in line_ends)
+    bare_price_count = sum(not find_prices(text) for text in line_ends if find_bare_prices(text))
     return bare_price_count >= _MIN_BARE_PRICE_COUNT + explicit_price_count
 
 

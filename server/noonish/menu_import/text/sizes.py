@@ -3,6 +3,7 @@
 import re
 
 from noonish.menu_import.text.prices import UNIT
+from noonish.menu_import.text.vocabulary import has_word
 
 _SIZE_WORDS = (
     r"small|medium|large|regular|half|whole|full|single|double|glass|bottle|pint|family|party|jumbo|mini|maxi|mega|"
@@ -19,6 +20,10 @@ SIZE = re.compile(
     r"(?![\w'’-])",
     re.IGNORECASE,
 )
+_LABEL_SEPARATOR = r"(?: [-–|/] |, |(?<!\b1)/)"
+_LABEL_LIST = re.compile(
+    rf"(?:\((?:(?!, )[^()])+\)|{SIZE.pattern}(?:{_LABEL_SEPARATOR}{SIZE.pattern})+)$", re.IGNORECASE
+)
 _MAX_LABEL_LENGTH = 24
 
 
@@ -33,6 +38,15 @@ def split_trailing_size(text: str) -> tuple[str, str]:
         if not text[match.end() :].strip(" :.)-–"):
             return text[: match.start()].rstrip(" (,"), match[0]
     return text, ""
+
+
+def split_label_list(text: str, label_count: int) -> tuple[str, list[str]]:
+    """Split `Lager 0,3 / 0,5` or `Gratin (adult - child)`. The labels are empty unless text lists label_count."""
+    match = _LABEL_LIST.search(text)
+    labels = re.split(_LABEL_SEPARATOR, match[0].strip("()")) if match else []
+    if match and len(labels) == label_count and all(has_word(label) or is_size(label) for label in labels):
+        return text[: match.start()], labels
+    return text, [""] * label_count
 
 
 def find_size_labels(text: str) -> list[str]:

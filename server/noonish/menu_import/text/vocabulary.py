@@ -59,7 +59,8 @@ def starts_with_connector(text: str) -> bool:
 
 
 def ends_mid_phrase(text: str) -> bool:
-    return text.count("(") > text.count(")") or bool(re.search(rf"(?:[,&/]|\w-| (?:{_CONNECTORS}))$", text))
+    ending = re.search(rf"(?:[,&/]|\w-| (?:{_CONNECTORS}))$", text.lower() if text.isupper() else text)
+    return ending is not None or text.count("(") > text.count(")")
 
 
 def is_description(text: str) -> bool:
@@ -68,4 +69,4 @@ def is_description(text: str) -> bool:
 
 
 def has_word(text: str) -> bool:
-    return bool(re.search(r"[^\W\d_]{3}|7 ?up", text, re.IGNORECASE))
+    return bool(re.search(r"[^\W\d_]{3}|7 ?up|^(?:l[ae]|el|il) \w\w", text, re.IGNORECASE))
