@@ -27,6 +27,7 @@ DISH_TEMPLATES = {
     "line_breaks": "{name} … {euros},50<br>{description}<br><br>",
     "line_breaks_priced_description": "<p>{name}<br>{description} {euros},50</p>",
     "definition_list": "<dt>{name}</dt><dd>{description}</dd><dd>{euros},50</dd>",
+    "description_in_title": "<dt>{name} <span>{description}</span></dt><dd>{euros},50</dd>",
     "raised_cents": "<p>{name} <span>{euros}<sup>50</sup></span></p>",
     "split_price": "<p><b>{name}</b><i>€</i><span>{euros}</span><small>,50</small></p>",
     "struck_price": "<p>{name} <del>19,00 €</del> <ins>{euros},50 €</ins></p>",

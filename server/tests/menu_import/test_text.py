@@ -7,7 +7,7 @@ from tests.menu_import.documents import extract_items, extract_prices
 @pytest.mark.parametrize(
     ("price", "expected_cents"),
     [
-        *[(price, 750) for price in ["7,50", "7.50 €", "7€50", "7 € 50", "€ 7.5", "EUR 7,50", "7,5O", "7'50€"]],
+        *[(price, 750) for price in ["7,50", "7.50 €", "7€50", "7 € 50", "€ 7.5", "EUR 7,50", "7,5O", "7'50€", "7'5€"]],
         *[(price, 700) for price in ["7,-", "€ 7,–", "7 euros", "7\u00a0€"]],
         ("1.234,50 €", 123450),
         ("Tagespreis", None),

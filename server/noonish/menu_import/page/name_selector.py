@@ -50,7 +50,10 @@ class NameSelector:
         return [index for index in indices if self._tokens[index].kind is Kind.TEXT]
 
     def _is_title(self, index: int) -> bool:
-        return index in self._category_indices or self._tokens[index].markup.role is Role.TITLE
+        """Whether a title starts at index. An element nested in a title, after its text, starts none."""
+        previous, token = self._tokens[index - 1], self._tokens[index]
+        is_nested = previous.markup.role is Role.TITLE and previous.line_index == token.line_index
+        return index in self._category_indices or (token.markup.role is Role.TITLE and not is_nested)
 
     def _rank_markup(self, index: int) -> tuple[int, ...]:
         token = self._tokens[index]

@@ -12,7 +12,7 @@ UNIT = (
 
 # The letter O is a common substitute for a zero, typed or recognized.
 _DECIMAL = r"(?:\d{1,2}\.\d{3},\d\d|\d{1,4}[.,'’](?:[\dO]{2}|[-–—]+))"
-_AMOUNT = rf"(?:{_DECIMAL}|\d{{1,4}}(?:[.,]\d)?)(?![.,]?\d)"
+_AMOUNT = rf"(?:{_DECIMAL}|\d{{1,4}}(?:[.,'’]\d)?)(?![.,]?\d)"
 _START = r"(?<!\d)(?<!\d[.,:])"
 _MARKET_PRICE = (
     r"\b(?:market price|tagespreis|preis auf anfrage|selon arrivage|seg[uú]n mercado|secondo mercato|dagprijs)\b"
