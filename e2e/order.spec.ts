@@ -54,6 +54,15 @@ for (const hasPreviousItems of [false, true]) {
     });
 }
 
+test('pressing Enter twice on a dish’s plus button adds two', async ({office, openApp}) => {
+    const page = await openApp(office.ben, {path: `/orders/${(await office.startOrder(office.anna)).id}`});
+
+    await page.getByRole('button', {name: 'Add Diavola'}).press('Enter');
+    await page.keyboard.press('Enter');
+
+    await expect(page.getByRole('button', {name: /^2× Diavola/})).toBeVisible();
+});
+
 test('a member’s item makes the order reach its minimum', async ({office, openApp}) => {
     const order = await office.startOrder(office.anna);
     await office.addItem(office.cara, order, 1200);

@@ -31,6 +31,16 @@ test('one tap on a dish’s plus button adds it', async () => {
     expect(visibleScreen.getByRole('button', {name: 'Done · 1 dish €9.50'})).toBeVisible();
 });
 
+test('the plus button stays mounted when it adds a dish, so that it keeps the focus', async () => {
+    await openOrder();
+    const plusButton = await visibleScreen.findByRole('button', {name: 'Add Margherita'});
+
+    await pressButton('Add Margherita');
+
+    expect(plusButton).toBeOnTheScreen();
+    expect(plusButton).toHaveAccessibleName('One more: Margherita');
+});
+
 test('the stepper stops at a quantity of 20', async () => {
     const {server} = await openOrder({items: [buildOrderItem({quantity: 19})]});
 

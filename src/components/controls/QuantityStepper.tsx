@@ -15,25 +15,35 @@ interface QuantityStepperProps {
     onChange: (value: number) => void;
     /** Matches the height of a primary button. */
     large?: boolean;
+    /** Collapses the stepper at 0 to its plus button, with this name. That button stays mounted and keeps the focus. */
+    addLabel?: string;
 }
 
-export function QuantityStepper({label, value, min, max, onChange, large}: QuantityStepperProps): ReactElement {
+export function QuantityStepper(props: QuantityStepperProps): ReactElement {
+    const {label, value, min, max, onChange, large, addLabel} = props;
     const {t} = useTranslation();
     const styles = useStyles();
+    const isCollapsed = addLabel !== undefined && value === 0;
     return (
-        <Row gap="none" style={[styles.stepper, large && styles.large]}>
-            <IconButton
-                icon="minus"
-                label={t('quantity.decrease', {name: label})}
-                disabled={value <= min}
-                onPress={() => onChange(value - 1)}
-            />
-            <AppText aria-live="polite" variant="amount" align="center" style={styles.value}>
-                {value}
-            </AppText>
+        <Row gap="none" style={!isCollapsed && [styles.stepper, large && styles.large]}>
+            {!isCollapsed && (
+                <>
+                    <IconButton
+                        icon="minus"
+                        label={t('quantity.decrease', {name: label})}
+                        disabled={value <= min}
+                        onPress={() => onChange(value - 1)}
+                    />
+                    <AppText aria-live="polite" variant="amount" align="center" style={styles.value}>
+                        {value}
+                    </AppText>
+                </>
+            )}
             <IconButton
                 icon="plus"
-                label={t('quantity.increase', {name: label})}
+                variant={isCollapsed ? 'soft' : 'plain'}
+                tone={isCollapsed ? 'accent' : 'neutral'}
+                label={isCollapsed ? addLabel : t('quantity.increase', {name: label})}
                 disabled={value >= max}
                 onPress={() => onChange(value + 1)}
             />

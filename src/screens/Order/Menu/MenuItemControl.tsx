@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
 
-import {IconButton} from '../../../components/buttons/IconButton';
 import {QuantityStepper} from '../../../components/controls/QuantityStepper';
 import type {MenuItem, OrderItem} from '../../../definitions/api';
 import {buildMenuItemDraft} from '../../../entities/itemDraft';
@@ -32,60 +31,31 @@ function useOwnItems(orderId: string, menuItemId: string): OrderItem[] {
 }
 
 /** Adds a dish in one tap, and then changes the quantity of the item that was added last. */
-export function MenuItemControl(props: MenuItemControlProps): ReactElement {
-    const items = useOwnItems(props.order.id, props.menuItem.id);
-    const lastItem = items.at(-1);
-    return lastItem ? (
-        <ItemStepper {...props} item={lastItem} unitCount={countUnits(items)} />
-    ) : (
-        <AddButton {...props} />
-    );
-}
-
-function AddButton({order, menuItem, onItemCountChange}: MenuItemControlProps): ReactElement {
+export function MenuItemControl({order, menuItem, onItemCountChange}: MenuItemControlProps): ReactElement {
     const {t} = useTranslation('order');
     const dispatch = useAppDispatch();
-
-    function addMenuItem(): void {
-        onItemCountChange();
-        dispatch(addItem(order, buildMenuItemDraft(menuItem)));
-    }
-
-    return (
-        <IconButton
-            icon="plus"
-            variant="soft"
-            tone="accent"
-            label={t('menu.add', {dish: menuItem.name})}
-            onPress={addMenuItem}
-        />
-    );
-}
-
-interface ItemStepperProps extends MenuItemControlProps {
-    item: OrderItem;
-    /** The total quantity of the user's items of `menuItem`, including `item`. */
-    unitCount: number;
-}
-
-function ItemStepper({order, menuItem, item, unitCount, onItemCountChange}: ItemStepperProps): ReactElement {
-    const dispatch = useAppDispatch();
     const removeOwnItem = useRemoveOwnItem(order);
-    const otherCount = unitCount - item.quantity;
+    const items = useOwnItems(order.id, menuItem.id);
+    const lastItem = items.at(-1);
+    const otherCount = countUnits(items.slice(0, -1));
 
     function setQuantity(quantity: number): void {
-        if (quantity > 0) {
-            dispatch(updateItem(order, {...item, quantity}));
+        if (!lastItem) {
+            onItemCountChange();
+            dispatch(addItem(order, buildMenuItemDraft(menuItem)));
+        } else if (quantity > 0) {
+            dispatch(updateItem(order, {...lastItem, quantity}));
         } else {
             onItemCountChange();
-            removeOwnItem(item);
+            removeOwnItem(lastItem);
         }
     }
 
     return (
         <QuantityStepper
             label={menuItem.name}
-            value={unitCount}
+            addLabel={t('menu.add', {dish: menuItem.name})}
+            value={countUnits(items)}
             min={0}
             max={otherCount + limits.quantity}
             onChange={count => setQuantity(count - otherCount)}
