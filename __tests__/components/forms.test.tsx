@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {fireEvent, render, screen, userEvent} from '@testing-library/react-native';
+import {act, fireEvent, render, screen, userEvent} from '@testing-library/react-native';
 import {useForm} from 'react-hook-form';
 import {z} from 'zod';
 import {PrimaryButton} from '../../src/components/buttons/PrimaryButton';
@@ -90,6 +90,30 @@ test('TextField applies its mask', () => {
     render(<TextField label="Number" value="" mask={[/\d/, /\d/, ' ', /\d/]} onChangeText={onChangeText} />);
     fireEvent.changeText(screen.getByLabelText('Number'), '123');
     expect(onChangeText).toHaveBeenCalledWith('12 3');
+});
+
+describe('TextField with selectTextOnFocus', () => {
+    const getInput = () => screen.getByLabelText('Price');
+    const moveCaret = () => fireEvent(getInput(), 'selectionChange', {nativeEvent: {selection: {start: 2, end: 2}}});
+
+    beforeEach(() => {
+        render(<TextField selectTextOnFocus label="Price" value="9.50" onChangeText={jest.fn()} />);
+        // A phone delivers the focus and the caret position of one tap in one batch of events.
+        act(() => {
+            fireEvent(getInput(), 'focus');
+            moveCaret();
+        });
+    });
+
+    test('selects its text on a tap', () => {
+        expect(getInput()).toHaveProp('selection', {start: 0, end: 4});
+    });
+
+    test('lets a second tap place the caret', () => {
+        moveCaret();
+
+        expect(getInput().props.selection).toBeUndefined();
+    });
 });
 
 test('SearchField clears its text', () => {

@@ -67,7 +67,8 @@ function InputBox({selectTextOnFocus, ...props}: TextFieldProps): ReactElement {
                 {...inputProps}
                 value={applyMask(inputProps.value)}
                 selection={selection}
-                onSelectionChange={() => setSelection(undefined)}
+                // A phone reports the tap's caret position before `selection` is rendered, which must not cancel it.
+                onSelectionChange={selection && (() => setSelection(undefined))}
                 onChangeText={text => {
                     setSelection(undefined);
                     inputProps.onChangeText(applyMask(text));
