@@ -90,6 +90,25 @@ test('the second tap of a double tap does not clear the check', async () => {
     expect(getMissingControl()).toBeChecked();
 });
 
+test('a quick tap on another row clears its check', async () => {
+    await openArrival({items: [{...pizza, arrivedQuantity: 1}, dessert]}, jonas);
+
+    await fireEventAsync.press(visibleScreen.getByRole('checkbox', {name: /^Arrived: Tiramisù/}));
+    await fireEventAsync.press(visibleScreen.getByRole('checkbox', {name: /^Arrived: Margherita/}));
+
+    expect(visibleScreen.getByRole('checkbox', {name: /^Arrived: Margherita/})).not.toBeChecked();
+});
+
+test('a second tap after the double-tap timeout clears the check', async () => {
+    await openArrival();
+    await pressControl('checkbox', 'Missing: Margherita, You');
+    await advanceTimers(500);
+
+    await pressControl('checkbox', 'Missing: Margherita, You');
+
+    expect(visibleScreen.getByRole('checkbox', {name: 'Missing: Margherita, You'})).not.toBeChecked();
+});
+
 test('a tap without a connection is reverted and reported', async () => {
     const {server} = await openArrival();
     await setNetworkConnected(server, false);

@@ -1,7 +1,7 @@
 import {useSyncExternalStore} from 'react';
 
 /** Longer than the platforms' double-tap timeout of 300 ms. */
-const COOLDOWN_MS = 350;
+export const PRESS_COOLDOWN_MS = 350;
 
 // Module state, because each native screen is a separate React root.
 const listeners = new Set<() => void>();
@@ -20,7 +20,7 @@ export function isPressCooldownActive(): boolean {
 }
 
 export function startPressCooldown(): void {
-    replaceTimeout(setTimeout(() => replaceTimeout(undefined), COOLDOWN_MS));
+    replaceTimeout(setTimeout(() => replaceTimeout(undefined), PRESS_COOLDOWN_MS));
 }
 
 function replaceTimeout(nextTimeoutId: typeof timeoutId): void {

@@ -1,10 +1,10 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {AppText} from '../../../components/AppText';
 import {Avatar} from '../../../components/Avatar';
 import {IconButton} from '../../../components/buttons/IconButton';
-import {isPressCooldownActive, startPressCooldown} from '../../../components/buttons/pressCooldown';
+import {PRESS_COOLDOWN_MS} from '../../../components/buttons/pressCooldown';
 import {QuantityStepper} from '../../../components/controls/QuantityStepper';
 import {ListItem} from '../../../components/layout/ListItem';
 import {SecondaryContent} from '../../../components/layout/SecondaryContent';
@@ -64,6 +64,7 @@ interface ArrivalControlProps {
 /** Two toggles. Once an item of several units is checked, a stepper sets how many of them arrived. */
 function ArrivalControl({item: {quantity, arrivedQuantity}, label, onChange}: ArrivalControlProps): ReactElement {
     const {t} = useTranslation('arrival');
+    const checkTimeMs = useRef(0);
     if (quantity > 1 && arrivedQuantity !== null) {
         return <QuantityStepper label={label} value={arrivedQuantity} min={0} max={quantity} onChange={onChange} />;
     }
@@ -75,9 +76,9 @@ function ArrivalControl({item: {quantity, arrivedQuantity}, label, onChange}: Ar
     // A double tap must not clear the check: "Everything arrived" would then charge for the missing item.
     function toggleCheck(value: number): void {
         if (value !== arrivedQuantity) {
-            startPressCooldown();
+            checkTimeMs.current = Date.now();
             onChange(value);
-        } else if (!isPressCooldownActive()) {
+        } else if (Date.now() - checkTimeMs.current >= PRESS_COOLDOWN_MS) {
             onChange(null);
         }
     }
