@@ -85,6 +85,27 @@ test.each([
     expect(await visibleScreen.findByText(expectedTitle)).toBeVisible();
 });
 
+test('a sender whose tab closes with the hand-over is told that it was accepted', async () => {
+    const {server, order} = await openOrder({handover}, {user: jonas});
+    await pressControl('tab', 'By dish');
+
+    server.updateOrder(order.id, {handover: null, ordererId: mia.id});
+    await advanceTimers(POLL_INTERVAL_MS);
+
+    expect(await visibleScreen.findByText('Mia has taken over')).toBeVisible();
+});
+
+test('a dismissed outcome stays dismissed on another tab', async () => {
+    const {server, order} = await openOrder({handover}, {user: jonas});
+    server.updateOrder(order.id, {handover: null});
+    await advanceTimers(POLL_INTERVAL_MS);
+
+    await pressButton('Dismiss');
+    await pressControl('tab', 'By dish');
+
+    expect(visibleScreen.queryByText('Mia didn’t take over')).toBeNull();
+});
+
 test('a second tap does not repeat a pending withdrawal', async () => {
     const {server} = await openOrder({handover}, {user: jonas});
     server.setRoute(CANCEL_ROUTE, () => new Promise(() => {}));

@@ -7,7 +7,6 @@ import {useCurrentGroup} from '../../hooks/useCurrentGroup';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {useMinutesLeft} from '../../hooks/useDeadline';
 import {useFormatters} from '../../hooks/useFormatters';
-import {useLastDefined} from '../../hooks/useLastDefined';
 import {useUserNames} from '../../hooks/useUserNames';
 import {api} from '../../services/api/api';
 import {AppText} from '../AppText';
@@ -17,7 +16,7 @@ import {Banner} from '../feedback/Banner';
 import {Card} from '../layout/Card';
 import {Row} from '../layout/Row';
 import {Stack} from '../layout/Stack';
-import {HandoverOutcome} from './HandoverOutcome';
+import {useHandoverOutcome} from './useHandoverOutcome';
 
 interface OpenHandoverProps {
     order: Order;
@@ -27,12 +26,14 @@ interface OpenHandoverProps {
 
 /** The open hand-over, which its recipient answers and the orderer or an admin can withdraw, and then its outcome. */
 export function HandoverBanner({order}: {order: Order}): ReactElement | null {
+    return useHandoverBanner(order);
+}
+
+/** `HandoverBanner` with its state in the caller, for a screen that remounts the banner in another list. */
+export function useHandoverBanner(order: Order): ReactElement | null {
     const {handover, ordererId} = order;
-    const lastHandover = useLastDefined(handover);
-    if (handover && ordererId) {
-        return <OpenHandover order={order} ordererId={ordererId} handover={handover} />;
-    }
-    return lastHandover ? <HandoverOutcome order={order} handover={lastHandover} /> : null;
+    const outcome = useHandoverOutcome(order);
+    return handover && ordererId ? <OpenHandover order={order} ordererId={ordererId} handover={handover} /> : outcome;
 }
 
 function OpenHandover(props: OpenHandoverProps): ReactElement | null {

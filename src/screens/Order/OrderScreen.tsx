@@ -6,7 +6,7 @@ import {OutboxBanners} from '../../components/feedback/OutboxBanners';
 import {QueryScreen} from '../../components/feedback/QueryScreen';
 import {SkeletonRows} from '../../components/feedback/SkeletonRows';
 import {Screen} from '../../components/layout/Screen';
-import {HandoverBanner} from '../../components/order/HandoverBanner';
+import {useHandoverBanner} from '../../components/order/HandoverBanner';
 import {ItemChangeNotices} from '../../components/order/ItemChangeNotices';
 import {NoOrdererBanner} from '../../components/order/NoOrdererBanner';
 import {UnreadMessageCard} from '../../components/order/UnreadMessageCard';
@@ -63,10 +63,11 @@ function OrderContent({order, query, initialTab}: OrderContentProps): ReactEleme
     const [selectedTab, setSelectedTab] = useState(initialTab);
     const tab = tabs.includes(selectedTab) ? selectedTab : tabs[0];
     const options = tabs.map(value => ({value, label: t(`tabs.${value}`)}));
+    const handoverBanner = useHandoverBanner(order);
     const notices = (
         <>
             <OutboxBanners deadline={order.status === 'collecting' ? order.deadline : undefined} error={query.error} />
-            <HandoverBanner order={order} />
+            {handoverBanner}
             {isCollecting && <NoOrdererBanner order={order} />}
             <UnreadMessageCard order={order} />
             <ItemChangeNotices order={order} />
