@@ -1,10 +1,12 @@
 import {themes} from '../../src/styles/themes';
 import {setNetworkConnected} from '../../test/device';
-import {buildOrder, buildOrderItem, buildShare, jonas} from '../../test/factories';
+import {buildOrder, buildOrderItem, buildShare, formerGroup, jonas} from '../../test/factories';
 import {buildBalance} from '../../test/ledgerFactories';
 import {setProfileRoute} from '../../test/ledgerServer';
 import {pressButton, TABLET_WIDTH, visibleScreen} from '../../test/navigation';
+import {renderApp} from '../../test/renderApp';
 import {renderToday} from '../../test/renderToday';
+import {InMemoryServer} from '../../test/server/InMemoryServer';
 
 const {colors} = themes.light;
 const settledOrder = buildOrder({status: 'settled', items: [buildOrderItem()], shares: [buildShare()]});
@@ -16,6 +18,16 @@ function renderTablet(link, {order = settledOrder, ...serverState} = {}) {
 
 test.each(['/today', '/restaurants', '/ledger', '/profile'])('%s shows the offline banner once', async link => {
     const {server} = await renderTablet(link);
+
+    await setNetworkConnected(server, false);
+
+    expect(visibleScreen.getAllByText('You’re offline.')).toHaveLength(1);
+});
+
+test('a former member’s Today shows the offline banner for both columns', async () => {
+    const server = new InMemoryServer();
+    server.setRoute('GET /groups', () => [formerGroup]);
+    await renderApp({server, windowWidth: TABLET_WIDTH});
 
     await setNetworkConnected(server, false);
 

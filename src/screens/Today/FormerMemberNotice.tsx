@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {CompactButton} from '../../components/buttons/CompactButton';
 import {PrimaryButton} from '../../components/buttons/PrimaryButton';
 import {Banner} from '../../components/feedback/Banner';
+import {ConnectionBanner} from '../../components/feedback/ConnectionBanner';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {Row} from '../../components/layout/Row';
 import {Screen} from '../../components/layout/Screen';
@@ -22,6 +23,7 @@ export function FormerMemberNotice({group: {name, status}}: {group: GroupSummary
     );
     return (
         <Screen footer={footer}>
+            <ConnectionBanner />
             {(status === 'pending' || status === 'declined') && (
                 <Banner
                     title={t(`join:request.${status}.title`)}
