@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from noonish.groups.access import GroupContext, build_not_found_error
 from noonish.groups.models import Membership
+from noonish.ledger.entries import mark_ledger_changed
 from noonish.ledger.models import LedgerEntry
 from noonish.orders.models import Order, OrderItem, OrderMessage
 from noonish.reports.models import Report, ReportTargetType
@@ -35,6 +36,8 @@ async def remove_content(context: GroupContext, report: Report) -> None:
             await context.session.execute(delete(OrderMessage).filter_by(id=report.target_id))
         case ReportTargetType.NOTE:
             await _remove_note(context.session, report)
+            # The note can be that of a correction, which the ledger's history shows.
+            mark_ledger_changed(context)
         case ReportTargetType.RESTAURANT:
             await archive_restaurant(context, report.target_id)
 

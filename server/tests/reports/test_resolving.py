@@ -56,6 +56,17 @@ async def test_removing_a_corrections_note_keeps_its_amount(office):
     assert (correction["id"], correction["note"], correction["amountCents"]) == (correction_id, None, 150)
 
 
+async def test_removing_a_corrections_note_changes_the_ledger_revision(office):
+    order = await office.create_settled_order(office.ben, {office.cara: 800})
+    correction_id = str(uuid4())
+    await add_correction(office.ben, order, office.cara, 150, clientId=correction_id, note="Insult")
+    previous_revision = (await office.get_today())["ledgerRevision"]
+
+    await report_and_resolve(office, "note", correction_id, "content_removed")
+
+    assert (await office.get_today())["ledgerRevision"] > previous_revision
+
+
 async def test_removing_a_difference_note_keeps_the_receipt_total(office):
     terms = {"receiptTotalCents": 900, "diffMode": "explain"}
     order = await office.create_settled_order(office.ben, {office.cara: 800}, diff_note="Insult", **terms)
