@@ -64,7 +64,8 @@ test('an offline Undo is replayed after the opt-out', async () => {
     await setNetworkConnected(server, true);
     await advanceTimers(100);
 
-    expect(server.getRequestBodies('POST /outbox').map(({op}) => op.type)).toContain('set_opt_out');
+    const operationTypes = server.getRequestBodies('POST /outbox').map(({op}) => op.type);
+    expect(operationTypes.find(type => type !== 'remove_item')).toBe('set_opt_out');
     expect(server.state.today).toMatchObject(restoredFields);
 });
 
