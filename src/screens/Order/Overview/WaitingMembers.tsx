@@ -15,7 +15,7 @@ import {selectToday} from '../../../store/selectors';
 
 const MAX_NAME_COUNT = 3;
 
-/** Names the members who have neither a dish in one of today's orders nor an opt-out. Empty if there are none. */
+/** Names the members whom `order` waits for. Empty if there are none. */
 export function WaitingMembers({order}: {order: Order}): ReactElement | null {
     const {t} = useTranslation('order');
     const {formatList} = useFormatters();
