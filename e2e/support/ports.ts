@@ -1,5 +1,5 @@
 import {once} from 'node:events';
-import {type AddressInfo, createServer, type Server} from 'node:net';
+import {type AddressInfo, connect, createServer, type Server} from 'node:net';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 
@@ -8,9 +8,14 @@ export async function listenOnFreePort(server: Server): Promise<number> {
     return (server.address() as AddressInfo).port;
 }
 
-export async function findFreePort(): Promise<number> {
-    const server = createServer();
+/**
+ * Returns a port that no parallel worker gets too. The server closes one connection first, which leaves the port in
+ * TIME_WAIT: the system does not assign it again, and a server that names it can still bind it.
+ */
+export async function reserveFreePort(): Promise<number> {
+    const server = createServer(socket => socket.end());
     const port = await listenOnFreePort(server);
+    await once(connect(port, LOOPBACK_HOST), 'close');
     await once(server.close(), 'close');
     return port;
 }

@@ -5,7 +5,7 @@ import {join} from 'node:path';
 
 import {expect} from '@playwright/test';
 
-import {findFreePort, LOOPBACK_HOST} from './ports';
+import {LOOPBACK_HOST, reserveFreePort} from './ports';
 
 const SERVER_DIRECTORY = join(__dirname, '../../server');
 const STARTUP_TIMEOUT_MS = 90_000;
@@ -14,7 +14,7 @@ type RunningServer = {url: string; stop: () => Promise<void>};
 
 /** Starts the production server on a temporary database. */
 export async function startServer(smtpPort: number, environment: Record<string, string>): Promise<RunningServer> {
-    const port = await findFreePort();
+    const port = await reserveFreePort();
     const url = `http://${LOOPBACK_HOST}:${port}`;
     const child = spawn(join(SERVER_DIRECTORY, '.venv/bin/python'), ['-m', 'dev.e2e_server', '--port', String(port)], {
         cwd: SERVER_DIRECTORY,
