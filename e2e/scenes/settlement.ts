@@ -81,6 +81,7 @@ async function showSettledOrder({office, order, orderer, member}: SettlementCont
         note: 'The pizza was cold',
     });
     await member.showScene(myShare, 'corrected', {reload: true, expected: 'settlement:receipt.corrections'});
+    await member.showScene(myShare, 'report-note', {press: ['moderation:report.action.note']});
 }
 
 async function showReceipts({order, orderer, member}: SettlementContext): Promise<void> {
