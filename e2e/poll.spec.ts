@@ -23,7 +23,7 @@ test('a scheduled poll with two volunteers ends with two orders in the switcher'
     await test.step('both members vote and volunteer', async () => {
         for (const {page, restaurantName} of choices) {
             await page.getByRole('checkbox', {name: restaurantName}).click();
-            await page.getByRole('button', {name: `I’ll order for everyone from ${restaurantName}`}).click();
+            await page.getByRole('button', {name: `I’ll order for us from ${restaurantName}`}).click();
         }
         await expect(benPage.getByRole('checkbox', {name: 'Sushi Kaito, 1 vote. Cara will order'})).toBeVisible();
         await expect(caraPage.getByRole('checkbox', {name: 'Pizzeria Lucia, 1 vote. Ben will order'})).toBeVisible();
@@ -47,7 +47,7 @@ test('undoing an offline opt-out keeps the vote and the volunteer on the server'
     await office.startPoll();
     const page = await openApp(office.ben);
     await page.getByRole('checkbox', {name: 'Pizzeria Lucia'}).click();
-    await page.getByRole('button', {name: 'I’ll order for everyone from Pizzeria Lucia'}).click();
+    await page.getByRole('button', {name: 'I’ll order for us from Pizzeria Lucia'}).click();
     await expect(page.getByText('You will order')).toBeVisible();
     await page.context().setOffline(true);
 

@@ -45,7 +45,7 @@ test('a member whose choice has no orderer volunteers with the pinned button', a
     server.setRoute('PUT /poll-options/:optionId/volunteer', ({params}) => addVolunteer(params.optionId));
     await pressControl('checkbox', /Sushi Kaito/);
 
-    await pressButton('I’ll order for everyone from Sushi Kaito');
+    await pressButton('I’ll order for us from Sushi Kaito');
     await advanceTimers(100);
 
     expect(addVolunteer).toHaveBeenCalledWith(sushiOption.id);
