@@ -25,8 +25,9 @@ from noonish.middleware.response_headers import ResponseHeadersMiddleware
 from noonish.notifications.push_sender import GorushPushSender, PushSender
 from noonish.scheduler import run_scheduler
 
-# With the default of 700, frequent full collections stall the event loop of a process with many connections.
-GC_ALLOCATION_THRESHOLD = 50_000
+# A collection stalls the event loop. These keep the young generations small, and make full collections rare: with
+# 1,500 connections, one takes about 0.3 s.
+GC_THRESHOLDS = (2_000, 5, 100)
 
 # From the outermost to the innermost.
 MIDDLEWARE = [
@@ -70,7 +71,7 @@ def create_app(settings: Settings, mailer: Mailer, push_sender: PushSender | Non
 def create_production_app() -> FastAPI:
     settings = Settings()
     configure_logging(settings.log_level)
-    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    gc.set_threshold(*GC_THRESHOLDS)
     push_sender = None
     if settings.push_relay_url:
         push_sender = GorushPushSender(httpx.AsyncClient(base_url=str(settings.push_relay_url)), settings.ios_bundle_id)
