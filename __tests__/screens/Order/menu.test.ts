@@ -124,6 +124,16 @@ test('a menu that failed to load can be retried', async () => {
     expect(await visibleScreen.findByText('Margherita')).toBeVisible();
 });
 
+test('a menu that failed to load shows no error banner while offline', async () => {
+    const {server} = await openOrder({}, {restaurants: []});
+    await visibleScreen.findByText('The menu didn’t load.');
+
+    await setNetworkConnected(server, false);
+
+    expect(visibleScreen.getByText(/This needs a connection/)).toBeVisible();
+    expect(visibleScreen.queryByText('The menu didn’t load.')).toBeNull();
+});
+
 test('the opt-out switch covers only this order', async () => {
     const {server} = await openOrder();
 

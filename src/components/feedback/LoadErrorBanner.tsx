@@ -11,6 +11,7 @@ import {Stack} from '../layout/Stack';
 import {Banner} from './Banner';
 
 interface LoadErrorBannerProps extends Omit<QueryState<unknown>, 'currentData'> {
+    title?: string;
     /** Replaces the translation of `error`. */
     message?: string;
 }
@@ -19,12 +20,20 @@ interface LoadErrorBannerProps extends Omit<QueryState<unknown>, 'currentData'> 
 export function LoadErrorBanner({
     error,
     refetch,
+    title,
     message = getErrorMessage(error),
 }: LoadErrorBannerProps): ReactElement {
     const {t} = useTranslation();
     const isOnline = useAppSelector(selectIsOnline);
     if (isOnline) {
-        return <Banner tone="error" message={message} action={{label: t('actions.retry'), onPress: refetch}} />;
+        return (
+            <Banner
+                tone="error"
+                title={title}
+                message={message}
+                action={{label: t('actions.retry'), onPress: refetch}}
+            />
+        );
     }
     // Plain text, because a screen has its `ConnectionBanner` above.
     return (

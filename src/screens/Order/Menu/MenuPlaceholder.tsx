@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {TextButton} from '../../../components/buttons/TextButton';
-import {Banner} from '../../../components/feedback/Banner';
 import {EmptyState} from '../../../components/feedback/EmptyState';
+import {LoadErrorBanner} from '../../../components/feedback/LoadErrorBanner';
 import {SkeletonRows} from '../../../components/feedback/SkeletonRows';
 import {Stack} from '../../../components/layout/Stack';
 import type {MenuItem} from '../../../definitions/api';
@@ -17,14 +17,14 @@ interface MenuPlaceholderProps {
 
 /** Stands in for the rows of a menu that is loading, failed to load, is empty or has no match. */
 export function MenuPlaceholder({query, searchText, onCustomItem}: MenuPlaceholderProps): ReactElement {
-    const {t} = useTranslation(['order', 'common']);
+    const {t} = useTranslation('order');
     if (!query.currentData) {
         return query.error ? (
-            <Banner
-                tone="error"
+            <LoadErrorBanner
+                error={query.error}
+                refetch={query.refetch}
                 title={t('menu.loadFailed.title')}
                 message={t('menu.loadFailed.message')}
-                action={{label: t('common:actions.retry'), onPress: query.refetch}}
             />
         ) : (
             <SkeletonRows count={6} />
