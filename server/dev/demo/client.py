@@ -27,7 +27,7 @@ class CodeRecorder:
 
 
 class DemoClient:
-    """Sends requests as any demo user. The application's clock reads the attribute now."""
+    """Sends requests as any demo user. The application's clock returns self.now."""
 
     def __init__(self, settings: Settings, now: datetime) -> None:
         self.now = now
